@@ -1,0 +1,35 @@
+import * as z from "zod"
+import type { ErrorBody } from "./errors"
+import { idField, paragraphField } from "./fields"
+import { LENGTHS } from "./limits"
+
+export const messageSchema = z.object({
+  id: z.string(),
+  /** Counts 1, 2, 3… within a thread, so that a client can order and spot a gap. */
+  seq: z.number(),
+  sender_id: z.string().nullable(),
+  text: z.string(),
+  sent_at: z.string(),
+})
+export type Message = z.infer<typeof messageSchema>
+
+export const outgoingFrameSchema = z.object({
+  type: z.literal("message", 'The only frame type is "message".'),
+  id: idField.optional(),
+  text: paragraphField(LENGTHS.chatMessage),
+})
+export type OutgoingFrame = z.infer<typeof outgoingFrameSchema>
+
+/** An error names the refused frame's `id` when it had one. */
+export type IncomingFrame =
+  ({ type: "message" } & Message) | ({ type: "error"; id?: string } & ErrorBody)
+
+export type MemberEvent = {
+  type: "event"
+  kind: "request" | "meeting" | "message" | "read" | "note" | "offer" | "intro"
+  meeting_id?: string
+  query_id?: string
+}
+
+/** The close code for a socket whose session has ended. */
+export const SIGNED_OUT_CLOSE_CODE = 4401

@@ -1,0 +1,29 @@
+import * as z from "zod"
+import { lineField } from "./fields"
+import { LENGTHS } from "./limits"
+import { pageParamsSchema } from "./pages"
+
+export const GROUP_KINDS = ["company", "school"] as const
+
+export const groupSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum(GROUP_KINDS),
+  email_domain: z.string().nullable(),
+  has_code: z.boolean(),
+  member_count: z.number(),
+  joined: z.boolean(),
+  /** One of the viewer's confirmed addresses is on the group's domain. */
+  can_join: z.boolean(),
+})
+export type Group = z.infer<typeof groupSchema>
+
+export const groupParamsSchema = pageParamsSchema.extend({
+  q: lineField(LENGTHS.searchText).optional(),
+  joined: z.stringbool("Use true or false.").optional(),
+})
+export type GroupParams = z.output<typeof groupParamsSchema>
+
+export const joinGroupSchema = z.object({
+  invite_code: lineField(LENGTHS.inviteCode).nullish(),
+})
