@@ -1,0 +1,7 @@
+import "./global.css"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+export function App(): ReactElement {
+  return <View className="flex-1 bg-page" />
+}

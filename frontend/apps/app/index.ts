@@ -1,0 +1,5 @@
+import "@/lib/forms/jitless"
+import { registerRootComponent } from "expo"
+import { App } from "./App"
+
+registerRootComponent(App)
