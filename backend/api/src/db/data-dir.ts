@@ -1,0 +1,24 @@
+import { tryLock } from "fs-native-extensions"
+import fs from "node:fs"
+import path from "node:path"
+import { OperatorError } from "../operator-error"
+
+export class DataDirInUseError extends OperatorError {}
+
+export function createPrivateFolder(folder: string): void {
+  fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
+  fs.chmodSync(folder, 0o700)
+}
+
+/** Takes the folder for this process. The system lets go of it after a crash too. */
+export function lockDataDir(dataDir: string): { release: () => void } {
+  createPrivateFolder(dataDir)
+  const descriptor = fs.openSync(path.join(dataDir, "lock"), "a", 0o600)
+  if (!tryLock(descriptor)) {
+    fs.closeSync(descriptor)
+    throw new DataDirInUseError(
+      `Another process is using DATA_DIR (${path.resolve(dataDir)}). Stop it, or set DATABASE_URL to run several servers.`
+    )
+  }
+  return { release: () => fs.closeSync(descriptor) }
+}

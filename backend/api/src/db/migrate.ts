@@ -1,0 +1,73 @@
+import { readMigrationFiles } from "drizzle-orm/migrator"
+import { OperatorError } from "../operator-error"
+import { MIGRATIONS_DIR } from "../paths"
+import type { Connection } from "./database"
+import { type ScriptConnection, selectRows } from "./driver"
+
+const OLDEST_POSTGRESQL = 15
+
+// The table that drizzle-kit keeps, so that its own commands agree with ours.
+const CREATE_JOURNAL = `
+  create schema if not exists drizzle;
+  create table if not exists drizzle.__drizzle_migrations (
+    id serial primary key, hash text not null, created_at bigint
+  )`
+
+/**
+ * Applies what is missing, up to `schemaVersion` migrations in all. Drizzle's own
+ * migrator takes no lock and accepts a database that is newer than the program.
+ */
+export async function migrate(
+  tx: ScriptConnection,
+  schemaVersion = Infinity
+): Promise<void> {
+  await tx.runScript(
+    "select pg_advisory_xact_lock(hashtext('skilled-people migrations'))"
+  )
+  await refuseUnsuitableServer(tx)
+
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR })
+  const applied = await readSchemaVersion(tx)
+  if (applied > migrations.length) {
+    throw new OperatorError(
+      "The database was written by a newer release. Upgrade this program; nothing was changed."
+    )
+  }
+
+  if (applied === 0) await tx.runScript(CREATE_JOURNAL)
+  for (const migration of migrations.slice(applied, schemaVersion)) {
+    for (const script of migration.sql) await tx.runScript(script)
+    await tx.query(
+      "insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)",
+      [migration.hash, migration.folderMillis]
+    )
+  }
+}
+
+/** How many migrations the database has had. */
+export async function readSchemaVersion(tx: Connection): Promise<number> {
+  const journals = await tx.query(
+    "select from pg_tables where schemaname = 'drizzle' and tablename = '__drizzle_migrations'",
+    []
+  )
+  if (journals.length === 0) return 0
+  return (await tx.query("select from drizzle.__drizzle_migrations", [])).length
+}
+
+async function refuseUnsuitableServer(tx: Connection): Promise<void> {
+  const [server] = await selectRows<{ major: number; encoding: string }>(
+    tx,
+    `select current_setting('server_version_num')::int / 10000 as major,
+            current_setting('server_encoding') as encoding`
+  )
+  if (!server || server.major < OLDEST_POSTGRESQL) {
+    throw new OperatorError(
+      `DATABASE_URL names PostgreSQL ${server?.major}; ${OLDEST_POSTGRESQL} or later is needed.`
+    )
+  }
+  if (server.encoding !== "UTF8") {
+    throw new OperatorError(
+      `DATABASE_URL names a database in ${server.encoding}; create one with ENCODING 'UTF8'.`
+    )
+  }
+}

@@ -1,0 +1,119 @@
+import postgres from "postgres"
+import type { Connection } from "./database"
+import type { Driver, ScriptConnection, ScriptResult } from "./driver"
+import { isUnavailable } from "./failure"
+
+type Client = Pick<postgres.Sql, "unsafe">
+type RawResult = postgres.RowList<(Buffer | null)[][]>
+
+const PREPARED = { prepare: true, simple: false }
+
+// These read and write values as the embedded database does. Left alone, postgres.js
+// would cut a timestamp's microseconds, encode JSON text twice and give counts as text.
+const TYPES = {
+  bigint: { to: 20, from: [20], serialize: String, parse: Number },
+  json: {
+    to: 114,
+    from: [114, 3802],
+    serialize: (value: unknown): string =>
+      typeof value === "string" ? value : JSON.stringify(value),
+    parse: (text: string): unknown => JSON.parse(text),
+  },
+  date: {
+    to: 1184,
+    from: [1082, 1114, 1184],
+    serialize: (value: Date | string): string =>
+      typeof value === "string" ? value : value.toISOString(),
+    parse: (text: string): Date => new Date(text),
+  },
+}
+
+export function connectPostgres(url: string): Driver {
+  const sql = postgres(url, {
+    types: TYPES,
+    connect_timeout: 5,
+    // The default wait grows to 20 s, and requests would hang for as long.
+    backoff: () => 0.05,
+    onnotice: () => {},
+    connection: {
+      application_name: "skilled-people",
+      TimeZone: "UTC",
+      DateStyle: "ISO",
+      // Compiling a plan takes far longer than any of our statements.
+      jit: "off",
+    },
+  })
+
+  return {
+    query: queryOn(sql),
+    transaction: work => runTransaction(sql, work),
+    async listen(channel, { onPayload, onResume }) {
+      let hasListened = false
+      await sql.listen(channel, onPayload, () => {
+        if (hasListened) onResume()
+        hasListened = true
+      })
+    },
+    close: () => sql.end({ timeout: 1 }),
+  }
+}
+
+function queryOn(client: Client): Connection["query"] {
+  return (text, params) =>
+    client.unsafe(text, params as postgres.SerializableParameter[], PREPARED)
+}
+
+/**
+ * When a connection drops, `begin` rejects but its callback runs on. Any later
+ * statement, the closing ROLLBACK included, would crash the process on the missing
+ * socket or land on the connection's next user. So after a loss nothing more is sent.
+ */
+async function runTransaction<Result>(
+  sql: postgres.Sql,
+  work: (tx: ScriptConnection) => Promise<Result>
+): Promise<Result> {
+  let loss: unknown
+
+  function noteLoss(error: unknown): never {
+    if (isUnavailable(error)) loss = error
+    throw error
+  }
+
+  function send<Rows>(statement: () => Promise<Rows>): Promise<Rows> {
+    return loss ? Promise.reject(loss) : statement().catch(noteLoss)
+  }
+
+  const { result } = await sql
+    .begin(async client => {
+      const query = queryOn(client)
+      try {
+        return {
+          result: await work({
+            query: (text, params) => send(() => query(text, params)),
+            runScript: script => send(() => runScript(client, script)),
+          }),
+        }
+      } finally {
+        if (loss) await new Promise(() => {})
+      }
+    })
+    .catch(noteLoss)
+  return result
+}
+
+async function runScript(
+  client: Client,
+  script: string
+): Promise<ScriptResult[]> {
+  const answer: unknown = await client.unsafe(script).raw()
+  // One result comes as it is, several as a plain array of results.
+  const results = (
+    "command" in (answer as object) ? [answer] : answer
+  ) as RawResult[]
+  return results.map(result => ({
+    command: result.command ?? "",
+    count: result.count,
+    columns: result.columns?.map(column => column.name) ?? [],
+    rows: result.map(row => row.map(value => value?.toString() ?? null)),
+  }))
+}

@@ -1,0 +1,56 @@
+import type { Driver, ScriptResult } from "../db/driver"
+import { migrate } from "../db/migrate"
+
+/** Runs a script as one transaction, unless it says otherwise, and describes each result. */
+export async function runSql(db: Driver, script: string): Promise<string> {
+  await db.transaction(migrate)
+  const results = await db.transaction(async tx => {
+    try {
+      const results = await tx.runScript(script)
+      await tx.runScript("commit")
+      return results
+    } finally {
+      // The embedded database's one connection goes back to the server.
+      await tx.runScript("rollback; reset role; reset all")
+    }
+  })
+  return results.map(describeResult).join("\n\n")
+}
+
+function describeResult({
+  command,
+  count,
+  columns,
+  rows,
+}: ScriptResult): string {
+  if (columns.length === 0) return `${command} ${count ?? ""}`.trim()
+
+  const cells = rows.map(row => row.map(value => escapeControls(value ?? "")))
+  const widths = columns.map((name, index) =>
+    cells.reduce(
+      (width, row) => Math.max(width, row[index]?.length ?? 0),
+      name.length
+    )
+  )
+  const toLine = (row: string[]): string =>
+    row
+      .map((cell, index) => cell.padEnd(widths[index] ?? 0))
+      .join(" | ")
+      .trimEnd()
+
+  return [
+    toLine(columns),
+    widths.map(width => "-".repeat(width)).join("-+-"),
+    ...cells.map(toLine),
+    `(${rows.length} ${rows.length === 1 ? "row" : "rows"})`,
+  ].join("\n")
+}
+
+/** Members wrote these values, and a terminal would obey their control characters. */
+function escapeControls(value: string): string {
+  return value.replace(/\p{Cc}/gu, character =>
+    character === "\n"
+      ? "\\n"
+      : `\\x${character.charCodeAt(0).toString(16).padStart(2, "0")}`
+  )
+}

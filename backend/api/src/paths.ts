@@ -1,0 +1,9 @@
+import { fileURLToPath } from "node:url"
+
+// The bundle in dist/ sits as deep as this file, so both find the same folders.
+export const MIGRATIONS_DIR = fileURLToPath(
+  new URL("../drizzle", import.meta.url)
+)
+export const WEB_APP_DIR = fileURLToPath(
+  new URL("../../../frontend/apps/app/dist/web", import.meta.url)
+)
