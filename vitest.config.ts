@@ -5,6 +5,8 @@ import {
 
 const API_TESTS = "backend/api/{src,test}/**/*.test.ts"
 const OPERATIONS = "backend/api/test/operations"
+const INSTALL = "backend/api/test/install"
+const PROCESS_TESTS = [`${OPERATIONS}/**`, `${INSTALL}/**`]
 
 function apiProject(
   name: string,
@@ -30,13 +32,13 @@ export default defineConfig({
       { test: { name: "shared", include: ["packages/*/src/**/*.test.ts"] } },
       apiProject("embedded", ["embedded"], {
         include: [API_TESTS],
-        exclude: ["**/*.postgres.test.ts", `${OPERATIONS}/**`],
+        exclude: ["**/*.postgres.test.ts", ...PROCESS_TESTS],
       }),
       apiProject("postgres", ["postgres"], {
         include: [API_TESTS],
-        exclude: [`${OPERATIONS}/**`],
+        exclude: PROCESS_TESTS,
       }),
-      apiProject("operations", ["build"], {
+      apiProject("operations", ["build", "embedded"], {
         include: [`${OPERATIONS}/*.test.ts`],
         exclude: ["**/*.postgres.test.ts"],
       }),
@@ -44,6 +46,8 @@ export default defineConfig({
         include: [`${OPERATIONS}/*.test.ts`],
         exclude: ["**/*.embedded.test.ts"],
       }),
+      apiProject("package", [], { include: [`${INSTALL}/tarball.test.ts`] }),
+      apiProject("git-install", [], { include: [`${INSTALL}/git.test.ts`] }),
     ],
   },
 })

@@ -1,0 +1,35 @@
+import fs from "node:fs"
+import path from "node:path"
+import { ROOT, say } from "./shell.js"
+import { buildIfStale } from "./stamp.js"
+
+export const SERVER_BUNDLE = path.join(ROOT, "backend/api/dist/cli.js")
+
+/** @returns {Promise<void>} */
+export function buildServer() {
+  const output = path.dirname(SERVER_BUNDLE)
+  return buildIfStale({ output, sources: ["backend/api/src"] }, async () => {
+    say("Building the server.")
+    // Imported late: it may have been installed a moment ago.
+    const { build } = await import("esbuild")
+    const { dependencies } = JSON.parse(
+      fs.readFileSync(path.join(ROOT, "package.json"), "utf8")
+    )
+    await build({
+      entryPoints: [path.join(ROOT, "backend/api/src/cli.ts")],
+      outfile: SERVER_BUNDLE,
+      absWorkingDir: ROOT,
+      bundle: true,
+      platform: "node",
+      target: "node20",
+      format: "esm",
+      // The package's own dependencies: those with native or WebAssembly files.
+      external: Object.keys(dependencies),
+      // Bundled CommonJS libraries still require Node's built-in modules.
+      banner: {
+        js: `import { createRequire as createBundleRequire } from "node:module"
+const require = createBundleRequire(import.meta.url);`,
+      },
+    })
+  })
+}
