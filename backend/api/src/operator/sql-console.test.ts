@@ -1,0 +1,63 @@
+import { expect, test } from "vitest"
+import { scratchDatabase } from "../../test/scratch"
+import { runSql } from "./sql-console"
+
+const ADD_GROUP = "insert into groups (name, kind) values ('Harbor', 'company')"
+
+test("results are printed as tables, with control characters disarmed", async () => {
+  const db = await scratchDatabase()
+  expect(await runSql(db, ADD_GROUP)).toBe("INSERT 1")
+
+  const output = await runSql(
+    db,
+    `select name, invite_code as code, date '2024-02-29' as day from groups;
+     select E'two\\nlines\\x1b[2J' as text, array['a', 'b'] as tags`
+  )
+  expect(output.split("\n")).toEqual([
+    "name   | code | day",
+    "-------+------+-----------",
+    "Harbor |      | 2024-02-29",
+    "(1 row)",
+    "",
+    "text              | tags",
+    "------------------+------",
+    "two\\nlines\\x1b[2J | {a,b}",
+    "(1 row)",
+  ])
+})
+
+test("a script with an error does nothing", async () => {
+  const db = await scratchDatabase()
+
+  await expect(runSql(db, `${ADD_GROUP}; select 1 / 0`)).rejects.toThrow(
+    "division by zero"
+  )
+  expect(await db.query("select from groups", [])).toHaveLength(0)
+})
+
+test("a script's rollback spares the server's writes around it", async () => {
+  const db = await scratchDatabase()
+
+  await Promise.all([
+    db.query(ADD_GROUP, []),
+    runSql(db, `begin; ${ADD_GROUP}; rollback`),
+    db.query(ADD_GROUP, []),
+  ])
+  expect(await db.query("select from groups", [])).toHaveLength(2)
+})
+
+test("a script's settings end with it, even when it fails", async () => {
+  const db = await scratchDatabase()
+  const unsettle = "set search_path = nowhere; set timezone = 'Asia/Tokyo'"
+
+  await runSql(db, unsettle)
+  await expect(
+    runSql(db, `${unsettle}; commit; select 1 / 0`)
+  ).rejects.toThrow()
+  expect(
+    await db.query(
+      "select count(*), current_setting('timezone') as zone from groups",
+      []
+    )
+  ).toEqual([{ count: 0, zone: "UTC" }])
+})

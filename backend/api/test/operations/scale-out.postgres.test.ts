@@ -1,0 +1,150 @@
+import { once } from "node:events"
+import { SMTPServer } from "smtp-server"
+import { expect, onTestFinished, test } from "vitest"
+import { createInstallation, PATIENCE } from "./installation"
+import {
+  addMembers,
+  call,
+  NOTE,
+  openSocket,
+  requestFor,
+  succeed,
+} from "./members"
+
+async function startTwo(settings, memberCount = 2) {
+  const installation = await createInstallation(settings)
+  const servers = await Promise.all([
+    installation.start(),
+    installation.start(),
+  ])
+  const members = await addMembers(installation, memberCount)
+  return { installation, servers, members }
+}
+
+test("servers that start together migrate once", async () => {
+  const installation = await createInstallation()
+  const servers = await Promise.all(
+    [1, 2, 3, 4].map(() => installation.start())
+  )
+
+  for (const server of servers) await succeed(server, null, "GET /health")
+  expect(
+    await installation.rows(
+      "select distinct count(*) from drizzle.__drizzle_migrations group by hash"
+    )
+  ).toEqual([{ count: 1 }])
+})
+
+test("events, chat and sign-out reach sockets on the other server", async () => {
+  const {
+    servers: [one, other],
+    members: [ana, ben],
+  } = await startTwo()
+  const events = await openSocket(other, ben)
+
+  const meeting = await succeed(one, ana, "POST /meetings", requestFor(ben))
+  await events.hears({ type: "event", meeting_id: meeting.id })
+
+  const listening = await openSocket(other, ben, meeting.thread_id)
+  const speaking = await openSocket(one, ana, meeting.thread_id)
+  speaking.say("Hello from over here")
+  await listening.hears({ sender_id: ana.id, text: "Hello from over here" })
+
+  await succeed(one, ben, "POST /auth/logout")
+  await Promise.all([events.closed, listening.closed])
+  expect(await call(other, ben, "GET /me")).toMatchObject({ status: 401 })
+})
+
+test("limits count what was done on either server", async () => {
+  const {
+    servers,
+    members: [ana, ben],
+  } = await startTwo()
+  const statusesOf = async (...args) => {
+    const calls = Array.from({ length: 16 }, (_, n) =>
+      call(servers[n % 2], ...args)
+    )
+    return (await Promise.all(calls)).map(({ status }) => status).sort()
+  }
+  const tenThenRefused = status => [
+    ...Array(10).fill(status),
+    ...Array(6).fill(429),
+  ]
+
+  expect(await statusesOf(ana, "POST /meetings", requestFor(ben))).toEqual(
+    tenThenRefused(200)
+  )
+  expect(
+    await statusesOf(null, "POST /auth/login", {
+      email: ana.email,
+      password: "a wrong guess",
+    })
+  ).toEqual(tenThenRefused(401))
+})
+
+test("each mail goes once", async () => {
+  const recipients = []
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, session, done) {
+      recipients.push(...session.envelope.rcptTo.map(to => to.address))
+      stream.on("end", done).resume()
+    },
+  }).on("error", () => {})
+  await once(smtp.listen(0, "127.0.0.1"), "listening")
+  onTestFinished(() => smtp.close())
+  const { installation, servers, members } = await startTwo(
+    {
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      MAIL_FROM: "people@harbor.example",
+    },
+    40
+  )
+
+  await Promise.all(
+    members.map((member, n) =>
+      succeed(
+        servers[n % 2],
+        member,
+        "POST /meetings",
+        requestFor(members.at(n - 1))
+      )
+    )
+  )
+
+  await expect
+    .poll(() => installation.rows("select from mail_queue"), PATIENCE)
+    .toEqual([])
+  await Promise.all(servers.map(server => server.stop()))
+  expect(recipients.sort()).toEqual(members.map(({ email }) => email).sort())
+})
+
+test("a backup taken under writes restores with its points in order", async () => {
+  const { installation, servers, members } = await startTwo({}, 300)
+  let isBusy = true
+  const writing = (async () => {
+    for (let n = 0; isBusy && n < members.length * 5; n++) {
+      const from = n % members.length
+      await succeed(servers[n % 2], members[from], "POST /notes", {
+        receiver_id: members.at(from - 1 - Math.floor(n / members.length)).id,
+        met_on: "2024-05-06",
+        text: NOTE,
+        skills: ["slides"],
+      })
+    }
+  })()
+  const file = `${installation.folder}/busy.backup`
+  expect(await installation.run(["backup", file])).toMatchObject({ code: 0 })
+  isBusy = false
+  await writing
+
+  const target = await createInstallation()
+  expect(await target.run(["restore", file])).toMatchObject({ code: 0 })
+  const [{ notes, points }] = await target.rows(
+    "select (select count(*) from notes) as notes, sum(points) as points from users"
+  )
+  expect(notes).toBeGreaterThan(0)
+  expect(points).toBe(notes * 12)
+})

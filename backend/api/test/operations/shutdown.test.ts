@@ -1,0 +1,51 @@
+import { once } from "node:events"
+import { request } from "node:http"
+import { json } from "node:stream/consumers"
+import { expect, test } from "vitest"
+import { createInstallation } from "./installation"
+import { addMembers, openSocket, requestFor } from "./members"
+
+/** Resolves once the server has the headers and is waiting for the body. */
+async function beginRequest(server, member, body) {
+  const pending = request(`${server.url}/meetings`, {
+    method: "POST",
+    headers: {
+      authorization: `Bearer ${member.token}`,
+      "content-type": "application/json",
+      "content-length": Buffer.byteLength(body),
+      expect: "100-continue",
+    },
+  })
+  await once(pending, "continue")
+  return pending
+}
+
+// Past its 4.5 s deadline the server exits with 1, so a 0 also shows that it was in time.
+test("SIGTERM closes sockets and finishes the request under way", async () => {
+  const installation = await createInstallation()
+  const server = await installation.start()
+  const [ana, ben] = await addMembers(installation, 2)
+  const events = await openSocket(server, ben)
+  const body = JSON.stringify(requestFor(ben))
+  const pending = await beginRequest(server, ana, body)
+
+  const ended = server.stop("SIGTERM")
+  expect(await events.closed).toBe(1001)
+  const [response] = await once(pending.end(body), "response")
+
+  expect(await json(response)).toMatchObject({ status: "requested" })
+  expect(await ended).toMatchObject({ code: 0, stderr: "" })
+  expect(await installation.rows("select from meetings")).toHaveLength(1)
+})
+
+test("clients that never finish do not keep the server up", async () => {
+  const installation = await createInstallation()
+  const server = await installation.start()
+  const [ana] = await addMembers(installation, 1)
+  const deaf = await openSocket(server, ana)
+  deaf.socket.pause()
+  const dropped = once(await beginRequest(server, ana, "{}"), "error")
+
+  expect(await server.stop("SIGTERM")).toMatchObject({ code: 0 })
+  expect(await dropped).toMatchObject([{ code: "ECONNRESET" }])
+})

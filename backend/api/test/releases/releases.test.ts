@@ -1,0 +1,52 @@
+import { execFileSync } from "node:child_process"
+import fs from "node:fs"
+import path from "node:path"
+import { brotliDecompressSync } from "node:zlib"
+import { describe, expect, onTestFinished, test } from "vitest"
+import { restore } from "../../src/backup/restore"
+import { findBrokenInvariants } from "../../src/db/invariants"
+import { connectDatabase, openDatabase } from "../../src/db/open"
+import { readPoints } from "../sample-data"
+import { scratchFolder, scratchLocation } from "../scratch"
+
+const releases = fs
+  .readdirSync(import.meta.dirname, { withFileTypes: true })
+  .filter(entry => entry.isDirectory())
+  .map(entry => entry.name)
+
+async function expectSampleToLiveOn(db) {
+  expect(await readPoints(db)).toEqual({ ana: 6, ben: 12, chen: 10, dara: 0 })
+  expect(await db.query("select from messages", [])).toHaveLength(3)
+
+  await db.query("delete from notes where text like '%rehearsal%'", [])
+  expect(await readPoints(db)).toMatchObject({ ana: 4, ben: 2 })
+  expect(await findBrokenInvariants(db)).toEqual([])
+}
+
+test("a release has been recorded", () => {
+  expect(releases).not.toEqual([])
+})
+
+describe.each(releases)("the data of release %s", release => {
+  const folder = path.join(import.meta.dirname, release)
+
+  test("restores from its backup", async () => {
+    const db = await connectDatabase(await scratchLocation())
+    onTestFinished(db.close)
+
+    await restore(db, path.join(folder, "backup.gz"))
+    await expectSampleToLiveOn(db)
+  })
+
+  test("opens from its embedded database", async () => {
+    const dataDir = scratchFolder()
+    const archive = fs.readFileSync(path.join(folder, "embedded.tar.br"))
+    execFileSync("tar", ["-x", "--no-same-owner", "-C", dataDir], {
+      input: brotliDecompressSync(archive),
+    })
+
+    const db = await openDatabase({ dataDir })
+    onTestFinished(db.close)
+    await expectSampleToLiveOn(db)
+  })
+})
