@@ -1,0 +1,97 @@
+import { sql } from "drizzle-orm"
+import {
+  boolean,
+  check,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core"
+import { bytes, instant } from "./columns"
+
+/** `name` is empty before the profile is set up and after the account is deleted. */
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text(),
+    name: text().notNull().default(""),
+    headline: text().notNull().default(""),
+    city: text().notNull().default(""),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    photo_url: text(),
+    points: integer().notNull().default(0),
+    time_zone: text(),
+    email_notifications: boolean().notNull().default(true),
+    password_hash: text(),
+    created_at: instant().notNull().defaultNow(),
+    deleted_at: instant(),
+  },
+  table => [
+    index("users_by_points")
+      .on(table.points, table.id)
+      .where(sql`name <> ''`),
+    check(
+      "email_until_deleted",
+      sql`(email is null) = (deleted_at is not null)`
+    ),
+    check("former_member_has_no_name", sql`deleted_at is null or name = ''`),
+  ]
+)
+
+/** Every confirmed address, the sign-in address included. */
+export const addresses = pgTable(
+  "addresses",
+  {
+    email: text().primaryKey(),
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id),
+    confirmed_at: instant().notNull().defaultNow(),
+  },
+  table => [index("addresses_by_user").on(table.user_id)]
+)
+
+export const skills = pgTable(
+  "skills",
+  {
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id),
+    tag: text().notNull(),
+    endorse_count: integer().notNull().default(0),
+    position: integer().notNull().default(0),
+  },
+  table => [primaryKey({ columns: [table.user_id, table.tag] })]
+)
+
+export const photos = pgTable("photos", {
+  user_id: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  key: text().notNull().unique(),
+  image: bytes().notNull(),
+})
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" })
+
+/** Apart from `users`, so that earning points does not rewrite the word index. */
+export const searchEntries = pgTable(
+  "search_entries",
+  {
+    user_id: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    words: tsvector().notNull(),
+  },
+  table => [
+    index("search_entries_by_word")
+      .using("gin", table.words)
+      .with({ fastupdate: false }),
+  ]
+)
