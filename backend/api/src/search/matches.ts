@@ -1,0 +1,48 @@
+import { idField } from "@skilled-people/shared"
+import { sql, type SQL } from "drizzle-orm"
+import * as z from "zod"
+import { constant, type Slots } from "../db/statement"
+import { LAST_ID, LAST_INTEGER, type Order, type Slice } from "../http/paging"
+
+const rankKey = z.object({ points: z.int32(), id: idField })
+type Rank = z.infer<typeof rankKey>
+
+export type MatchSlice = Slice<Rank> & { viewerId: string }
+
+export const mostPointsFirst: Order<Rank, Rank> = {
+  key: rankKey,
+  start: { points: LAST_INTEGER, id: LAST_ID },
+  keyOf: ({ points, id }) => ({ points, id }),
+}
+
+const SCANNED = constant(1000)
+
+/** Members after the cursor, but never the viewer. */
+export function isCandidate(p: Slots<MatchSlice>): SQL {
+  return sql`name <> '' and id <> ${p.viewerId} and (points, id) < (${p.points}, ${p.id}::uuid)`
+}
+
+/**
+ * The ids and points of the best members for a `search_query`. A common word fills the
+ * page from the next members by points; a rare one is quick to find in the word index.
+ */
+export function bestMatches(query: SQL, p: Slots<MatchSlice>): SQL {
+  const wanted = sql`(select query from wanted)`
+  const byPoints = sql`select id, points from users where ${isCandidate(p)} order by points desc, id desc`
+  return sql`(
+    with wanted as materialized (select ${query} as query),
+    near as materialized (
+      select * from (${byPoints} limit ${SCANNED}) scanned
+      where ${wanted} is null or (select words from search_entries where user_id = id) @@ ${wanted}
+      limit ${p.limit}
+    ), indexed as materialized (
+      select user_id from search_entries
+      where (select count(*) from near) < ${p.limit} and exists (${byPoints} offset ${SCANNED})
+        and words @@ ${wanted}
+    )
+    select * from near
+    union
+    select member.* from indexed,
+      lateral (select id, points from users where id = user_id and ${isCandidate(p)} limit 1) member
+    order by points desc, id desc limit ${p.limit})`
+}
