@@ -1,0 +1,124 @@
+import { ERROR_STATUS, idField } from "@skilled-people/shared"
+import { type IncomingMessage, type Server, STATUS_CODES } from "node:http"
+import type { Duplex } from "node:stream"
+import { type WebSocket, WebSocketServer } from "ws"
+import { authenticate, bearerToken, type Viewer } from "../auth/sessions"
+import { answerFrame } from "../chat/frames"
+import { requireParticipant } from "../chat/messages"
+import { explainError } from "../http/answer-error"
+import { type ApiError, checked, notFound } from "../http/api-error"
+import type { Job } from "../repeat"
+import type { Services } from "../services"
+import { openHub, RESTART_CLOSE_CODE, send } from "./hub"
+import { dropDeadSockets } from "./heartbeat"
+
+const MAX_FRAME_BYTES = 16 * 1024
+const CLOSING_MS = 1000
+
+export async function attachSockets(
+  httpServer: Server,
+  services: Services
+): Promise<Job> {
+  const { db, logger } = services
+  const subscribe = await openHub(services)
+  const sockets = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_FRAME_BYTES,
+    handleProtocols: offered => offered.has("bearer") && "bearer",
+  })
+  const heartbeat = dropDeadSockets(sockets)
+
+  async function upgrade(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer
+  ): Promise<void> {
+    const { pathname, searchParams } =
+      URL.parse(request.url ?? "", "http://host") ?? {}
+    if (pathname !== "/ws") throw notFound("route")
+
+    const token = tokenOf(request)
+    const viewer = await authenticate(db, token)
+    const threadId = checked(
+      idField.optional(),
+      searchParams?.get("thread") ?? undefined,
+      "thread"
+    )
+    if (threadId) await requireParticipant(db, viewer.id, threadId)
+
+    sockets.handleUpgrade(request, stream, head, socket => {
+      // ws closes the socket itself, with the fitting code, after a bad or oversized frame.
+      socket.on("error", () => {})
+      heartbeat.watch(socket)
+      subscribe({ socket, viewer, threadId })
+      if (threadId) takeFrames(services, socket, viewer, threadId)
+      // A sign-out between the first check and subscribing was announced to nobody.
+      authenticate(db, token).catch(() => socket.close(RESTART_CLOSE_CODE))
+    })
+  }
+
+  httpServer.on("upgrade", (request, stream, head) => {
+    stream.on("error", () => stream.destroy())
+    upgrade(request, stream, head).catch((error: unknown) =>
+      refuse(stream, explainError(error, logger))
+    )
+  })
+
+  return {
+    async stop() {
+      heartbeat.stop()
+      for (const socket of sockets.clients) socket.close(RESTART_CLOSE_CODE)
+      const deadline = setTimeout(
+        () => sockets.clients.forEach(socket => socket.terminate()),
+        CLOSING_MS
+      )
+      await new Promise(resolve => sockets.close(resolve))
+      clearTimeout(deadline)
+    },
+  }
+}
+
+/** Browsers cannot set headers on a socket, so the token may be a subprotocol. Never the URL. */
+function tokenOf({ headers }: IncomingMessage): string | undefined {
+  const [scheme, token] =
+    headers["sec-websocket-protocol"]?.split(/\s*,\s*/) ?? []
+  return scheme === "bearer" ? token : bearerToken(headers.authorization)
+}
+
+/** One frame at a time, in order. Reading pauses meanwhile, so a flood waits at the sender. */
+function takeFrames(
+  services: Services,
+  socket: WebSocket,
+  viewer: Viewer,
+  threadId: string
+): void {
+  let previous = Promise.resolve()
+  socket.on("message", data => {
+    // A client may ignore our close frame after its session ended.
+    if (socket.readyState !== socket.OPEN) return
+    socket.pause()
+    const current = previous.then(async () => {
+      const answer = await answerFrame(
+        services,
+        viewer.id,
+        threadId,
+        data.toString()
+      )
+      if (answer) send(socket, answer)
+      if (previous === current) socket.resume()
+    })
+    previous = current
+  })
+}
+
+function refuse(stream: Duplex, { body }: ApiError): void {
+  const status = ERROR_STATUS[body.code]
+  const json = JSON.stringify(body)
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    "Connection: close",
+    "Content-Type: application/json",
+    `Content-Length: ${Buffer.byteLength(json)}`,
+  ]
+  stream.end(`${head.join("\r\n")}\r\n\r\n${json}`, () => stream.destroy())
+}
