@@ -1,0 +1,67 @@
+import { node } from "@elysia/node"
+import { openapi } from "@elysia/openapi"
+import { errorSchema } from "@skilled-people/shared"
+import { type AnyElysia, Elysia } from "elysia"
+import * as z from "zod"
+import { authRoutes } from "./auth/routes"
+import { chatRoutes } from "./chat/routes"
+import { deviceRoutes } from "./devices/routes"
+import { feedRoutes } from "./feed/routes"
+import { groupRoutes } from "./groups/routes"
+import { answerError, explainError } from "./http/answer-error"
+import { readJson, readQueryString } from "./http/read-request"
+import { introRoutes } from "./intros/routes"
+import { meetingRoutes } from "./meetings/routes"
+import { noteRoutes } from "./notes/routes"
+import { queryRoutes } from "./queries/routes"
+import { searchRoutes } from "./search/routes"
+import type { Services } from "./services"
+import { systemRoutes } from "./system/routes"
+import { photoRoutes, userRoutes } from "./users/routes"
+
+const FEATURES = [
+  systemRoutes,
+  authRoutes,
+  userRoutes,
+  photoRoutes,
+  deviceRoutes,
+  searchRoutes,
+  groupRoutes,
+  meetingRoutes,
+  chatRoutes,
+  noteRoutes,
+  feedRoutes,
+  queryRoutes,
+  introRoutes,
+]
+
+export function createApp(services: Services): AnyElysia {
+  return (
+    new Elysia({ adapter: node() })
+      .onError(({ error }) => answerError(explainError(error, services.logger)))
+      .onParse(({ request }) => readJson(request))
+      // Never reached, but it gives request bodies their media type in the OpenAPI document.
+      .onParse("json")
+      .onTransform(context => {
+        context.query = readQueryString(context.request)
+      })
+      .use(
+        openapi({
+          // The JSON alone: the plugin's docs page loads from another host.
+          provider: null,
+          documentation: {
+            info: {
+              title: "Skilled People",
+              version: "1",
+              description: "Every answer other than 200 has the Error schema.",
+            },
+            components: {
+              schemas: { Error: z.toJSONSchema(errorSchema) as object },
+              securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
+            },
+          },
+        })
+      )
+      .use(FEATURES.map(routes => routes(services)))
+  )
+}

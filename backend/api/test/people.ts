@@ -1,0 +1,99 @@
+import { randomUUID } from "node:crypto"
+import { openSession } from "../src/auth/sessions"
+
+export const NOTE = "Thank you for taking the time to meet me."
+
+export function uniqueAddress(domain = "people.example") {
+  return `${randomUUID().slice(0, 13)}@${domain}`
+}
+
+export function inHours(hours) {
+  return new Date(Date.now() + hours * 3_600_000).toISOString()
+}
+
+export async function addGroup(
+  api,
+  { name = "Harbor Labs", domain = null, code = null } = {}
+) {
+  const [group] = await api.sql(
+    "insert into groups (name, kind, email_domain, invite_code) values ($1, 'company', $2, $3) returning *",
+    name,
+    domain,
+    code
+  )
+  return group
+}
+
+/** A signed-in, made-up member, without the wait for mail. `name: null` leaves the profile empty. */
+export async function addMember(
+  api,
+  { email = uniqueAddress(), groups = [], ...profile } = {}
+) {
+  const [{ id }] = await api.sql(
+    "insert into users (email) values ($1) returning id",
+    email
+  )
+  const { token } = await openSession(api.db, id)
+  const member = { ...api.as(token), id, email }
+  if (profile.name !== null) {
+    await member.put("/users/me", {
+      name: "Sam Sample",
+      skills: ["sql", "hiring", "pricing", "design"],
+      ...profile,
+    })
+  }
+  for (const group of groups) {
+    await api.sql(
+      "insert into memberships (user_id, group_id) values ($1, $2)",
+      id,
+      group.id
+    )
+  }
+  return member
+}
+
+/** Two members who share a group of their own. */
+export async function addPair(api) {
+  const group = await addGroup(api)
+  const receiver = await addMember(api, {
+    name: "Lena Brandt",
+    groups: [group],
+  })
+  const helper = await addMember(api, { name: "Maya Okafor", groups: [group] })
+  return { group, receiver, helper }
+}
+
+export function requestTo(helper, fields = {}) {
+  return {
+    helper_id: helper.id,
+    mode: "online",
+    proposed_times: [inHours(24), inHours(48)],
+    message: "Could you spare half an hour?",
+    ...fields,
+  }
+}
+
+/** The server has no clock setting, so a test moves the meeting instead. */
+export async function letTimePass(api, meeting, hoursAgo = 1) {
+  await api.sql(
+    `update meetings set proposed_times = array[$2::timestamptz],
+       scheduled_at = case when scheduled_at is not null then $2::timestamptz end
+     where id = $1`,
+    meeting.id,
+    inHours(-hoursAgo)
+  )
+}
+
+export async function acceptedMeeting(receiver, helper, fields) {
+  const { id, proposed_times } = await receiver.post(
+    "/meetings",
+    requestTo(helper, fields)
+  )
+  return helper.post(`/meetings/${id}/accept`, { time: proposed_times[0] })
+}
+
+export async function doneMeeting(api, receiver, helper) {
+  const meeting = await acceptedMeeting(receiver, helper)
+  await letTimePass(api, meeting)
+  return receiver.post(`/meetings/${meeting.id}/done`)
+}
