@@ -1,7 +1,56 @@
 import "./global.css"
-import type { ReactElement } from "react"
+import { useFonts } from "expo-font"
+import * as SplashScreen from "expo-splash-screen"
+import { StatusBar } from "expo-status-bar"
+import * as SystemUI from "expo-system-ui"
+import { useAtomValue } from "jotai"
+import { useEffect, type ReactElement } from "react"
 import { View } from "react-native"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { PlatformProviders } from "@/components/layout/PlatformProviders"
+import { Toast } from "@/components/layout/Toast"
+import { useConnectionWatch } from "@/lib/api/connection"
+import { restoreSession } from "@/lib/auth/session"
+import { signInStateAtom } from "@/lib/auth/state"
+import { restorePendingPath } from "@/lib/links/pendingPath"
+import { PaletteContext, useThemePalette } from "@/lib/palette"
+import { FONTS } from "@/lib/platform/fonts"
+import { SessionRoot } from "@/navigation/SessionRoot"
+
+void SplashScreen.preventAutoHideAsync()
 
 export function App(): ReactElement {
-  return <View className="flex-1 bg-page" />
+  const palette = useThemePalette()
+  const [fontsLoaded, fontError] = useFonts(FONTS)
+  const signInState = useAtomValue(signInStateAtom)
+  const ready = signInState !== null && (fontsLoaded || fontError !== null)
+  useConnectionWatch()
+
+  useEffect(() => {
+    void restorePendingPath().then(restoreSession)
+  }, [])
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(palette.page)
+  }, [palette.page])
+
+  return (
+    <PaletteContext value={palette}>
+      <SafeAreaProvider>
+        <PlatformProviders>
+          <View role="main" className="flex-1 bg-page">
+            {ready && (
+              <SessionRoot key={signInState.session?.shelf} {...signInState} />
+            )}
+            <Toast />
+          </View>
+        </PlatformProviders>
+        <StatusBar />
+      </SafeAreaProvider>
+    </PaletteContext>
+  )
 }

@@ -1,0 +1,37 @@
+import type { LucideIcon } from "lucide-react-native"
+import type { ReactElement } from "react"
+import { Icon } from "./Icon"
+import { ChevronRightIcon } from "./icons"
+import { Tappable } from "./Tappable"
+import { Words } from "./Words"
+
+export type MenuItem = {
+  label: string
+  icon: LucideIcon
+  onPress(): void
+  danger?: boolean
+  disabled?: boolean
+}
+
+export function MenuRow({
+  label,
+  icon,
+  onPress,
+  danger,
+  disabled,
+}: MenuItem): ReactElement {
+  const tone = danger ? "danger" : "ink"
+  return (
+    <Tappable
+      onPress={onPress}
+      disabled={disabled}
+      className="min-h-12 flex-row items-center gap-3 py-2"
+    >
+      <Icon icon={icon} tone={tone} size={20} />
+      <Words tone={tone} className="flex-1">
+        {label}
+      </Words>
+      <Icon icon={ChevronRightIcon} tone="quiet-ink" />
+    </Tappable>
+  )
+}

@@ -1,0 +1,44 @@
+import { clsx } from "clsx"
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+import { Icon } from "./Icon"
+import { HeartIcon } from "./icons"
+import { Words } from "./Words"
+
+type NoticeProps = {
+  title: string
+  body?: string
+  thanks?: boolean
+  children?: ReactNode
+}
+
+export function Notice({
+  title,
+  body,
+  thanks,
+  children,
+}: NoticeProps): ReactElement {
+  return (
+    <View
+      className={clsx(
+        "flex-row gap-3 rounded-md p-3.5",
+        thanks ? "bg-thanks" : "border border-line"
+      )}
+    >
+      {thanks && <Icon icon={HeartIcon} tone="thanks-ink" size={20} />}
+      <View className="flex-1 gap-3">
+        <View className="gap-0.5">
+          <Words variant="strong" tone={thanks ? "thanks-ink" : "ink"}>
+            {title}
+          </Words>
+          {body !== undefined && (
+            <Words selectable tone={thanks ? "thanks-ink" : "quiet-ink"}>
+              {body}
+            </Words>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,30 @@
+import { clsx } from "clsx"
+import type { ReactElement } from "react"
+import { Pressable, type PressableProps } from "react-native"
+import { spaceBarProps } from "@/lib/platform/browser"
+
+type TappableProps = Omit<PressableProps, "onPress"> & { onPress(): void }
+
+/** Anything that can be pressed: big enough for a thumb, and dimmed under one. */
+export function Tappable({
+  role = "button",
+  className,
+  onPress,
+  disabled,
+  ...props
+}: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx(
+        "min-w-11",
+        disabled ? "opacity-40" : "active:opacity-60",
+        className
+      )}
+      {...(role !== "button" && !disabled && spaceBarProps(onPress))}
+      {...props}
+    />
+  )
+}

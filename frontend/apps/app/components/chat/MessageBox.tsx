@@ -1,0 +1,57 @@
+import { isBlank } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { ArrowUpIcon } from "@/components/base/icons"
+import { Problem } from "@/components/base/Problem"
+import { Caption } from "@/components/base/Words"
+import { Input } from "@/components/form/Input"
+import { useChat } from "@/lib/chat/useChat"
+import { useMessageDraft } from "@/lib/chat/useMessageDraft"
+import { announce } from "@/lib/platform/announce"
+import { t } from "@/lib/text"
+import { useMe } from "@/lib/users/me"
+
+type MessageBoxProps = { threadId: string; otherName: string }
+
+export function MessageBox({
+  threadId,
+  otherName,
+}: MessageBoxProps): ReactElement {
+  const me = useMe()
+  const chat = useChat(threadId, ({ sender_id, text }) => {
+    if (sender_id !== me.id) announce(t("chat.said", { name: otherName, text }))
+  })
+  const draft = useMessageDraft(threadId, chat)
+
+  return (
+    <View className="gap-2 border-t border-line px-4 py-3">
+      {chat.status === "reconnecting" && (
+        <Caption role="status" aria-live="polite">
+          {t("chat.reconnecting")}
+        </Caption>
+      )}
+      <Problem message={draft.error?.message} />
+      <View className="flex-row items-end gap-2">
+        <Input
+          multiline
+          aria-label={t("chat.message")}
+          placeholder={t("chat.message")}
+          value={draft.text}
+          onChangeText={draft.setText}
+          className="max-h-32 min-h-12 flex-1"
+        />
+        <Button
+          writes
+          iconOnly
+          variant="filled"
+          icon={ArrowUpIcon}
+          label={t("chat.send")}
+          busy={draft.busy}
+          disabled={chat.status !== "open"}
+          onPress={() => !isBlank(draft.text) && draft.send()}
+        />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,29 @@
+import { clsx } from "clsx"
+import type { ReactElement, Ref } from "react"
+import { TextInput, type TextInputProps } from "react-native"
+
+export type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>
+  invalid?: boolean
+}
+
+export function Input({
+  invalid,
+  className,
+  ...props
+}: InputProps): ReactElement {
+  return (
+    <TextInput
+      aria-invalid={invalid}
+      placeholderTextColorClassName="accent-quiet-ink"
+      textAlignVertical={props.multiline ? "top" : "center"}
+      className={clsx(
+        "min-w-0 rounded-md border bg-page px-3.5 py-3 font-regular text-body text-ink",
+        props.multiline && "web:field-sizing-content",
+        invalid ? "border-danger" : "border-line",
+        className ?? "min-h-12"
+      )}
+      {...props}
+    />
+  )
+}

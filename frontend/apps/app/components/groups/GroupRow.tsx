@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native"
+import type { Group } from "@skilled-people/shared"
+import { useState, type ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { Icon } from "@/components/base/Icon"
+import { Problem } from "@/components/base/Problem"
+import { Caption, Words } from "@/components/base/Words"
+import { useWrite } from "@/lib/api/write"
+import { ask } from "@/lib/feedback/question"
+import { joinGroup, leaveGroup } from "@/lib/groups/api"
+import { isolate, joinFacts, t } from "@/lib/text"
+import { GROUP_ICONS } from "./groupIcons"
+import { InviteCodeForm } from "./InviteCodeForm"
+
+function describe(group: Group): string {
+  const { email_domain: domain, has_code } = group
+  if (group.joined) {
+    return joinFacts(
+      t(`groupKind.${group.kind}`),
+      t("groups.members", { count: group.member_count })
+    )
+  }
+  if (!domain) return t(has_code ? "groups.needsCode" : "groups.closed")
+  if (group.can_join) return t("groups.onDomain", { domain })
+  return t(has_code ? "groups.needsEither" : "groups.needsAddress", { domain })
+}
+
+type GroupRowProps = { group: Group }
+
+export function GroupRow({ group }: GroupRowProps): ReactElement {
+  const navigation = useNavigation()
+  const [enteringCode, setEnteringCode] = useState(false)
+  const { id, name, joined, can_join, has_code, email_domain: domain } = group
+  const toggle = useWrite(() => (joined ? leaveGroup(id) : joinGroup(id)))
+  const locked = !joined && !can_join
+
+  function askToLeave(): void {
+    ask({
+      title: t("groups.leaveTitle", { name }),
+      body: t("groups.leaveBody"),
+      yes: t("groups.leaveYes"),
+      no: t("groups.stay"),
+      onYes: () => toggle.run(),
+    })
+  }
+
+  return (
+    <View className="gap-3 border-b border-line p-4">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="size-10 items-center justify-center rounded-full bg-quiet">
+          <Icon icon={GROUP_ICONS[group.kind]} />
+        </View>
+        <View className="grow basis-[7rem]">
+          <Words variant="strong">{isolate(name)}</Words>
+          <Caption>{describe(group)}</Caption>
+        </View>
+        {!locked && (
+          <Button
+            writes
+            variant={joined ? "outline" : "filled"}
+            label={t(joined ? "groups.leave" : "groups.join")}
+            spokenLabel={t(joined ? "groups.leaveNamed" : "groups.joinNamed", {
+              name,
+            })}
+            busy={toggle.busy}
+            onPress={joined ? askToLeave : toggle.run}
+          />
+        )}
+      </View>
+      {locked && enteringCode && <InviteCodeForm group={group} />}
+      {locked && (has_code || domain !== null) && (
+        <View className="flex-row flex-wrap gap-2">
+          {has_code && !enteringCode && (
+            <Button
+              className="grow"
+              label={t("groups.enterCode")}
+              spokenLabel={t("groups.enterCodeNamed", { name })}
+              onPress={() => setEnteringCode(true)}
+            />
+          )}
+          {domain !== null && (
+            <Button
+              className="grow"
+              label={t("address.title")}
+              spokenLabel={t("groups.addAddressNamed", { name })}
+              onPress={() => navigation.navigate("AddAddress", { domain })}
+            />
+          )}
+        </View>
+      )}
+      <Problem message={toggle.error?.message} />
+    </View>
+  )
+}

@@ -1,0 +1,3 @@
+import { BuildingIcon, GraduationCapIcon } from "@/components/base/icons"
+
+export const GROUP_ICONS = { company: BuildingIcon, school: GraduationCapIcon }

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+import { SubmitButton, type SubmitProps } from "@/components/form/SubmitButton"
+import { KeyboardScroll } from "./KeyboardScroll"
+import { Screen } from "./Screen"
+
+type FormScreenProps = SubmitProps & {
+  title: string
+  action?: ReactNode
+  children: ReactNode
+}
+
+/** Fields that scroll, over one button that stays above the keyboard. */
+export function FormScreen({
+  title,
+  action,
+  children,
+  ...submit
+}: FormScreenProps): ReactElement {
+  return (
+    <Screen title={title} action={action} explainsOffline>
+      <KeyboardScroll
+        footer={
+          <View className="border-t border-line bg-page px-4 py-3">
+            <SubmitButton {...submit} />
+          </View>
+        }
+      >
+        <View className="gap-4 p-4">{children}</View>
+      </KeyboardScroll>
+    </Screen>
+  )
+}

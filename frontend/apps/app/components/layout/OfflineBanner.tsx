@@ -1,0 +1,26 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/base/Icon"
+import { WifiOffIcon } from "@/components/base/icons"
+import { Caption, Words } from "@/components/base/Words"
+import { useOnline } from "@/lib/api/connection"
+import { t } from "@/lib/text"
+
+type OfflineBannerProps = { withHint: boolean }
+
+export function OfflineBanner({
+  withHint,
+}: OfflineBannerProps): ReactElement | null {
+  if (useOnline()) return null
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="flex-row flex-wrap items-center gap-x-2 bg-quiet px-4 py-2"
+    >
+      <Icon icon={WifiOffIcon} size={14} />
+      <Words variant="tag">{t("state.offline")}</Words>
+      {withHint && <Caption>{t("state.reconnect")}</Caption>}
+    </View>
+  )
+}

@@ -1,0 +1,73 @@
+import {
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from "@react-navigation/native"
+import { clsx } from "clsx"
+import { useEffect, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { Button } from "@/components/base/Button"
+import { ChevronLeftIcon } from "@/components/base/icons"
+import { Words } from "@/components/base/Words"
+import { t } from "@/lib/text"
+import { OfflineBanner } from "./OfflineBanner"
+
+export type ScreenProps = {
+  title: string
+  /** Sits at the header's end. */
+  action?: ReactNode
+  /** Set where the screen itself says why its button is disabled offline. */
+  explainsOffline?: boolean
+  children: ReactNode
+}
+
+export function Screen({
+  title,
+  action,
+  explainsOffline,
+  children,
+}: ScreenProps): ReactElement {
+  const navigation = useNavigation()
+  const { key } = useRoute()
+  const inStack = useNavigationState(state => state.type === "stack")
+  const isFirst = useNavigationState(state => state.routes[0]?.key === key)
+  const hasBack = inStack && !isFirst
+  const inView = useIsFocused()
+  const { top, bottom } = useSafeAreaInsets()
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title])
+
+  return (
+    <View
+      // A browser would let the Tab key into the tabs behind this one.
+      className={clsx("flex-1 bg-page", !inView && "web:invisible")}
+      style={{ paddingTop: top, paddingBottom: inStack ? bottom : 0 }}
+    >
+      <View className="min-h-14 flex-row items-center border-b border-line px-1">
+        {hasBack && (
+          <Button
+            iconOnly
+            variant="plain"
+            icon={ChevronLeftIcon}
+            label={t("nav.back")}
+            onPress={navigation.goBack}
+          />
+        )}
+        <Words
+          variant="header"
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          className={clsx("flex-1 pr-3", !hasBack && "pl-3")}
+        >
+          {title}
+        </Words>
+        {action}
+      </View>
+      <OfflineBanner withHint={!explainsOffline} />
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { Button } from "@/components/base/Button"
+import { EmptyState } from "@/components/states/EmptyState"
+import { idOf, PagedList } from "@/components/states/PagedList"
+import { useIntros } from "@/lib/intros/api"
+import { t } from "@/lib/text"
+import { IntroRow } from "./IntroRow"
+
+export function IntroList(): ReactElement {
+  const navigation = useNavigation()
+  return (
+    <PagedList
+      list={useIntros()}
+      keyOf={idOf}
+      row={intro => <IntroRow intro={intro} />}
+      empty={
+        <EmptyState text={t("noMeetings.introductions")}>
+          <Button
+            label={t("intro.twoPeople")}
+            onPress={() => navigation.navigate("Introduce")}
+          />
+        </EmptyState>
+      }
+    />
+  )
+}

@@ -1,0 +1,53 @@
+import type { MeetingDetail } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/base/Icon"
+import { CalendarIcon, HandshakeIcon } from "@/components/base/icons"
+import { LinkedText } from "@/components/base/LinkedText"
+import { Caption } from "@/components/base/Words"
+import { t } from "@/lib/text"
+import type { OtherClock } from "@/lib/time/format"
+import { fullName } from "@/lib/users/names"
+import { MODE_ICONS } from "./modes"
+import { TimeLine } from "./TimeLine"
+
+type MeetingFactsProps = {
+  meeting: MeetingDetail
+  times: string[]
+  other: OtherClock
+}
+
+/** When and where, and who brought the two together. */
+export function MeetingFacts({
+  meeting: { intro, mode, place_or_link },
+  times,
+  other,
+}: MeetingFactsProps): ReactElement {
+  return (
+    <>
+      {intro && (
+        <View className="flex-row items-center gap-2.5">
+          <Icon icon={HandshakeIcon} tone="quiet-ink" />
+          <Caption className="flex-1">
+            {t("thread.introduced", {
+              name: fullName(intro.introducer),
+              message: intro.message,
+            })}
+          </Caption>
+        </View>
+      )}
+      {times.map(time => (
+        <View key={time} className="flex-row items-center gap-2.5">
+          <Icon icon={CalendarIcon} tone="quiet-ink" />
+          <TimeLine time={time} other={other} />
+        </View>
+      ))}
+      {place_or_link ? (
+        <View className="flex-row items-center gap-2.5">
+          <Icon icon={MODE_ICONS[mode]} tone="quiet-ink" />
+          <LinkedText text={place_or_link} className="flex-1" />
+        </View>
+      ) : null}
+    </>
+  )
+}

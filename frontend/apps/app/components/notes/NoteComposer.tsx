@@ -1,0 +1,104 @@
+import {
+  LENGTHS,
+  MAX_ENDORSEMENTS,
+  noteContentSchema,
+  pastDateField,
+  POINTS,
+  type Contact,
+  type Note,
+} from "@skilled-people/shared"
+import { useState, type ReactElement } from "react"
+import { Notice } from "@/components/base/Notice"
+import { PastDateField } from "@/components/form/PastDateField"
+import { TagsField } from "@/components/form/TagsField"
+import { TextField } from "@/components/form/TextField"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { sendNote } from "@/lib/notes/api"
+import { t } from "@/lib/text"
+import { toCalendarDate } from "@/lib/time/calendar"
+import { useNow } from "@/lib/time/useNow"
+import { EndorseField } from "./EndorseField"
+import { NoteSent } from "./NoteSent"
+
+type NoteComposerProps = {
+  target: { meeting_id: string } | { receiver_id: string } | Contact
+  name: string
+  /** The member's skills. A contact has none yet, so theirs are typed. */
+  skills?: string[]
+  onSent?(): void
+  onClose(): void
+}
+
+export function NoteComposer({
+  target,
+  name,
+  skills,
+  onSent,
+  onClose,
+}: NoteComposerProps): ReactElement {
+  const [sent, setSent] = useState<Note>()
+  const today = toCalendarDate(new Date(useNow()))
+  const needsDate = !("meeting_id" in target)
+  const whom =
+    "invitee_email" in target ? target.invitee_email : Object.values(target)[0]
+
+  const form = useSchemaForm({
+    schema: noteContentSchema.extend({ met_on: pastDateField(today) }),
+    defaults: { text: "", skills: [], met_on: today },
+    draft: `note ${whom}`,
+    send: ({ met_on, ...content }, id) =>
+      sendNote({ id, ...content, ...target, ...(needsDate && { met_on }) }),
+    onDone(note): void {
+      setSent(note)
+      onSent?.()
+    },
+  })
+  const { control } = form
+
+  if (sent) return <NoteSent note={sent} name={name} onClose={onClose} />
+
+  return (
+    <FormScreen
+      title={t("composer.title", { name })}
+      form={form}
+      submitLabel={t("composer.send")}
+      footnote={t(skills ? "composer.points" : "composer.contactPoints", {
+        name,
+        ...POINTS,
+      })}
+    >
+      <Notice
+        thanks
+        title={t("composer.notReview")}
+        body={t("composer.notReviewBody", { name })}
+      />
+      <TextField
+        control={control}
+        name="text"
+        label={t("composer.note")}
+        paragraph={LENGTHS.note}
+        hint={t("composer.hint", { min: LENGTHS.note.min })}
+        className="max-h-72 min-h-40"
+      />
+      {needsDate && (
+        <PastDateField
+          control={control}
+          name="met_on"
+          label={t("composer.metOn")}
+          hint={t("composer.metOnHint")}
+        />
+      )}
+      {skills ? (
+        <EndorseField control={control} name="skills" skills={skills} />
+      ) : (
+        <TagsField
+          control={control}
+          name="skills"
+          label={t("composer.endorse")}
+          max={MAX_ENDORSEMENTS}
+        />
+      )}
+    </FormScreen>
+  )
+}

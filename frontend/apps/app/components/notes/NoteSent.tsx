@@ -1,0 +1,54 @@
+import { POINTS, type Note } from "@skilled-people/shared"
+import { useEffect, type ReactElement } from "react"
+import { ScrollView, View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { Icon } from "@/components/base/Icon"
+import { HeartIcon } from "@/components/base/icons"
+import { TagList } from "@/components/base/Tag"
+import { Heading, Words } from "@/components/base/Words"
+import { Screen } from "@/components/layout/Screen"
+import { tapForSuccess } from "@/lib/notes/celebrate"
+import { announce } from "@/lib/platform/announce"
+import { t } from "@/lib/text"
+
+type NoteSentProps = { note: Note; name: string; onClose(): void }
+
+export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
+  const waits = note.receiver.kind === "invited"
+  const headline = t("sent.headline", { name })
+
+  useEffect(() => {
+    tapForSuccess()
+    announce(headline)
+  }, [headline])
+
+  return (
+    <Screen title={t("sent.title")}>
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-4 p-6">
+        <View className="size-24 items-center justify-center rounded-full bg-thanks">
+          <Icon icon={HeartIcon} tone="thanks-ink" size={44} />
+        </View>
+        <Heading variant="title" className="text-center">
+          {headline}
+        </Heading>
+        <Words tone="quiet-ink" className="text-center">
+          {waits
+            ? t("sent.invited", { name, count: POINTS.received })
+            : t("sent.shown")}
+        </Words>
+        <TagList
+          surface="thanks"
+          tags={[
+            ...(waits
+              ? []
+              : [t("sent.forThem", { name, count: POINTS.received })]),
+            t("sent.forYou", { count: POINTS.sent }),
+          ]}
+        />
+      </ScrollView>
+      <View className="px-4 py-3">
+        <Button variant="filled" label={t("sent.done")} onPress={onClose} />
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,50 @@
+import { POINTS, type Note } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { Notice } from "@/components/base/Notice"
+import { Problem } from "@/components/base/Problem"
+import { idOf } from "@/components/states/PagedList"
+import { ShortList } from "@/components/states/ShortList"
+import { useWrite } from "@/lib/api/write"
+import { claimNote, useWaitingNotes } from "@/lib/notes/api"
+import { celebrateClaim } from "@/lib/notes/celebrate"
+import { t } from "@/lib/text"
+import { fullName } from "@/lib/users/names"
+
+type WaitingNoteProps = { note: Note }
+
+function WaitingNote({ note }: WaitingNoteProps): ReactElement {
+  const claim = useWrite(claimNote, { onDone: celebrateClaim })
+  return (
+    <View className="gap-2 px-4 pt-4">
+      <Notice
+        thanks
+        title={t("claim.waiting", { name: fullName(note.sender) })}
+        body={note.text}
+      >
+        <Button
+          writes
+          label={t("claim.withPoints", { count: POINTS.received })}
+          busy={claim.busy}
+          onPress={() => claim.run({ note_id: note.id })}
+        />
+      </Notice>
+      <Problem message={claim.error?.message} />
+    </View>
+  )
+}
+
+/** Notes sent to one of the member's addresses before it was theirs here. */
+export function WaitingNotes(): ReactElement | null {
+  const waiting = useWaitingNotes()
+  if (!waiting.items) return null
+  return (
+    <ShortList
+      list={waiting}
+      keyOf={idOf}
+      row={note => <WaitingNote note={note} />}
+      empty={null}
+    />
+  )
+}

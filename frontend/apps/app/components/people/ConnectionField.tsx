@@ -1,0 +1,84 @@
+import type { Person } from "@skilled-people/shared"
+import { useState, type ReactElement } from "react"
+import type { FieldValues } from "react-hook-form"
+import { Button } from "@/components/base/Button"
+import { Tappable } from "@/components/base/Tappable"
+import { Caption } from "@/components/base/Words"
+import { Labelled } from "@/components/form/Labelled"
+import { SearchInput } from "@/components/form/SearchInput"
+import { Pending } from "@/components/states/Pending"
+import { ShortList } from "@/components/states/ShortList"
+import { useField, type FieldProps } from "@/lib/forms/useField"
+import { t } from "@/lib/text"
+import { useConnections, useProfile } from "@/lib/users/api"
+import { PersonLine } from "./PersonLine"
+
+type ChooserProps = { searchLabel: string; onChoose(id: string): void }
+
+function Chooser({ searchLabel, onChoose }: ChooserProps): ReactElement {
+  const [text, setText] = useState("")
+  const connections = useConnections(text)
+  return (
+    <>
+      <SearchInput label={searchLabel} value={text} onChangeText={setText} />
+      <ShortList
+        list={connections}
+        keyOf={person => person.id ?? ""}
+        row={(person: Person) => (
+          <Tappable
+            onPress={() => onChoose(person.id ?? "")}
+            className="py-1.5"
+          >
+            <PersonLine person={person} />
+          </Tappable>
+        )}
+        empty={<Caption>{t("intro.noConnections")}</Caption>}
+      />
+    </>
+  )
+}
+
+type ChosenProps = { id: string; onClear(): void }
+
+function Chosen({ id, onClear }: ChosenProps): ReactElement {
+  const { data, error, refetch } = useProfile(id)
+  const change = <Button label={t("intro.change")} onPress={onClear} />
+  if (data) {
+    return (
+      <PersonLine person={data} detail={data.headline}>
+        {change}
+      </PersonLine>
+    )
+  }
+  return (
+    <>
+      <Pending rows={1} error={error} retry={refetch} />
+      {error && change}
+    </>
+  )
+}
+
+type ConnectionFieldProps<Typed extends FieldValues, Valid> = FieldProps<
+  Typed,
+  Valid
+> & {
+  label: string
+  searchLabel: string
+}
+
+export function ConnectionField<Typed extends FieldValues, Valid>({
+  label,
+  searchLabel,
+  ...field
+}: ConnectionFieldProps<Typed, Valid>): ReactElement {
+  const { value, error, onChange } = useField<string, Typed, Valid>(field)
+  return (
+    <Labelled label={label} error={value ? error : undefined}>
+      {value ? (
+        <Chosen id={value} onClear={() => onChange("")} />
+      ) : (
+        <Chooser searchLabel={searchLabel} onChoose={onChange} />
+      )}
+    </Labelled>
+  )
+}

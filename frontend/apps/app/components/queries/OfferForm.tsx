@@ -1,0 +1,33 @@
+import { LENGTHS, offerInputSchema } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { SubmitButton } from "@/components/form/SubmitButton"
+import { TextField } from "@/components/form/TextField"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { offerHelp } from "@/lib/queries/api"
+import { t } from "@/lib/text"
+
+type OfferFormProps = { queryId: string; authorName: string }
+
+export function OfferForm({
+  queryId,
+  authorName,
+}: OfferFormProps): ReactElement {
+  const form = useSchemaForm({
+    schema: offerInputSchema,
+    defaults: { message: "" },
+    draft: `offer ${queryId}`,
+    send: (offer, id) => offerHelp(queryId, { ...offer, id }),
+  })
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="message"
+        label={t("query.offerMessage")}
+        paragraph={LENGTHS.offerMessage}
+        hint={t("request.private", { name: authorName })}
+      />
+      <SubmitButton form={form} submitLabel={t("query.offer")} />
+    </>
+  )
+}

@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+import { useOnline } from "@/lib/api/connection"
+import type { List } from "@/lib/api/read"
+import { Pending } from "./Pending"
+
+export type ListProps<Item> = {
+  list: List<Item>
+  keyOf(item: NoInfer<Item>): string
+  row(item: NoInfer<Item>): ReactElement
+  empty: ReactNode
+}
+
+type PagedListProps<Item> = ListProps<Item> & { header?: ReactElement }
+
+export function idOf({ id }: { id: string }): string {
+  return id
+}
+
+/** A list that fills its screen, and loads more as it is scrolled. */
+export function PagedList<Item>({
+  list,
+  keyOf,
+  row,
+  empty,
+  header,
+}: PagedListProps<Item>): ReactElement {
+  const [pulled, setPulled] = useState(false)
+  const online = useOnline()
+  const { items, error, hasMore } = list
+
+  function pull(): void {
+    setPulled(true)
+    void list.refresh().then(() => setPulled(false))
+  }
+
+  const unfinished = !items || (online && (hasMore || error !== null))
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View className="border-b border-line">{row(item)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        unfinished ? (
+          <Pending error={error} retry={list.refresh} rows={items && 1} />
+        ) : (
+          <>{items.length === 0 && empty}</>
+        )
+      }
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={pull}
+      refreshing={pulled && online}
+      keyboardShouldPersistTaps="handled"
+      // Left on, it would keep new items out of sight above the first row.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  )
+}

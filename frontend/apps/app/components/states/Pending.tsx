@@ -1,0 +1,44 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { Problem } from "@/components/base/Problem"
+import { useOnline } from "@/lib/api/connection"
+import { isRefusal } from "@/lib/api/errors"
+import { t } from "@/lib/text"
+import { EmptyState } from "./EmptyState"
+
+type PendingProps = { error: Error | null; retry(): unknown; rows?: number }
+
+/** Stands where data is not there yet: loading, offline or failed. */
+export function Pending({
+  error,
+  retry,
+  rows = 4,
+}: PendingProps): ReactElement {
+  if (!useOnline()) return <EmptyState text={t("state.notSaved")} />
+
+  if (error) {
+    return (
+      <View className="items-center gap-4 px-6 py-10">
+        <Problem message={error.message} />
+        {!isRefusal(error) && (
+          <Button label={t("state.retry")} onPress={retry} />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <View accessible role="progressbar" aria-label={t("state.loading")}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} className="flex-row items-center gap-3 p-4">
+          <View className="size-10 rounded-full bg-quiet" />
+          <View className="flex-1 gap-2">
+            <View className="h-3 w-1/2 rounded-md bg-quiet" />
+            <View className="h-3 w-4/5 rounded-md bg-quiet" />
+          </View>
+        </View>
+      ))}
+    </View>
+  )
+}

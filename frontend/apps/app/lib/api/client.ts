@@ -1,0 +1,49 @@
+import { onlineManager } from "@tanstack/react-query"
+import { create, isAxiosError, type AxiosRequestConfig } from "axios"
+import { endSession } from "@/lib/auth/session"
+import { currentSession } from "@/lib/auth/state"
+import { API_ORIGIN } from "@/lib/platform/apiOrigin"
+import { errorFromBody } from "./errors"
+
+const http = create({
+  baseURL: API_ORIGIN,
+  timeout: 10_000,
+  // A Wi-Fi login page answers 200 with HTML, which must not pass for data.
+  responseType: "json",
+  transitional: { silentJSONParsing: false },
+})
+
+export async function send<Result>(
+  request: AxiosRequestConfig
+): Promise<Result> {
+  const token = currentSession()?.token
+  try {
+    const { data } = await http.request<Result>({
+      ...request,
+      headers: {
+        ...request.headers,
+        Authorization: token && `Bearer ${token}`,
+      },
+    })
+    onlineManager.setOnline(true)
+    return data
+  } catch (cause) {
+    const error = errorFromBody(isAxiosError(cause) && cause.response?.data)
+    if (error.code === "unreachable") onlineManager.setOnline(false)
+    if (error.code === "unauthenticated" && token) await endSession(token)
+    throw error
+  }
+}
+
+export function get<Result>(url: string, params?: object): Promise<Result> {
+  return send({ url, params })
+}
+
+export function post<Result>(url: string, data: object = {}): Promise<Result> {
+  return send({ method: "POST", url, data })
+}
+
+/** Builds a route. Ids come from links too, so they are escaped. */
+export function route(parts: TemplateStringsArray, ...ids: string[]): string {
+  return String.raw({ raw: parts }, ...ids.map(encodeURIComponent))
+}

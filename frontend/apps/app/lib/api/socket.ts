@@ -1,0 +1,81 @@
+import { SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
+import { focusManager, onlineManager } from "@tanstack/react-query"
+import { endSession } from "@/lib/auth/session"
+import { currentSession } from "@/lib/auth/state"
+import { API_ORIGIN } from "@/lib/platform/apiOrigin"
+import { get } from "./client"
+import { isRefusal } from "./errors"
+
+export type SocketListener<Incoming> = {
+  onOpen(): void
+  onDrop?(): void
+  onFrame(frame: Incoming): void
+}
+
+export type Socket<Outgoing> = {
+  send(frame: Outgoing): void
+  close(): void
+}
+
+/** Doubles up to 15 seconds, with jitter so that clients do not return at once. */
+function backoff(failures: number): number {
+  return Math.min(500 * 2 ** failures, 15_000) * (0.5 + Math.random() / 2)
+}
+
+/**
+ * A socket that stays connected. A refusal looks like any drop, so after each
+ * one `accessUrl` is asked over HTTP whether to go on.
+ */
+export function keepSocket<Incoming, Outgoing>(
+  path: string,
+  accessUrl: string,
+  listener: SocketListener<Incoming>
+): Socket<Outgoing> {
+  const token = currentSession()?.token ?? ""
+  let socket: WebSocket | undefined
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let failures = 0
+
+  function hangUp(): void {
+    clearTimeout(timer)
+    if (!socket) return
+    socket.onopen = socket.onmessage = socket.onclose = null
+    socket.close()
+    socket = undefined
+    listener.onDrop?.()
+  }
+
+  function reconnect(): void {
+    hangUp()
+    if (!onlineManager.isOnline()) return
+    socket = new WebSocket(API_ORIGIN.replace(/^http/, "ws") + path, [
+      "bearer",
+      token,
+    ])
+    socket.onopen = () => {
+      failures = 0
+      listener.onOpen()
+    }
+    socket.onmessage = ({ data }) => listener.onFrame(JSON.parse(data))
+    socket.onclose = ({ code }) => {
+      hangUp()
+      if (code === SIGNED_OUT_CLOSE_CODE) return void endSession(token)
+      timer = setTimeout(reconnect, backoff(failures++))
+      get(accessUrl).catch(error => isRefusal(error) && close())
+    }
+  }
+
+  // A socket that slept with the phone can look open and be dead.
+  const stopWatching = [
+    onlineManager.subscribe(reconnect),
+    focusManager.subscribe(focused => focused && reconnect()),
+  ]
+
+  function close(): void {
+    stopWatching.forEach(stop => stop())
+    hangUp()
+  }
+
+  reconnect()
+  return { send: frame => socket?.send(JSON.stringify(frame)), close }
+}

@@ -1,0 +1,26 @@
+import type { Group } from "@skilled-people/shared"
+import { keepPreviousData } from "@tanstack/react-query"
+import { post, route } from "@/lib/api/client"
+import { listOptions, useList, type List } from "@/lib/api/read"
+import { useSettled } from "@/lib/useSettled"
+
+export function useGroups(filter: {
+  joined?: boolean
+  text?: string
+}): List<Group> {
+  return useList({
+    ...listOptions<Group>("groups", "/groups", {
+      joined: filter.joined,
+      q: useSettled(filter.text ?? ""),
+    }),
+    placeholderData: keepPreviousData,
+  })
+}
+
+export function joinGroup(id: string, invite_code?: string): Promise<Group> {
+  return post(route`/groups/${id}/join`, { invite_code })
+}
+
+export function leaveGroup(id: string): Promise<Group> {
+  return post(route`/groups/${id}/leave`)
+}

@@ -1,0 +1,2 @@
+/** Also named in app.json. */
+export const APP_SCHEME = "skilledpeople://"

@@ -1,0 +1,44 @@
+import type {
+  Claim,
+  Contact,
+  Note,
+  NoteInput,
+  NoteParams,
+} from "@skilled-people/shared"
+import { post, route } from "@/lib/api/client"
+import { listOptions, useList, type List } from "@/lib/api/read"
+
+export type NoteBox = NoteParams["box"]
+
+export const CONTACT_DRAFT = "contact"
+
+export function useProfileNotes(userId: string, box: NoteBox): List<Note> {
+  return useList(
+    listOptions<Note>("notes", route`/users/${userId}/notes`, { box })
+  )
+}
+
+/** Unlike a profile's, these include the hidden ones. */
+export function useOwnNotes(box: NoteBox): List<Note> {
+  return useList(listOptions<Note>("notes", "/notes", { box }))
+}
+
+export function useWaitingNotes(): List<Note> {
+  return useList(listOptions<Note>("notes", "/invitations"))
+}
+
+export function useContacts(): List<Contact> {
+  return useList(listOptions<Contact>("contacts", "/contacts"))
+}
+
+export function sendNote(note: NoteInput): Promise<Note> {
+  return post("/notes", note)
+}
+
+export function hideNote(id: string, hidden: boolean): Promise<Note> {
+  return post(route`/notes/${id}/hide`, { hidden })
+}
+
+export function claimNote(claim: Claim): Promise<Note> {
+  return post("/invitations/claim", claim)
+}

@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from "react-native"
+
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text)
+}
+
+/** A phone's screen reader does not speak an alert merely because it appeared. */
+export const announceAlert = announce

@@ -1,0 +1,3 @@
+export const API_ORIGIN = new URL(
+  process.env.EXPO_PUBLIC_API_URL || window.location.href
+).origin

@@ -1,0 +1,2 @@
+/** Browsers have no geocoder. */
+export const findCity = null

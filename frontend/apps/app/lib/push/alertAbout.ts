@@ -1,0 +1,26 @@
+import type { Meeting } from "@skilled-people/shared"
+import { get, route } from "@/lib/api/client"
+import { showToast } from "@/lib/feedback/toast"
+import { otherPerson } from "@/lib/meetings/stage"
+import { alertsAllowed } from "@/lib/platform/alerts"
+import { t } from "@/lib/text"
+import { fullName } from "@/lib/users/names"
+import type { PushEvent } from "./localPush"
+
+/** Shows an alert for news, unless it is about the meeting or query on screen. */
+export async function alertAbout(
+  event: PushEvent,
+  viewerId: string,
+  openId: unknown
+): Promise<void> {
+  if (event.kind === "connected" || event.kind === "read") return
+  const id = event.meeting_id ?? event.query_id
+  if (!id || id === openId || !(await alertsAllowed())) return
+  if (event.kind === "offer") return showToast(t("alert.offer"))
+
+  // Both people get each event; it is news only to the one who did not cause it.
+  const meeting = await get<Meeting>(route`/meetings/${id}`)
+  if (!meeting.unread) return
+  const name = fullName(otherPerson(meeting, viewerId))
+  showToast(t(`alert.${event.kind}`, { name }))
+}

@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { MemberEvent } from "@skilled-people/shared"
+import { Platform } from "react-native"
+import { post } from "@/lib/api/client"
+import { keepSocket } from "@/lib/api/socket"
+import { newId } from "@/lib/newId"
+import { alertsAllowed, askForAlerts } from "@/lib/platform/alerts"
+
+/** `connected` means that events may have been missed until now. */
+export type PushEvent = MemberEvent | { kind: "connected" }
+
+interface PushService {
+  /** Asks for permission and, given it, ties this device to the member. */
+  register(): Promise<void>
+  /** Returns the function that stops listening. */
+  onReceive(handler: (event: PushEvent) => void): () => void
+}
+
+const DEVICE_KEY = "device-token"
+
+/** Needs no vendor: events come over the API's own socket while the app is open. */
+export const localPush: PushService = {
+  async register(): Promise<void> {
+    await askForAlerts()
+    if (!(await alertsAllowed())) return
+    const token = (await AsyncStorage.getItem(DEVICE_KEY)) ?? newId()
+    await AsyncStorage.setItem(DEVICE_KEY, token)
+    await post("/devices", { token, platform: Platform.OS })
+  },
+
+  onReceive(handler): () => void {
+    return keepSocket<MemberEvent, never>("/ws", "/me", {
+      onOpen: () => handler({ kind: "connected" }),
+      onFrame: handler,
+    }).close
+  },
+}

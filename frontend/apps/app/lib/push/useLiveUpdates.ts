@@ -1,0 +1,37 @@
+import { useQueryClient } from "@tanstack/react-query"
+import { useEffect, useEffectEvent } from "react"
+import { useOnline } from "@/lib/api/connection"
+import { localPush, type PushEvent } from "./localPush"
+
+const MEETING_QUERIES = ["me", "meeting", "meetings"]
+
+/** The cached queries that each event puts out of date. */
+const OUTDATED: Record<PushEvent["kind"], unknown[]> = {
+  connected: [...MEETING_QUERIES, "intros"],
+  request: [...MEETING_QUERIES, "intros", "query"],
+  meeting: [...MEETING_QUERIES, "intros"],
+  message: MEETING_QUERIES,
+  read: MEETING_QUERIES,
+  intro: [...MEETING_QUERIES, "intros"],
+  note: [...MEETING_QUERIES, "notes", "user", "feed"],
+  offer: ["query", "queries", "feed"],
+}
+
+/** Keeps the screen and the badge current, whatever the notification permission. */
+export function useLiveUpdates(onEvent: (event: PushEvent) => void): void {
+  const client = useQueryClient()
+  const online = useOnline()
+
+  const receive = useEffectEvent((event: PushEvent) => {
+    void client.invalidateQueries({
+      predicate: ({ queryKey }) => OUTDATED[event.kind].includes(queryKey[0]),
+    })
+    onEvent(event)
+  })
+
+  useEffect(() => localPush.onReceive(event => receive(event)), [])
+
+  useEffect(() => {
+    if (online) void Promise.allSettled([localPush.register()])
+  }, [online])
+}

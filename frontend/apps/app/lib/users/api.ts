@@ -1,0 +1,52 @@
+import type { Person, Profile } from "@skilled-people/shared"
+import { keepPreviousData } from "@tanstack/react-query"
+import { route } from "@/lib/api/client"
+import {
+  listOptions,
+  useDetail,
+  useList,
+  type Detail,
+  type List,
+} from "@/lib/api/read"
+import { useSettled } from "@/lib/useSettled"
+
+export type SearchFilters = {
+  q: string
+  skill: string
+  group: string
+  city: string
+}
+
+export function useProfile(id: string): Detail<Profile> {
+  return useDetail({
+    key: ["user", id],
+    url: route`/users/${id}`,
+    seed: { list: "search", from: (row: Profile) => row.id === id && row },
+  })
+}
+
+export function useSearch(filters: SearchFilters): List<Profile> {
+  return useList({
+    ...listOptions<Profile>("search", "/search", {
+      q: useSettled(filters.q),
+      skill: useSettled(filters.skill),
+      city: useSettled(filters.city),
+      group: filters.group || undefined,
+    }),
+    placeholderData: keepPreviousData,
+  })
+}
+
+export function useConnections(text: string): List<Person> {
+  return useList({
+    ...listOptions<Person>("connections", "/connections", {
+      q: useSettled(text),
+      limit: 6,
+    }),
+    placeholderData: keepPreviousData,
+  })
+}
+
+export function sharedGroupName({ groups }: Profile): string | undefined {
+  return groups.find(group => group.shared)?.name
+}

@@ -1,0 +1,16 @@
+import { useEffect } from "react"
+import { useOnline } from "@/lib/api/connection"
+import { deviceTimeZone } from "@/lib/time/format"
+import { savePreferences, useMe } from "./me"
+
+/** Tells the server this device's zone, so that others see the member's local time. */
+export function useTimeZoneSync(): void {
+  const { time_zone } = useMe()
+  const online = useOnline()
+  const differs = time_zone !== deviceTimeZone()
+
+  useEffect(() => {
+    if (!online || !differs) return
+    void Promise.allSettled([savePreferences({ time_zone: deviceTimeZone() })])
+  }, [online, differs])
+}

@@ -1,0 +1,57 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native"
+import { useAtomValue } from "jotai"
+import { useEffect, useState, type ReactElement } from "react"
+import { pendingPathAtom, setPendingPath } from "@/lib/links/pendingPath"
+import { usePalette } from "@/lib/palette"
+import { joinFacts, t } from "@/lib/text"
+import { FIRST_SCREEN, linkingFor, stateFromPath, type Stage } from "./linking"
+import { MemberServices } from "./MemberServices"
+import { RootStack } from "./RootStack"
+import type { Routes } from "./routes"
+
+type NavigationProps = { stage: Stage; fromLaunch: boolean }
+
+export function Navigation({
+  stage,
+  fromLaunch,
+}: NavigationProps): ReactElement {
+  const container = useNavigationContainerRef<Routes>()
+  const [ready, setReady] = useState(false)
+  const pendingPath = useAtomValue(pendingPathAtom)
+  const palette = usePalette()
+
+  useEffect(() => {
+    if (!ready || stage !== "member" || pendingPath === null) return
+    setPendingPath(null)
+    const state = stateFromPath(pendingPath, stage)
+    if (state) container.resetRoot(state)
+  }, [container, ready, stage, pendingPath])
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linkingFor(stage)}
+      // The link that launched the app belongs to the session it launched in.
+      initialState={
+        fromLaunch ? undefined : { routes: [{ name: FIRST_SCREEN[stage] }] }
+      }
+      onReady={() => setReady(true)}
+      documentTitle={{
+        formatter: options => joinFacts(options?.title, t("app.name")),
+      }}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: palette.page },
+      }}
+    >
+      <RootStack stage={stage} />
+      {stage === "member" && (
+        <MemberServices currentRoute={() => container.getCurrentRoute()} />
+      )}
+    </NavigationContainer>
+  )
+}

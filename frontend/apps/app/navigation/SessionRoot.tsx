@@ -1,0 +1,81 @@
+import { useIsRestoring, useQuery } from "@tanstack/react-query"
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
+import { useState, type ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { OfflineBanner } from "@/components/layout/OfflineBanner"
+import { QuestionDialog } from "@/components/layout/QuestionDialog"
+import { Pending } from "@/components/states/Pending"
+import { useOnline } from "@/lib/api/connection"
+import { createQueryClient } from "@/lib/api/queryClient"
+import { signOut } from "@/lib/auth/api"
+import type { SavedSession } from "@/lib/auth/state"
+import { feedOptions } from "@/lib/feed/api"
+import { cacheOptionsFor } from "@/lib/storage/cache"
+import { t } from "@/lib/text"
+import { MeContext, meOptions } from "@/lib/users/me"
+import { Navigation } from "./Navigation"
+
+type MemberGateProps = { fromLaunch: boolean }
+
+function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
+  const { data: me, error, refetch } = useQuery(meOptions)
+  const stuck = !useOnline() || error !== null
+  if (useIsRestoring()) return null
+
+  if (!me) {
+    return (
+      <View className="flex-1 justify-center">
+        <OfflineBanner withHint />
+        <Pending error={error} retry={refetch} />
+        {stuck && (
+          <Button
+            variant="plain"
+            label={t("settings.signOut")}
+            onPress={signOut}
+          />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <MeContext value={me}>
+      <Navigation
+        stage={me.profile_complete ? "member" : "setup"}
+        fromLaunch={fromLaunch}
+      />
+    </MeContext>
+  )
+}
+
+type SessionRootProps = { session: SavedSession | null; fromLaunch: boolean }
+
+/** Mounted afresh for each session, so that nothing of one reaches the next. */
+export function SessionRoot({
+  session,
+  fromLaunch,
+}: SessionRootProps): ReactElement {
+  const [client] = useState(createQueryClient)
+  const [cache] = useState(() => cacheOptionsFor(session))
+
+  // Asked for beside the member, and not after.
+  function prefetchFeed(): void {
+    if (session) void client.prefetchInfiniteQuery(feedOptions)
+  }
+
+  return (
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={cache}
+      onSuccess={prefetchFeed}
+    >
+      {session ? (
+        <MemberGate fromLaunch={fromLaunch} />
+      ) : (
+        <Navigation stage="signedOut" fromLaunch={fromLaunch} />
+      )}
+      <QuestionDialog />
+    </PersistQueryClientProvider>
+  )
+}

@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/base/Icon"
+import {
+  CalendarIcon,
+  NewspaperIcon,
+  SearchIcon,
+  UserIcon,
+} from "@/components/base/icons"
+import { Tappable } from "@/components/base/Tappable"
+import { Words } from "@/components/base/Words"
+import { t } from "@/lib/text"
+import { useMe } from "@/lib/users/me"
+import type { TabRoutes } from "./routes"
+
+const ICONS = {
+  Feed: NewspaperIcon,
+  Search: SearchIcon,
+  Meetings: CalendarIcon,
+  Profile: UserIcon,
+}
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { badge } = useMe()
+  return (
+    <View
+      role="tablist"
+      aria-label={t("nav.tabs")}
+      className="flex-row border-t border-line bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes
+        const label = t(`tab.${name}`)
+        const count = name === "Meetings" ? badge : 0
+        const tone = index === state.index ? "ink" : "quiet-ink"
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={index === state.index}
+            aria-label={count > 0 ? t("nav.withNews", { label, count }) : label}
+            onPress={() => navigation.navigate(name)}
+            className="min-h-15 grow items-center justify-center gap-1 py-1.5"
+          >
+            <View>
+              <Icon icon={ICONS[name]} tone={tone} size={22} />
+              {count > 0 && (
+                <View className="absolute -top-1.5 left-3.5 min-w-4 items-center rounded-full bg-danger px-1">
+                  <Words
+                    variant="tab"
+                    tone="main-ink"
+                    maxFontSizeMultiplier={1.3}
+                    className="web:whitespace-nowrap"
+                  >
+                    {count}
+                  </Words>
+                </View>
+              )}
+            </View>
+            <Words variant="tab" tone={tone} maxFontSizeMultiplier={1.6}>
+              {label}
+            </Words>
+          </Tappable>
+        )
+      })}
+    </View>
+  )
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { CrashGuard } from "@/components/layout/CrashGuard"
+import { FeedScreen } from "@/screens/FeedScreen"
+import { MeetingsScreen } from "@/screens/MeetingsScreen"
+import { ProfileScreen } from "@/screens/ProfileScreen"
+import { SearchScreen } from "@/screens/SearchScreen"
+import type { TabRoutes } from "./routes"
+import { TabBar } from "./TabBar"
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Meetings" component={MeetingsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,90 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfigMap,
+} from "@react-navigation/native"
+import { createURL } from "expo-linking"
+import { APP_SCHEME } from "@/lib/links/appScheme"
+import { setPendingPath } from "@/lib/links/pendingPath"
+import type { Routes } from "./routes"
+
+export type Stage = "signedOut" | "setup" | "member"
+
+export const FIRST_SCREEN = {
+  signedOut: "SignIn",
+  setup: "ProfileSetup",
+  member: "Tabs",
+} as const
+
+const WEB_BASE = "/app"
+
+const ENTRY_PATHS = {
+  SignIn: "welcome",
+  SignUp: "sign-up",
+  ForgotPassword: "forgot-password",
+  CheckMail: "check-mail",
+  SignInLink: "sign-in",
+  ConfirmLink: "confirm",
+  ProfileSetup: "setup",
+}
+
+const screens: PathConfigMap<Routes> = {
+  ...ENTRY_PATHS,
+  Tabs: {
+    screens: {
+      Feed: "",
+      Search: "search",
+      Meetings: "meetings",
+      Profile: "profile",
+    },
+  },
+  AddressLink: "address",
+  InvitationLink: "invitation",
+  User: "users/:id",
+  RequestMeeting: "users/:userId/request",
+  ThankMember: "users/:userId/thank",
+  EditProfile: "profile/edit",
+  Groups: "groups",
+  AddAddress: "groups/add-address",
+  Meeting: "meetings/:id",
+  ProposeTimes: "meetings/:id/times",
+  ChangePlace: "meetings/:id/place",
+  MyNotes: "notes",
+  ThankContact: "notes/contact",
+  ContactNote: "notes/contact/write",
+  MyQueries: "queries",
+  NewQuery: "queries/new",
+  Query: "queries/:id",
+  Introduce: "introduce",
+  Settings: "settings",
+  ChangePassword: "settings/password",
+}
+
+type LinkState = ReturnType<typeof getStateFromPath<Routes>>
+
+/** The linked screen, over the stage's first so that Back leads somewhere. */
+export function stateFromPath(path: string, stage: Stage): LinkState {
+  return getStateFromPath<Routes>(path, {
+    screens,
+    initialRouteName: FIRST_SCREEN[stage],
+  })
+}
+
+export function linkingFor(stage: Stage): LinkingOptions<Routes> {
+  return {
+    prefixes: [APP_SCHEME, createURL("")],
+    config: { screens },
+    getPathFromState: (state, config) =>
+      WEB_BASE + getPathFromState(state, config),
+
+    getStateFromPath(fullPath): LinkState {
+      const path = fullPath.replace(new RegExp(`^(${WEB_BASE})?/?`), "")
+      const state = stateFromPath(path, stage)
+      const target = state?.routes.at(-1)?.name
+      if (!target || target in ENTRY_PATHS || stage === "member") return state
+      if (path !== "") setPendingPath(path)
+      return undefined
+    },
+  }
+}

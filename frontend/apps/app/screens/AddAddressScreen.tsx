@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native"
+import { addressInputSchema } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { Words } from "@/components/base/Words"
+import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { requestMail } from "@/lib/auth/api"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { t } from "@/lib/text"
+import type { RouteProps } from "@/navigation/routes"
+
+export function AddAddressScreen({
+  route,
+}: RouteProps<"AddAddress">): ReactElement {
+  const navigation = useNavigation()
+  const domain = route.params?.domain
+  const form = useSchemaForm({
+    schema: addressInputSchema,
+    defaults: { email: "" },
+    send: ({ email }) => requestMail({ kind: "address", email }),
+    onDone: () => navigation.navigate("CheckMail"),
+  })
+
+  return (
+    <FormScreen
+      title={t("address.title")}
+      form={form}
+      submitLabel={t("form.sendLink")}
+    >
+      <Words>{t("address.why")}</Words>
+      <TextField
+        {...ADDRESS_INPUT}
+        control={form.control}
+        name="email"
+        label={t("form.email")}
+        hint={domain && t("address.onDomain", { domain })}
+        autoComplete="email"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,43 @@
+import type { Meeting } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { ModeField } from "@/components/meetings/ModeField"
+import { PlaceField } from "@/components/meetings/PlaceField"
+import { Loaded } from "@/components/states/Loaded"
+import { useMeeting } from "@/lib/meetings/api"
+import { placeFormSchema } from "@/lib/meetings/forms"
+import { useChangeForm } from "@/lib/meetings/useChangeForm"
+import { t } from "@/lib/text"
+import type { RouteProps } from "@/navigation/routes"
+
+type PlaceFormProps = { meeting: Meeting }
+
+function PlaceForm({ meeting }: PlaceFormProps): ReactElement {
+  const form = useChangeForm(meeting.id, placeFormSchema, {
+    mode: meeting.mode,
+    place_or_link: meeting.place_or_link ?? "",
+  })
+  return (
+    <FormScreen
+      title={t("thread.changePlace")}
+      form={form}
+      submitLabel={t("form.save")}
+    >
+      <ModeField control={form.control} name="mode" />
+      <PlaceField control={form.control} name="place_or_link" modeName="mode" />
+    </FormScreen>
+  )
+}
+
+export function ChangePlaceScreen({
+  route,
+}: RouteProps<"ChangePlace">): ReactElement {
+  return (
+    <Loaded
+      detail={useMeeting(route.params.id)}
+      title={t("thread.changePlace")}
+    >
+      {meeting => <PlaceForm meeting={meeting} />}
+    </Loaded>
+  )
+}

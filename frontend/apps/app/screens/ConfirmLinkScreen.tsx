@@ -1,0 +1,39 @@
+import { signInSchema } from "@skilled-people/shared"
+import { useAtomValue } from "jotai"
+import type { ReactElement } from "react"
+import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
+import { TextField, VERBATIM } from "@/components/form/TextField"
+import { signInByLink } from "@/lib/auth/api"
+import { awaitedMailAtom } from "@/lib/auth/state"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { t } from "@/lib/text"
+import type { RouteProps } from "@/navigation/routes"
+
+const passwordSchema = signInSchema.pick({ password: true })
+
+export function ConfirmLinkScreen({
+  route,
+}: RouteProps<"ConfirmLink">): ReactElement {
+  const token = route.params?.token ?? ""
+  const mail = useAtomValue(awaitedMailAtom)
+  const form = useSchemaForm({
+    schema: passwordSchema,
+    defaults: { password: mail?.kind === "confirm" ? mail.password : "" },
+    send: ({ password }) => signInByLink({ token, password }),
+  })
+
+  return (
+    <MailLinkScreen kind="confirm" token={token} form={form}>
+      <TextField
+        {...VERBATIM}
+        secureTextEntry
+        control={form.control}
+        name="password"
+        label={t("signIn.password")}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+    </MailLinkScreen>
+  )
+}

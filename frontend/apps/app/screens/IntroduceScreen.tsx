@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native"
+import { introInputSchema, LENGTHS } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { TextField } from "@/components/form/TextField"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { ConnectionField } from "@/components/people/ConnectionField"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { introduce } from "@/lib/intros/api"
+import { t } from "@/lib/text"
+import type { RouteProps } from "@/navigation/routes"
+
+export function IntroduceScreen({
+  route,
+}: RouteProps<"Introduce">): ReactElement {
+  const navigation = useNavigation()
+  const helperId = route.params?.helperId ?? ""
+  const form = useSchemaForm({
+    schema: introInputSchema,
+    defaults: { receiver_id: "", helper_id: helperId, message: "" },
+    draft: `introduction ${helperId}`,
+    send: (intro, id) => introduce({ ...intro, id }),
+    onDone: () =>
+      navigation.navigate(
+        "Tabs",
+        { screen: "Meetings", params: { segment: "introductions" } },
+        { pop: true }
+      ),
+  })
+  const { control } = form
+  const people = useWatch({ control, name: ["receiver_id", "helper_id"] })
+
+  return (
+    <FormScreen
+      title={t("intro.title")}
+      form={form}
+      submitLabel={t("intro.send")}
+      blockedBy={people.includes("") ? t("intro.pickBoth") : undefined}
+    >
+      <ConnectionField
+        control={control}
+        name="receiver_id"
+        label={t("intro.receiver")}
+        searchLabel={t("intro.findReceiver")}
+      />
+      <ConnectionField
+        control={control}
+        name="helper_id"
+        label={t("intro.helper")}
+        searchLabel={t("intro.findHelper")}
+      />
+      <TextField
+        control={control}
+        name="message"
+        label={t("chat.message")}
+        paragraph={LENGTHS.introMessage}
+        hint={t("intro.hint")}
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
+import { Button } from "@/components/base/Button"
+import { hasCode } from "@/lib/api/errors"
+import { useWrite } from "@/lib/api/write"
+import { claimNote } from "@/lib/notes/api"
+import { celebrateClaim } from "@/lib/notes/celebrate"
+import { t } from "@/lib/text"
+import type { RouteProps } from "@/navigation/routes"
+
+export function InvitationLinkScreen({
+  route,
+}: RouteProps<"InvitationLink">): ReactElement {
+  const navigation = useNavigation()
+  const token = route.params?.token ?? ""
+  const { run, ...progress } = useWrite(() => claimNote({ token }), {
+    onDone(): void {
+      celebrateClaim()
+      navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
+    },
+  })
+  return (
+    <MailLinkScreen
+      kind="invitation"
+      token={token}
+      form={{ submit: run, ...progress }}
+    >
+      {hasCode(progress.error, "forbidden") && (
+        <Button
+          label={t("address.title")}
+          onPress={() => navigation.navigate("AddAddress")}
+        />
+      )}
+    </MailLinkScreen>
+  )
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native"
+import { useState, type ReactElement } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { Screen } from "@/components/layout/Screen"
+import { NoteBoxes } from "@/components/notes/NoteBoxes"
+import { NoteCard } from "@/components/notes/NoteCard"
+import { SentNote } from "@/components/notes/SentNote"
+import { WaitingNotes } from "@/components/notes/WaitingNotes"
+import { EmptyState } from "@/components/states/EmptyState"
+import { idOf, PagedList } from "@/components/states/PagedList"
+import { useOwnNotes, type NoteBox } from "@/lib/notes/api"
+import { t } from "@/lib/text"
+import { useMe } from "@/lib/users/me"
+import type { RouteProps } from "@/navigation/routes"
+
+export function MyNotesScreen({ route }: RouteProps<"MyNotes">): ReactElement {
+  const navigation = useNavigation()
+  const me = useMe()
+  const [box, setBox] = useState<NoteBox>(
+    route.params?.box === "sent" ? "sent" : "received"
+  )
+  const notes = useOwnNotes(box)
+
+  return (
+    <Screen title={t("notes.mine")}>
+      <View className="border-b border-line p-4">
+        <NoteBoxes box={box} onChange={setBox} />
+      </View>
+      <PagedList
+        key={box}
+        list={notes}
+        header={box === "received" ? <WaitingNotes /> : undefined}
+        keyOf={idOf}
+        row={note =>
+          box === "sent" ? (
+            // The key stops a recycled row from showing another note's error.
+            <SentNote key={note.id} note={note} />
+          ) : (
+            <NoteCard note={note} onProfileOf={me.id} />
+          )
+        }
+        empty={
+          <EmptyState text={t(`noNotes.${box}`)} hint={t(`noNotesHint.${box}`)}>
+            {box === "sent" && (
+              <Button
+                label={t("contact.title")}
+                onPress={() => navigation.navigate("ThankContact")}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react"
+import { Screen } from "@/components/layout/Screen"
+import { NewQueryButton } from "@/components/queries/NewQueryButton"
+import { QueryCard } from "@/components/queries/QueryCard"
+import { EmptyState } from "@/components/states/EmptyState"
+import { idOf, PagedList } from "@/components/states/PagedList"
+import { useOwnQueries } from "@/lib/queries/api"
+import { t } from "@/lib/text"
+
+export function MyQueriesScreen(): ReactElement {
+  return (
+    <Screen title={t("query.mine")} action={<NewQueryButton />}>
+      <PagedList
+        list={useOwnQueries()}
+        keyOf={idOf}
+        row={query => <QueryCard query={query} />}
+        empty={<EmptyState text={t("query.none")} hint={t("query.noneHint")} />}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,50 @@
+import type { Meeting } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { TimesField } from "@/components/meetings/TimesField"
+import { Loaded } from "@/components/states/Loaded"
+import { useMeeting } from "@/lib/meetings/api"
+import { timesFormSchema } from "@/lib/meetings/forms"
+import { timesAhead } from "@/lib/meetings/stage"
+import { useChangeForm } from "@/lib/meetings/useChangeForm"
+import { t } from "@/lib/text"
+import { suggestTime } from "@/lib/time/calendar"
+import { useNow } from "@/lib/time/useNow"
+import { shortName } from "@/lib/users/names"
+import type { RouteProps } from "@/navigation/routes"
+
+type TimesFormProps = { meeting: Meeting; now: number }
+
+function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
+  const name = shortName(meeting.helper)
+  const ahead = timesAhead(meeting, now)
+  const form = useChangeForm(meeting.id, timesFormSchema, {
+    proposed_times: ahead.length > 0 ? ahead : [suggestTime([])],
+  })
+  return (
+    <FormScreen
+      title={t("thread.proposeTimes")}
+      form={form}
+      submitLabel={t("times.send")}
+      footnote={t("thread.willBeTold", { name })}
+    >
+      <TimesField
+        control={form.control}
+        name="proposed_times"
+        other={{ name, timeZone: meeting.other_time_zone }}
+      />
+    </FormScreen>
+  )
+}
+
+export function ProposeTimesScreen({
+  route,
+}: RouteProps<"ProposeTimes">): ReactElement {
+  const detail = useMeeting(route.params.id)
+  const now = Math.max(useNow(), detail.dataUpdatedAt)
+  return (
+    <Loaded detail={detail} title={t("thread.proposeTimes")}>
+      {meeting => <TimesForm meeting={meeting} now={now} />}
+    </Loaded>
+  )
+}

@@ -1,0 +1,99 @@
+import { StackActions, useNavigation } from "@react-navigation/native"
+import { LENGTHS, modeField, type Profile } from "@skilled-people/shared"
+import type { ReactElement } from "react"
+import { TextField } from "@/components/form/TextField"
+import { FormScreen } from "@/components/layout/FormScreen"
+import { ModeField } from "@/components/meetings/ModeField"
+import { PlaceField } from "@/components/meetings/PlaceField"
+import { TimesField } from "@/components/meetings/TimesField"
+import { PersonLine } from "@/components/people/PersonLine"
+import { Loaded } from "@/components/states/Loaded"
+import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { requestMeeting, useKeepMeeting } from "@/lib/meetings/api"
+import { requestFormSchema } from "@/lib/meetings/forms"
+import { t } from "@/lib/text"
+import { suggestTime } from "@/lib/time/calendar"
+import { sharedGroupName, useProfile } from "@/lib/users/api"
+import { shortName } from "@/lib/users/names"
+import type { RouteProps, Routes } from "@/navigation/routes"
+
+type RequestFormProps = Routes["RequestMeeting"] & { helper: Profile }
+
+function RequestForm({
+  helper,
+  offerId,
+  mode,
+  topic,
+}: RequestFormProps): ReactElement {
+  const navigation = useNavigation()
+  const keepMeeting = useKeepMeeting()
+  const name = shortName(helper)
+  const group = sharedGroupName(helper)
+  const form = useSchemaForm({
+    schema: requestFormSchema,
+    defaults: {
+      mode: modeField.catch("online").parse(mode),
+      proposed_times: [suggestTime([])],
+      place_or_link: "",
+      message: topic ? t("request.afterOffer", { topic }) : "",
+    },
+    draft: `request ${offerId ?? helper.id}`,
+    send: (request, id) =>
+      requestMeeting({
+        ...request,
+        id,
+        helper_id: helper.id,
+        offer_id: offerId,
+      }),
+    onDone(meeting): void {
+      keepMeeting(meeting)
+      navigation.dispatch(StackActions.replace("Meeting", { id: meeting.id }))
+    },
+  })
+  const { control } = form
+
+  return (
+    <FormScreen
+      title={t("request.title")}
+      form={form}
+      submitLabel={t("request.send")}
+      blockedBy={
+        offerId || helper.can_request ? undefined : t("profile.noSharedGroup")
+      }
+    >
+      <PersonLine
+        person={helper}
+        detail={
+          offerId
+            ? t("request.offered")
+            : group && t("request.bothIn", { group })
+        }
+      />
+      <ModeField control={control} name="mode" />
+      <TimesField
+        control={control}
+        name="proposed_times"
+        other={{ name, timeZone: helper.time_zone }}
+      />
+      <PlaceField control={control} name="place_or_link" modeName="mode" />
+      <TextField
+        control={control}
+        name="message"
+        label={t("chat.message")}
+        paragraph={LENGTHS.requestMessage}
+        placeholder={t("request.messageExample")}
+        hint={t("request.private", { name })}
+      />
+    </FormScreen>
+  )
+}
+
+export function RequestMeetingScreen({
+  route: { params },
+}: RouteProps<"RequestMeeting">): ReactElement {
+  return (
+    <Loaded detail={useProfile(params.userId)} title={t("request.title")}>
+      {helper => <RequestForm {...params} helper={helper} />}
+    </Loaded>
+  )
+}

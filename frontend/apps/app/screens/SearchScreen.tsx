@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from "react"
+import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
+import { Screen } from "@/components/layout/Screen"
+import { SearchBar } from "@/components/people/SearchBar"
+import { SearchResult } from "@/components/people/SearchResult"
+import { EmptyState } from "@/components/states/EmptyState"
+import { idOf, PagedList } from "@/components/states/PagedList"
+import { t } from "@/lib/text"
+import { useSearch } from "@/lib/users/api"
+
+export function SearchScreen(): ReactElement {
+  const [filters, setFilters] = useState({
+    q: "",
+    skill: "",
+    group: "",
+    city: "",
+  })
+  const people = useSearch(filters)
+  return (
+    <Screen title={t("tab.Search")}>
+      <KeyboardFrame>
+        <SearchBar filters={filters} onChange={setFilters} />
+        <PagedList
+          list={people}
+          keyOf={idOf}
+          row={profile => <SearchResult profile={profile} />}
+          empty={
+            <EmptyState text={t("search.empty")} hint={t("search.emptyHint")} />
+          }
+        />
+      </KeyboardFrame>
+    </Screen>
+  )
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from "@react-navigation/native"
+import { useQuery } from "@tanstack/react-query"
+import type { ReactElement } from "react"
+import { Linking, ScrollView, View } from "react-native"
+import {
+  BellIcon,
+  KeyRoundIcon,
+  LogOutIcon,
+  MailIcon,
+  TrashIcon,
+} from "@/components/base/icons"
+import { MenuRow } from "@/components/base/MenuRow"
+import { Notice } from "@/components/base/Notice"
+import { Problem } from "@/components/base/Problem"
+import { SwitchRow } from "@/components/base/SwitchRow"
+import { Caption, Heading, Words } from "@/components/base/Words"
+import { Screen } from "@/components/layout/Screen"
+import { useOnline } from "@/lib/api/connection"
+import { useWrite } from "@/lib/api/write"
+import { deleteAccount, useServerConfig } from "@/lib/auth/api"
+import { askToSignOut } from "@/lib/auth/askToSignOut"
+import { ask } from "@/lib/feedback/question"
+import { alertsAllowed } from "@/lib/platform/alerts"
+import { t } from "@/lib/text"
+import { savePreferences, useKeepMe, useMe } from "@/lib/users/me"
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation()
+  const me = useMe()
+  const online = useOnline()
+  const isDemo = useServerConfig()?.stand_in
+  const alerts = useQuery({
+    queryKey: ["alerts"],
+    queryFn: alertsAllowed,
+    networkMode: "always",
+  })
+  const remove = useWrite(deleteAccount)
+  const setMail = useWrite(
+    (on: boolean) => savePreferences({ email_notifications: on }),
+    { onDone: useKeepMe() }
+  )
+
+  function askToDelete(): void {
+    ask({
+      title: t("settings.deleteTitle"),
+      body: t("settings.deleteBody"),
+      yes: t("settings.deleteYes"),
+      no: t("settings.keepAccount"),
+      onYes: () => remove.run(),
+    })
+  }
+
+  return (
+    <Screen title={t("settings.title")}>
+      <ScrollView>
+        <View className="gap-1 border-b border-line p-4">
+          <Heading tone="quiet-ink">{t("settings.notifications")}</Heading>
+          <SwitchRow
+            label={t("settings.mail")}
+            on={me.email_notifications}
+            write={setMail}
+          />
+          <Caption>{t("settings.mailHint")}</Caption>
+          {alerts.data === false && (
+            <>
+              <MenuRow
+                icon={BellIcon}
+                label={t("settings.allowAlerts")}
+                onPress={Linking.openSettings}
+              />
+              <Caption>{t("settings.alertsOff")}</Caption>
+            </>
+          )}
+        </View>
+        <View className="gap-1 border-b border-line p-4 pb-2">
+          <Heading tone="quiet-ink" className="pb-2">
+            {t("settings.account")}
+          </Heading>
+          <Words>{t("settings.signedInAs", { email: me.email })}</Words>
+          {me.addresses
+            .filter(email => email !== me.email)
+            .map(email => (
+              <Caption key={email}>
+                {t("settings.alsoConfirmed", { email })}
+              </Caption>
+            ))}
+          <View>
+            <MenuRow
+              icon={MailIcon}
+              label={t("address.title")}
+              onPress={() => navigation.navigate("AddAddress")}
+            />
+            <MenuRow
+              icon={KeyRoundIcon}
+              label={t("passwordTitle.change")}
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
+            <MenuRow
+              icon={LogOutIcon}
+              label={t("settings.signOut")}
+              onPress={askToSignOut}
+            />
+          </View>
+        </View>
+        <View className="gap-2 px-4 py-2">
+          <MenuRow
+            danger
+            icon={TrashIcon}
+            label={t("settings.delete")}
+            disabled={!online || remove.busy}
+            onPress={askToDelete}
+          />
+          <Problem message={remove.error?.message} />
+          {isDemo && <Notice title={t("demo.title")} />}
+        </View>
+      </ScrollView>
+    </Screen>
+  )
+}

@@ -1,0 +1,186 @@
+/** @jest-environment ./test/demoEnvironment.js */
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { screen, waitFor } from "@testing-library/react-native"
+import * as ImagePicker from "expo-image-picker"
+import * as Location from "expo-location"
+import * as SecureStore from "expo-secure-store"
+import { checkNotifications } from "react-native-permissions"
+import sharp from "sharp"
+import {
+  answerAlert,
+  launch,
+  mailedLink,
+  openSettings,
+  otherPhone,
+  see,
+  signInAs,
+  tap,
+  type,
+} from "./phone"
+
+async function stored() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+  return entries.join()
+}
+
+async function editProfileAs(name: string) {
+  launch()
+  await signInAs(name)
+  await tap("Profile", "tab")
+  await tap("Edit profile")
+}
+
+test("a token store that throws gives the sign-in screen", async () => {
+  launch()
+  await signInAs("Lena Brandt")
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockRejectedValueOnce(new Error("Could not decrypt"))
+  launch()
+  expect(
+    await screen.findByRole("button", { name: "Sign in" })
+  ).toBeOnTheScreen()
+})
+
+test("a link opened while signed out lands after sign-up and profile setup", async () => {
+  const tomas = await otherPhone("tomas@kestrel.example")
+  const [query] = (await tomas.get("/queries")).data.items
+
+  launch(`skilledpeople://queries/${query.id}`)
+  await see("Sign in first")
+  await tap("Create an account")
+  await type("E-mail address", " Mia.Roth@Harbor.Example ")
+  await type("Password", "a made-up password")
+  await tap("Sign up")
+  await see(/We sent a link to mia\.roth@harbor\.example/)
+  await type(
+    "Link from the mail",
+    `Confirm here: <${await mailedLink("confirm")}>.`
+  )
+  await tap("Open link")
+  await tap("Continue")
+  await type("Name", "Mia Roth")
+  await type("Skills", "C++")
+  await tap("Save")
+  await screen.findByRole("button", { name: "Offer help" })
+  await see(query.title)
+})
+
+test("with location denied, the city is typed by hand", async () => {
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValue({ granted: false } as never)
+  await editProfileAs("Lena Brandt")
+  await tap("Use my location")
+  await see(/Type your city instead/)
+  await type("City", "Leipzig")
+  await tap("Save")
+  await see(/· Leipzig/)
+})
+
+test("with location allowed, the city is filled in, and leaving asks first", async () => {
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValue({ granted: true } as never)
+  jest
+    .mocked(Location.getCurrentPositionAsync)
+    .mockResolvedValue({ coords: {} } as never)
+  jest
+    .mocked(Location.reverseGeocodeAsync)
+    .mockResolvedValue([{ city: "Oakland" }] as never)
+  await editProfileAs("Maya Okafor")
+  await tap("Use my location")
+  await screen.findByDisplayValue("Oakland")
+  await tap("Back")
+  await answerAlert("Discard")
+  await see(/· San Francisco/)
+})
+
+test("with photos denied, the old photo stays and the profile still saves", async () => {
+  const jpeg = await sharp({
+    create: { width: 8, height: 8, channels: 3, background: "teal" },
+  })
+    .jpeg()
+    .toBuffer()
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValueOnce({
+      assets: [{ base64: jpeg.toString("base64") }],
+    } as never)
+    .mockRejectedValueOnce(new Error("User rejected permissions"))
+  await editProfileAs("Daniel Kovács")
+  await tap("Add a photo")
+  await tap("Change photo")
+  await see(/That could not be opened/)
+  expect(screen.getByRole("button", { name: "Remove photo" })).toBeOnTheScreen()
+  await type("Headline", "Head of sales")
+  await tap("Save")
+  await see(/Head of sales/)
+})
+
+test.each([
+  { status: "granted", email: "sofia@northfield.example", alerts: 1 },
+  { status: "blocked", email: "jun@harbor.example", alerts: 0 },
+] as const)(
+  "with notifications $status, the badge counts a new request",
+  async ({ status, email, alerts }) => {
+    jest.mocked(checkNotifications).mockResolvedValue({ status, settings: {} })
+    const { data: maya } = await (
+      await otherPhone("maya@northfield.example")
+    ).get("/me")
+    const asker = await otherPhone(email)
+    launch()
+    await signInAs("Maya Okafor")
+    await see(/thanked/)
+
+    await asker.post("/meetings", {
+      helper_id: maya.id,
+      mode: "phone",
+      proposed_times: [new Date(Date.now() + 86_400_000)],
+      message: "Could you spare a moment?",
+    })
+    await screen.findByRole("tab", { name: `Meetings, ${maya.badge + 1} new` })
+    await waitFor(() =>
+      expect(
+        screen.queryAllByText(/^New request/, { includeHiddenElements: true })
+      ).toHaveLength(alerts)
+    )
+    await openSettings()
+    await waitFor(() =>
+      expect(screen.queryAllByText(/^Alerts are off/)).toHaveLength(1 - alerts)
+    )
+  }
+)
+
+test("signing out wipes the cache and the drafts", async () => {
+  launch()
+  await signInAs("Lena Brandt")
+  await tap("New query")
+  await type("Title", "A private half-thought")
+  await tap("Back")
+  await waitFor(async () => expect(await stored()).toContain("lena@harbor"))
+  expect(await stored()).toContain("half-thought")
+
+  await openSettings()
+  await tap("Sign out")
+  await answerAlert("Sign out")
+  await screen.findByRole("button", { name: "Sign in" })
+  // Longer than the cache's delay in saving, so that a late write would show.
+  await waitFor(() => new Promise(resolve => setTimeout(resolve, 1500)))
+  expect(await stored()).not.toMatch(/lena@harbor|half-thought/)
+})
+
+// Last, since it stops the server.
+test("with the server gone, a cold start shows the cached feed and disables writes", async () => {
+  const note = /Thanks for the coffee/
+  launch()
+  await signInAs("Lena Brandt")
+  await waitFor(async () => expect(await stored()).toMatch(note))
+  await demoServer.stop()
+
+  launch()
+  await see("Offline")
+  await see("Reconnect to continue.")
+  await see(note)
+  expect(screen.getByRole("button", { name: "New query" })).toBeDisabled()
+})
