@@ -56,7 +56,7 @@ export function TabBar({
                     variant="tab"
                     tone="main-ink"
                     maxFontSizeMultiplier={1.3}
-                    className="web:whitespace-nowrap"
+                    className="web:text-[11px]/[16px] web:whitespace-nowrap"
                   >
                     {count}
                   </Words>

@@ -9,20 +9,21 @@ import { loadDrafts } from "@/lib/storage/drafts"
 import { MeContext } from "@/lib/users/me"
 import { createLocalChat } from "./localChat"
 
-jest.mock("@/lib/chat/socketChat")
-jest.mock("@/lib/api/client")
+jest.mock("@/lib/chat/socketChat", () => ({ connectChat: jest.fn() }))
+jest.mock("@/lib/api/client", () => ({
+  ...jest.requireActual("@/lib/api/client"),
+  get: jest.fn(),
+}))
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }))
 
 async function openThread() {
   const chat = createLocalChat("me")
   chat.store("maya", "line 1")
   jest.mocked(connectChat).mockImplementation(chat.connect)
-  jest
-    .mocked(get)
-    .mockImplementation(async () => ({
-      items: [...chat.stored].reverse(),
-      next: null,
-    }))
+  jest.mocked(get).mockImplementation(async () => ({
+    items: [...chat.stored].reverse(),
+    next: null,
+  }))
   await loadDrafts(null)
   render(
     <QueryClientProvider client={createQueryClient()}>

@@ -176,6 +176,7 @@ test("with the server gone, a cold start shows the cached feed and disables writ
   launch()
   await signInAs("Lena Brandt")
   await waitFor(async () => expect(await stored()).toMatch(note))
+  await waitFor(async () => expect(await stored()).toContain("lena@harbor"))
   await demoServer.stop()
 
   launch()

@@ -20,6 +20,11 @@ declare global {
   var demoServer: { origin: string; output(): string; stop(): Promise<void> }
 }
 
+// The server answers when it likes, so its updates cannot be wrapped in act().
+beforeAll(
+  () => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+)
+
 const alert = jest.spyOn(Alert, "alert")
 
 beforeEach(async () => {

@@ -1,6 +1,7 @@
 // Stands in for the native modules, which need a phone.
 import { configure } from "@testing-library/react-native"
 import "react-native-gesture-handler/jestSetup"
+import WebSocket from "ws"
 
 configure({ asyncUtilTimeout: 20_000 })
 
@@ -13,7 +14,14 @@ Object.defineProperty(globalThis.crypto, "randomUUID", {
   configurable: true,
 })
 
-Object.assign(globalThis, { WebSocket: jest.requireActual("ws") })
+// Unlike a phone's socket, Node's throws an error that nobody listens for.
+class PhoneSocket extends WebSocket {
+  constructor(url: string, protocols: string[]) {
+    super(url, protocols)
+    this.on("error", () => {})
+  }
+}
+Object.assign(globalThis, { WebSocket: PhoneSocket })
 
 jest.mock("uniwind", () => ({
   useCSSVariable: (names: string[]) => names.map(() => "#000000"),

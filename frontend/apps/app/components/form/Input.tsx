@@ -19,7 +19,7 @@ export function Input({
       textAlignVertical={props.multiline ? "top" : "center"}
       className={clsx(
         "min-w-0 rounded-md border bg-page px-3.5 py-3 font-regular text-body text-ink",
-        props.multiline && "web:field-sizing-content",
+        props.multiline && "web:field-sizing-content web:resize-none",
         invalid ? "border-danger" : "border-line",
         className ?? "min-h-12"
       )}

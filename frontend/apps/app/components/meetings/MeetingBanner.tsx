@@ -40,79 +40,84 @@ export function MeetingBanner({
     scheduled_at && meeting.source !== "past" ? [scheduled_at] : []
 
   return (
-    <ScrollView
-      className="max-h-[60%] shrink-0 grow-0 border-b border-line"
-      contentContainerClassName="gap-2.5 p-4"
-      keyboardShouldPersistTaps="handled"
-    >
-      <View
-        aria-live="polite"
-        className="flex-row flex-wrap items-center gap-x-2 gap-y-1"
+    <View className="max-h-[60%] border-b border-line">
+      <ScrollView
+        contentContainerClassName="gap-2.5 p-4"
+        keyboardShouldPersistTaps="handled"
       >
-        <View className="grow basis-[10rem]">
-          <Heading variant="strong">
-            {t(`stageTitle.${stage}`, { name })}
-          </Heading>
-          <Caption>
-            {meeting.source === "past"
-              ? t("meetings.past")
-              : joinFacts(t(`mode.${meeting.mode}`), meeting.shared_group)}
-          </Caption>
+        <View
+          aria-live="polite"
+          className="flex-row flex-wrap items-center gap-x-2 gap-y-1"
+        >
+          <View className="max-w-full grow basis-[10rem]">
+            <Heading variant="strong">
+              {t(`stageTitle.${stage}`, { name })}
+            </Heading>
+            <Caption>
+              {meeting.source === "past"
+                ? t("meetings.past")
+                : joinFacts(t(`mode.${meeting.mode}`), meeting.shared_group)}
+            </Caption>
+          </View>
+          <StatusTag status={status} />
         </View>
-        <StatusTag status={status} />
-      </View>
-      {(isLive(meeting) || status === "done") && (
-        <MeetingFacts
-          meeting={meeting}
-          times={stage === "waiting" ? ahead : settled}
-          other={other}
-        />
-      )}
-      <Caption>{t(`stageNext.${stage}`, { name })}</Caption>
-      {meeting.actions.includes("decline") && (
-        <AnswerRequest
-          meeting={meeting}
-          times={ahead}
-          other={other}
-          move={move}
-        />
-      )}
-      {stage === "staleForReceiver" && (
-        <Button
-          variant="filled"
-          label={t("thread.proposeTimes")}
-          onPress={() => navigation.navigate("ProposeTimes", { id })}
-        />
-      )}
-      {stage === "upcoming" && !meeting.place_or_link && (
-        <Button
-          label={t(`addPlace.${meeting.mode}`)}
-          onPress={() => navigation.navigate("ChangePlace", { id })}
-        />
-      )}
-      {stage === "markDone" && (
-        <Button
-          writes
-          variant="filled"
-          label={t("thread.markDone")}
-          busy={move.busy}
-          onPress={() => move.run({ action: "done" })}
-        />
-      )}
-      {stage === "thank" && (
-        <Button variant="filled" label={t("composer.send")} onPress={onThank} />
-      )}
-      {meeting.note_id !== null && (
-        <Button
-          label={t("thread.readNote")}
-          onPress={() =>
-            navigation.navigate("MyNotes", {
-              box: stage === "thanked" ? "sent" : "received",
-            })
-          }
-        />
-      )}
-      <Problem message={move.error?.message} />
-    </ScrollView>
+        {(isLive(meeting) || status === "done") && (
+          <MeetingFacts
+            meeting={meeting}
+            times={stage === "waiting" ? ahead : settled}
+            other={other}
+          />
+        )}
+        <Caption>{t(`stageNext.${stage}`, { name })}</Caption>
+        {meeting.actions.includes("decline") && (
+          <AnswerRequest
+            meeting={meeting}
+            times={ahead}
+            other={other}
+            move={move}
+          />
+        )}
+        {stage === "staleForReceiver" && (
+          <Button
+            variant="filled"
+            label={t("thread.proposeTimes")}
+            onPress={() => navigation.navigate("ProposeTimes", { id })}
+          />
+        )}
+        {stage === "upcoming" && !meeting.place_or_link && (
+          <Button
+            label={t(`addPlace.${meeting.mode}`)}
+            onPress={() => navigation.navigate("ChangePlace", { id })}
+          />
+        )}
+        {stage === "markDone" && (
+          <Button
+            writes
+            variant="filled"
+            label={t("thread.markDone")}
+            busy={move.busy}
+            onPress={() => move.run({ action: "done" })}
+          />
+        )}
+        {stage === "thank" && (
+          <Button
+            variant="filled"
+            label={t("composer.send")}
+            onPress={onThank}
+          />
+        )}
+        {meeting.note_id !== null && (
+          <Button
+            label={t("thread.readNote")}
+            onPress={() =>
+              navigation.navigate("MyNotes", {
+                box: stage === "thanked" ? "sent" : "received",
+              })
+            }
+          />
+        )}
+        <Problem message={move.error?.message} />
+      </ScrollView>
+    </View>
   )
 }

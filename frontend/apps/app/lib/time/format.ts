@@ -6,11 +6,15 @@ import { daysLater, toCalendarDate } from "./calendar"
 const MINUTE = 60_000
 const HOUR = 60 * MINUTE
 
-const uses24Hours = getCalendars()[0].uses24hourClock
+// A phone has a setting for this; a browser has only its language.
+const uses24Hours =
+  getCalendars()[0].uses24hourClock ??
+  !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions()
+    .hour12
 const CLOCK = {
-  hour: "numeric",
+  hour: uses24Hours ? "2-digit" : "numeric",
   minute: "2-digit",
-  hourCycle: uses24Hours === null ? undefined : uses24Hours ? "h23" : "h12",
+  hourCycle: uses24Hours ? "h23" : "h12",
 } as const
 const DAY = { weekday: "short", day: "numeric", month: "short" } as const
 
