@@ -42,7 +42,7 @@ export async function startApi({ env = {}, createStandIn = undefined } = {}) {
 }
 
 /** One server for the tests of a file. */
-export function useApi(options) {
+export function apiForFile(options) {
   const api = {}
   beforeAll(async () => {
     Object.assign(api, await startApi(options))
@@ -50,6 +50,8 @@ export function useApi(options) {
   afterAll(() => api.stop())
   return api
 }
+
+export { apiForFile as useApi }
 
 export function createClient(url, token, ip) {
   async function call(method, path, body) {

@@ -1,16 +1,12 @@
 import { expect, test } from "vitest"
-import { useApi } from "./api"
-import { tokenIn } from "./mailbox"
+import { PASSWORD, signInByMail } from "./accounts"
+import { apiForFile } from "./api"
 import { addGroup, letTimePass, NOTE, requestTo } from "./people"
 
-const api = useApi()
+const api = apiForFile()
 
 async function newcomer(email, name, skills) {
-  const password = "a long made-up password"
-  await api.as().post("/auth/signup", { email, password })
-  const token = tokenIn(await api.mail.next(email))
-  const session = await api.as().post("/auth/magic/verify", { token, password })
-  const member = api.as(session.token)
+  const member = await signInByMail(api, email, PASSWORD)
   const { id } = await member.put("/users/me", { name, skills })
   return { ...member, id }
 }

@@ -49,3 +49,21 @@ export function linkIn(mail) {
 export function tokenIn(mail) {
   return linkIn(mail)?.searchParams.get("token")
 }
+
+/** Waits until all due mail has left, after which an absent mail is proof. */
+export function mailSettled(api) {
+  return vi.waitFor(
+    async () => {
+      const due = await api.sql(
+        "select kind from mail_queue where send_after <= now() or attempts > 0"
+      )
+      if (due.length > 0) throw new Error(`Queued: ${JSON.stringify(due)}`)
+    },
+    { timeout: 60_000, interval: 30 }
+  )
+}
+
+export async function subjectsTo(api, address) {
+  await mailSettled(api)
+  return (await api.mail.to(address)).map(mail => mail.subject)
+}

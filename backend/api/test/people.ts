@@ -97,3 +97,66 @@ export async function doneMeeting(api, receiver, helper) {
   await letTimePass(api, meeting)
   return receiver.post(`/meetings/${meeting.id}/done`)
 }
+
+/** A note with no meeting in the app: to a member, or to an address. */
+export function pastNoteTo(person, fields = {}) {
+  const target =
+    typeof person === "string"
+      ? { invitee_email: person, invitee_name: "Ruth Adler" }
+      : { receiver_id: person.id }
+  return { ...target, met_on: "2024-03-01", text: NOTE, ...fields }
+}
+
+export function noteFor(meeting, fields = {}) {
+  return { meeting_id: meeting.id, text: NOTE, ...fields }
+}
+
+export const QUERY = { title: "Who knows about pricing?" }
+
+export function introOf(receiver, helper, fields = {}) {
+  return {
+    receiver_id: receiver.id,
+    helper_id: helper.id,
+    message: "You two should talk.",
+    ...fields,
+  }
+}
+
+/** An introducer who shares one group with the receiver and another with the helper. */
+export async function addTrio(api) {
+  const [one, other] = [await addGroup(api), await addGroup(api)]
+  return {
+    introducer: await addMember(api, { name: "Eli", groups: [one, other] }),
+    receiver: await addMember(api, { name: "Lena Brandt", groups: [one] }),
+    helper: await addMember(api, { name: "Maya Okafor", groups: [other] }),
+  }
+}
+
+/** A further confirmed address, without the wait for mail. */
+export async function addAddress(api, member, email = uniqueAddress()) {
+  await api.sql(
+    "insert into addresses (email, user_id) values ($1, $2)",
+    email,
+    member.id
+  )
+  return email
+}
+
+/** The same member on another device. */
+export async function addSession(api, member) {
+  const { token } = await openSession(api.db, member.id)
+  return { ...member, ...api.as(token) }
+}
+
+export function pointsOf(...members) {
+  return Promise.all(members.map(async one => (await one.get("/me")).points))
+}
+
+export async function countsOf(member) {
+  const { skills } = await member.get("/me")
+  return Object.fromEntries(skills.map(one => [one.tag, one.endorse_count]))
+}
+
+export async function badgeOf(member) {
+  return (await member.get("/me")).badge
+}
