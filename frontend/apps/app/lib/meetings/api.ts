@@ -19,7 +19,7 @@ import { untilNextChange } from "./timing"
 
 export type MeetingBox = MeetingParams["box"]
 
-export function meetingKey(id: string): string[] {
+function meetingKey(id: string): string[] {
   return ["meeting", id]
 }
 

@@ -5,4 +5,6 @@ export function announce(text: string): void {
 }
 
 /** A phone's screen reader does not speak an alert merely because it appeared. */
-export const announceAlert = announce
+export function announceAlert(text: string): void {
+  announce(text)
+}
