@@ -34,7 +34,7 @@ export function Navigation({
   return (
     <NavigationContainer
       ref={container}
-      linking={linkingFor(stage)}
+      linking={linkingFor(stage, !fromLaunch && !ready)}
       // The link that launched the app belongs to the session it launched in.
       initialState={
         fromLaunch ? undefined : { routes: [{ name: FIRST_SCREEN[stage] }] }

@@ -71,8 +71,13 @@ export function stateFromPath(path: string, stage: Stage): LinkState {
   })
 }
 
-export function linkingFor(stage: Stage): LinkingOptions<Routes> {
+/** `spent` means that the current link was opened by an earlier session. */
+export function linkingFor(
+  stage: Stage,
+  spent: boolean
+): LinkingOptions<Routes> {
   return {
+    ...(spent && { getInitialURL: () => null }),
     prefixes: [APP_SCHEME, createURL("")],
     config: { screens },
     getPathFromState: (state, config) =>
@@ -83,7 +88,7 @@ export function linkingFor(stage: Stage): LinkingOptions<Routes> {
       const state = stateFromPath(path, stage)
       const target = state?.routes.at(-1)?.name
       if (!target || target in ENTRY_PATHS || stage === "member") return state
-      if (path !== "") setPendingPath(path)
+      if (path !== "" && !spent) setPendingPath(path)
       return undefined
     },
   }

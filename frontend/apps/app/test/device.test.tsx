@@ -66,6 +66,16 @@ test("a link opened while signed out lands after sign-up and profile setup", asy
   await see(query.title)
 })
 
+test("the link that opened one session does not open the next", async () => {
+  launch("skilledpeople://settings")
+  await tap(/Lena Brandt/)
+  await tap("Sign out")
+  await screen.findByRole("button", { name: "Sign in" })
+  expect(screen.queryByText("Sign in first")).toBeNull()
+  await signInAs("Maya Okafor")
+  expect(screen.queryByText(/^Signed in as/)).toBeNull()
+})
+
 test("with location denied, the city is typed by hand", async () => {
   jest
     .mocked(Location.requestForegroundPermissionsAsync)

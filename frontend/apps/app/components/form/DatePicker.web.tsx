@@ -31,7 +31,7 @@ export function DatePicker({
         setTyped(target.value)
         onChange(read(target.value))
       }}
-      className="min-h-12 w-full min-w-0 bg-page font-regular text-body text-ink scheme-light-dark"
+      className="-mx-3.5 min-h-12 min-w-0 rounded-md bg-page px-3.5 font-regular text-body text-ink scheme-light-dark"
     />
   )
 }

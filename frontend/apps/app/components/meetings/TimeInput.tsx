@@ -25,11 +25,7 @@ export function TimeInput({
     <View className="flex-row items-center rounded-md border border-line">
       <View className="flex-1 px-3.5">
         <DatePicker kind="moment" {...picker} />
-        {theirs !== null && (
-          <Caption className="-mt-1.5 pb-2.5" style={{ pointerEvents: "none" }}>
-            {theirs}
-          </Caption>
-        )}
+        {theirs !== null && <Caption className="pb-2.5">{theirs}</Caption>}
       </View>
       {onRemove && (
         <Button

@@ -1,3 +1,4 @@
+import { toastAtom } from "@/lib/feedback/toast"
 import { newId } from "@/lib/newId"
 import { tokenStore } from "@/lib/platform/tokenStore"
 import { loadDrafts } from "@/lib/storage/drafts"
@@ -29,6 +30,7 @@ async function enter(
 ): Promise<void> {
   await loadDrafts(session)
   store.set(awaitedMailAtom, null)
+  store.set(toastAtom, null)
   store.set(signInStateAtom, { session, fromLaunch })
 }
 
