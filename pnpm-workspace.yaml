@@ -15,3 +15,9 @@ ignoredBuiltDependencies:
   - esbuild
   - sharp
   - unrs-resolver
+
+patchedDependencies:
+  # After a connection reset, postgres.js leaves statements waiting for ever or hands
+  # them another's answer; under load, a BEGIN can miss its reservation.
+  # backend/api/src/db/*.postgres.test.ts show when a release no longer needs this.
+  postgres@3.4.13: patches/postgres.patch

@@ -2,6 +2,7 @@ import { once } from "node:events"
 import { request } from "node:http"
 import { json } from "node:stream/consumers"
 import { expect, test } from "vitest"
+import { RESTART_CLOSE_CODE } from "../../src/events/hub"
 import { createInstallation } from "./installation"
 import { addMembers, openSocket, requestFor } from "./members"
 
@@ -30,7 +31,7 @@ test("SIGTERM closes sockets and finishes the request under way", async () => {
   const pending = await beginRequest(server, ana, body)
 
   const ended = server.stop("SIGTERM")
-  expect(await events.closed).toBe(1001)
+  expect(await events.closed).toBe(RESTART_CLOSE_CODE)
   const [response] = await once(pending.end(body), "response")
 
   expect(await json(response)).toMatchObject({ status: "requested" })
