@@ -13,17 +13,17 @@ import { readJson, readQueryString } from "./http/read-request"
 import { introRoutes } from "./intros/routes"
 import { meetingRoutes } from "./meetings/routes"
 import { noteRoutes } from "./notes/routes"
+import { photoRoutes } from "./photos/routes"
 import { queryRoutes } from "./queries/routes"
 import { searchRoutes } from "./search/routes"
 import type { Services } from "./services"
 import { systemRoutes } from "./system/routes"
-import { photoRoutes, userRoutes } from "./users/routes"
+import { userRoutes } from "./users/routes"
 
 const FEATURES = [
   systemRoutes,
   authRoutes,
   userRoutes,
-  photoRoutes,
   deviceRoutes,
   searchRoutes,
   groupRoutes,
@@ -35,33 +35,32 @@ const FEATURES = [
   introRoutes,
 ]
 
+const DOCUMENTATION = {
+  info: {
+    title: "Skilled People",
+    version: "1",
+    description: "Every answer other than 200 has the Error schema.",
+  },
+  components: {
+    schemas: { Error: z.toJSONSchema(errorSchema) as object },
+    securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
+  },
+} as const
+
+/** A hook holds for the routes after it, so the photo upload keeps its raw body. */
 export function createApp(services: Services): AnyElysia {
   return (
     new Elysia({ adapter: node() })
       .onError(({ error }) => answerError(explainError(error, services.logger)))
+      // The JSON alone: the plugin's docs page loads from another host.
+      .use(openapi({ provider: null, documentation: DOCUMENTATION }))
+      .use(photoRoutes(services))
       .onParse(({ request }) => readJson(request))
-      // Never reached, but it gives request bodies their media type in the OpenAPI document.
-      .onParse("json")
+      // Never reached, but it gives bodies their media type in the OpenAPI document.
+      .guard({ parse: "json" })
       .onTransform(context => {
         context.query = readQueryString(context.request)
       })
-      .use(
-        openapi({
-          // The JSON alone: the plugin's docs page loads from another host.
-          provider: null,
-          documentation: {
-            info: {
-              title: "Skilled People",
-              version: "1",
-              description: "Every answer other than 200 has the Error schema.",
-            },
-            components: {
-              schemas: { Error: z.toJSONSchema(errorSchema) as object },
-              securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
-            },
-          },
-        })
-      )
       .use(FEATURES.map(routes => routes(services)))
   )
 }

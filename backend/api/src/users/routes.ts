@@ -6,8 +6,7 @@ import {
   profileSchema,
   tokenInputSchema,
 } from "@skilled-people/shared"
-import { type AnyElysia, Elysia } from "elysia"
-import * as z from "zod"
+import type { AnyElysia } from "elysia"
 import { signedIn } from "../auth/signed-in"
 import { ApiError } from "../http/api-error"
 import { clientIp } from "../http/read-request"
@@ -15,7 +14,6 @@ import { nothing } from "../http/schemas"
 import type { Services } from "../services"
 import { deleteAccount, readMe, savePreferences } from "./account"
 import { askToAddAddress, confirmAddress } from "./addresses"
-import { removePhoto, savePhoto, servePhoto } from "./photos"
 import { readProfile, saveProfile } from "./profiles"
 import { userIdIn, userParams } from "./user-params"
 
@@ -44,26 +42,6 @@ export function userRoutes({ db }: Services): AnyElysia {
         return {}
       },
       { response: nothing, detail: { summary: "Delete the account" } }
-    )
-    .put(
-      "/me/photo",
-      async ({ viewer, request }) => {
-        await savePhoto(db, viewer.id, await request.arrayBuffer())
-        return readMe(db, viewer.id)
-      },
-      {
-        parse: "none",
-        response: meSchema,
-        detail: { summary: "Set the photo: a JPEG, PNG or WebP as the body" },
-      }
-    )
-    .delete(
-      "/me/photo",
-      async ({ viewer }) => {
-        await removePhoto(db, viewer.id)
-        return readMe(db, viewer.id)
-      },
-      { response: meSchema, detail: { summary: "Remove the photo" } }
     )
     .post(
       "/me/addresses",
@@ -115,18 +93,4 @@ export function userRoutes({ db }: Services): AnyElysia {
         detail: { summary: "Save one's own profile" },
       }
     )
-}
-
-/** Image tags send no token; the key in the address is the secret. */
-export function photoRoutes({ db }: Services): AnyElysia {
-  return new Elysia().get(
-    "/photos/:key",
-    ({ params }) => servePhoto(db, params.key),
-    {
-      params: z.object({
-        key: z.string().regex(/^[\w-]+$/, "That is not a photo's key."),
-      }),
-      detail: { tags: ["Members"], summary: "A profile photo, as JPEG" },
-    }
-  )
 }
