@@ -1,5 +1,5 @@
 create function clean_address(address text) returns text language sql immutable strict
-return normalize(lower(btrim(address)), nfc);
+return lower(btrim(replace(normalize(address, nfkc), '。', '.')));
 --> statement-breakpoint
 
 create function clean_sign_in_address() returns trigger language plpgsql as $$

@@ -129,6 +129,9 @@ begin
     or old.status = 'accepted' and new.status in ('done', 'cancelled')) then
     perform refuse('meeting_states', format('a meeting cannot go from %s to %s', old.status, new.status));
   end if;
+  if new.status = 'accepted' and new.scheduled_at is null then
+    perform refuse('accepted_has_time', 'an accepted meeting needs scheduled_at');
+  end if;
   if new.status = 'accepted' and cardinality(new.proposed_times) > 0
     and new.scheduled_at <> all (new.proposed_times) then
     perform refuse('accept_proposed_time', 'scheduled_at must be one of the proposed times');

@@ -49,7 +49,7 @@ end $$;
 create function split_words(folded text) returns setof text language sql immutable as $$
   select word
   from regexp_split_to_table(folded,
-    '[\t\n\r -"$-*,-/:-@[-`{-~¡«·»¿\u060c\u061b\u061f\u0964\u2010-\u205e\u3001\u3002\u3008-\u3011\u30fb]+|[+#]+(?=[a-z0-9])') word
+    '[\t\n\r -"$-*,-/:-@[-`{-~¡«·»¿\u060c\u061b\u061f\u0964\u2010-\u205e\u3001\u3002\u3008-\u3011\u30fb\u2190-\u2bff\U0001f000-\U0001faff]+|(?<![a-z+#])[+#]+|[+#]+(?=[a-z])') word
   where word <> ''
 $$;
 --> statement-breakpoint

@@ -35,6 +35,11 @@ begin
   delete from sessions where user_id = member;
   delete from device_tokens where user_id = member;
   delete from photos where user_id = member;
+  -- A removal also covers the addresses that were confirmed after it.
+  insert into removed_addresses (group_id, address_hash, removal_id)
+  select group_id, hash_text(email), removal_id from removed_addresses, unnest(emails) email
+  where address_hash in (select hashes_of_person(address))
+  on conflict do nothing;
   delete from addresses where user_id = member;
 
   update users set

@@ -57,7 +57,7 @@ export function createApp(services: Services): AnyElysia {
       .use(photoRoutes(services))
       .onParse(({ request }) => readJson(request))
       // Never reached, but it gives bodies their media type in the OpenAPI document.
-      .guard({ parse: "json" })
+      .guard({ parse: ["json"] })
       .onTransform(context => {
         context.query = readQueryString(context.request)
       })

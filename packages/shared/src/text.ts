@@ -22,7 +22,13 @@ export function cleanTag(tag: string): string {
 }
 
 export function cleanAddress(address: string): string {
-  return cleanText(address.replace(PASTE_MARKS, "").toLowerCase())
+  return cleanText(
+    address
+      .replace(PASTE_MARKS, "")
+      .normalize("NFKC")
+      .replaceAll("。", ".")
+      .toLowerCase()
+  )
 }
 
 /** True when a reader would see nothing. */

@@ -89,9 +89,11 @@ export async function countAttempt(
   scope: Scope,
   attempt: Attempt
 ): Promise<void> {
-  for (const counter of countersFor(scope, attempt)) {
+  const counters = countersFor(scope, attempt)
+  for (const [index, counter] of counters.entries()) {
     const [allowed] = await addHit(db, counter)
     if (allowed) continue
+    for (const passed of counters.slice(0, index)) await removeHit(db, passed)
     const [wait] = await selectWait(db, counter)
     throw rateLimited(LIMITS[scope].reason, Math.max(wait?.seconds ?? 1, 1))
   }

@@ -31,7 +31,7 @@ const setPassword = statement<{ id: string; hash: string }>(
 const endOtherWaysIn = statement<{ id: string; email: string }>(
   p => sql`
     with ended as (delete from sessions where user_id = ${p.id})
-    delete from links where email = ${p.email} and purpose = 'sign_up'`
+    delete from links where email = ${p.email} and purpose <> 'address'`
 )
 
 /** Takes a magic link, or a sign-up's link together with its password. */

@@ -68,6 +68,20 @@ export async function requireParticipant(
     )
 }
 
+/** For a socket, which is refused alike when there is no such thread. */
+export async function requireOwnThread(
+  db: Connection,
+  viewerId: string,
+  threadId = ""
+): Promise<void> {
+  const [access] = await selectAccess(db, { viewerId, threadId })
+  if (!access?.allowed)
+    throw new ApiError(
+      "forbidden",
+      "Only its two people can join this conversation."
+    )
+}
+
 export async function listMessages(
   db: Connection,
   viewerId: string,

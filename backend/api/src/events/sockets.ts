@@ -4,9 +4,9 @@ import type { Duplex } from "node:stream"
 import { type WebSocket, WebSocketServer } from "ws"
 import { authenticate, bearerToken, type Viewer } from "../auth/sessions"
 import { answerFrame } from "../chat/frames"
-import { requireParticipant } from "../chat/messages"
+import { requireOwnThread } from "../chat/messages"
 import { explainError } from "../http/answer-error"
-import { type ApiError, checked, notFound } from "../http/api-error"
+import { type ApiError, notFound } from "../http/api-error"
 import type { Job } from "../repeat"
 import type { Services } from "../services"
 import { openHub, RESTART_CLOSE_CODE, send } from "./hub"
@@ -39,12 +39,9 @@ export async function attachSockets(
 
     const token = tokenOf(request)
     const viewer = await authenticate(db, token)
-    const threadId = checked(
-      idField.optional(),
-      searchParams?.get("thread") ?? undefined,
-      "thread"
-    )
-    if (threadId) await requireParticipant(db, viewer.id, threadId)
+    const thread = searchParams?.get("thread") ?? undefined
+    const threadId = idField.safeParse(thread).data
+    if (thread !== undefined) await requireOwnThread(db, viewer.id, threadId)
 
     sockets.handleUpgrade(request, stream, head, socket => {
       // ws closes the socket itself, with the fitting code, after a bad or oversized frame.

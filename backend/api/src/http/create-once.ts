@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { notFound } from "./api-error"
 import { refusalOf } from "./rule-errors"
 
 type Creation<Made> = {
@@ -25,6 +26,7 @@ export async function createOnce<Made>(
     return first
   }
   const made = await find(id)
-  if (!made) throw new Error("A row vanished just after it was created")
+  // A deletion may have taken it already.
+  if (!made) throw notFound("item")
   return made
 }

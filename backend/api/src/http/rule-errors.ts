@@ -9,6 +9,7 @@ const ID_TAKEN: Refusal = ["invalid", "That id is taken. Choose another.", "id"]
 /** What each rule in the database, by its constraint name, means to a member. */
 const REFUSALS: Record<string, Refusal> = {
   members_only: ["not_found", "That person is not a member."],
+  former_member_has_no_name: ["unauthenticated", "Sign in to continue."],
   addresses_pkey: ["forbidden", "That address belongs to another account."],
   five_addresses: [
     "invalid",

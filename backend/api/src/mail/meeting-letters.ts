@@ -116,6 +116,9 @@ export async function writeMeetingLetter(
   const wording =
     meeting && WORDING[kind](meeting, displayName(meeting.other_name))
   if (!wording) return undefined
+  // A retried entry could arrive after its withdrawal, and stay in the calendar.
+  if (wording.calendar === "REQUEST" && meeting.status === "cancelled")
+    return undefined
 
   const { subject, paragraphs, label, calendar } = wording
   return {
