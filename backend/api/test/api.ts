@@ -51,9 +51,7 @@ export function apiForFile(options) {
   return api
 }
 
-export { apiForFile as useApi }
-
-export function createClient(url, token, ip) {
+function createClient(url, token, ip) {
   async function call(method, path, body) {
     const raw = typeof body === "string" || body instanceof Uint8Array
     const response = await fetch(url + path, {

@@ -52,7 +52,7 @@ const insertMessage = statement<
     values (coalesce(${p.id}, gen_random_uuid()), ${p.threadId}, ${p.senderId}, ${p.text})`
 )
 
-export async function requireParticipant(
+async function requireParticipant(
   db: Connection,
   viewerId: string,
   threadId: string

@@ -5,7 +5,7 @@ import { OperatorError } from "../operator-error"
 
 export class DataDirInUseError extends OperatorError {}
 
-export function createPrivateFolder(folder: string): void {
+function createPrivateFolder(folder: string): void {
   fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
   fs.chmodSync(folder, 0o700)
 }
