@@ -10,7 +10,8 @@ export function countCharacters(text: string): number {
 
 /** A name, title or place: pasted line breaks and runs of spaces become one space. */
 export function cleanLine(text: string): string {
-  return cleanText(text).replace(/\s+/g, " ")
+  // A direction override would also flip the sentence that the name stands in.
+  return cleanText(text.replace(/[\u202a-\u202e]/g, "")).replace(/\s+/g, " ")
 }
 
 // Copying from mail and chat apps picks up zero-width spaces and direction marks.

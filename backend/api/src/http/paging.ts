@@ -1,7 +1,12 @@
-import { idField, type Page, type PageParams } from "@skilled-people/shared"
+import {
+  idField,
+  type Page,
+  PAGE_SIZE,
+  type PageParams,
+} from "@skilled-people/shared"
 import { sql, type SQL } from "drizzle-orm"
 import * as z from "zod"
-import type { Slots } from "../db/statement"
+import { constant, type Slots } from "../db/statement"
 import { ApiError } from "./api-error"
 
 /** A list's order. A cursor is the last row's key, so new rows never shift a page. */
@@ -72,8 +77,11 @@ export function newestRows(
   condition: SQL,
   slice: Slots<Slice<TimeKey>>
 ): SQL {
+  // The fixed limit shows the planner how few rows are read, so it keeps one index plan.
   return sql`(
-    select * from ${table}
-    where ${condition} and (created_at, id) < (${slice.at}::timestamptz, ${slice.id}::uuid)
-    order by created_at desc, id desc limit ${slice.limit})`
+    select * from (
+      select * from ${table}
+      where ${condition} and (created_at, id) < (${slice.at}::timestamptz, ${slice.id}::uuid)
+      order by created_at desc, id desc limit ${constant(PAGE_SIZE.max + 1)}
+    ) newest order by created_at desc, id desc limit ${slice.limit})`
 }
