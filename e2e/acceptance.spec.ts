@@ -133,7 +133,7 @@ test("7. a hidden note leaves only its sender's profile", async ({ pair }) => {
   await thank(pair, text)
   await lena.open("notes")
   await lena.tap("Sent", "tab")
-  await lena.page.getByLabel("Hide from my profile").first().click()
+  await lena.tap("Hide from my profile", "switch")
   await expect
     .poll(
       async () =>
