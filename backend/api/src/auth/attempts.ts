@@ -33,6 +33,12 @@ const LIMITS = {
     fromAll: 20,
     reason: "We have sent several mails to this address.",
   },
+  // Each change mails someone.
+  meeting_changes: {
+    minutes: 60,
+    fromAll: 10,
+    reason: "You have changed this meeting many times.",
+  },
   wrong_codes: { minutes: 15, fromAll: 10, reason: "Too many wrong codes." },
 } satisfies Record<string, Limit>
 

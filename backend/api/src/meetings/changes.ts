@@ -5,6 +5,7 @@ import {
   upcomingTimesField,
 } from "@skilled-people/shared"
 import { sql } from "drizzle-orm"
+import { countAttempt } from "../auth/attempts"
 import type { Connection } from "../db/database"
 import { statement } from "../db/statement"
 import { ApiError, checked } from "../http/api-error"
@@ -92,6 +93,7 @@ export async function changeMeeting(
       "Only the person who asked can propose times."
     )
   }
+  await countAttempt(db, "meeting_changes", { subject: viewerId + id })
   const [changed] = await updateDetails(db, {
     viewerId,
     id,
