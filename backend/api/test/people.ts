@@ -7,6 +7,10 @@ export function uniqueAddress(domain = "people.example") {
   return `${randomUUID().slice(0, 13)}@${domain}`
 }
 
+export function aliasOf(email, suffix = "2") {
+  return email.replace("@", `+${suffix}@`)
+}
+
 export function inHours(hours) {
   return new Date(Date.now() + hours * 3_600_000).toISOString()
 }

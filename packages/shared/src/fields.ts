@@ -3,7 +3,7 @@ import { LENGTHS, type Length } from "./limits"
 import { cleanAddress, cleanLine, cleanTag, cleanText, isBlank } from "./text"
 
 // PostgreSQL cannot store NUL or half a surrogate pair; other controls garble mail.
-const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f\ud800-\udfff]/u
+const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff]/u
 
 function boundedText(
   { min, max }: Length,

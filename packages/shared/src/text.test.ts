@@ -1,5 +1,6 @@
 import { expect, test } from "vitest"
-import { addressField } from "./fields"
+import { addressField, lineField } from "./fields"
+import { LENGTHS } from "./limits"
 import { noteContentSchema } from "./notes"
 import { cleanTag, countCharacters, splitTags } from "./text"
 
@@ -23,6 +24,14 @@ test.each([
   ["\u200bsql", "sql"],
 ])("the tag %j is %j", (typed, tag) => {
   expect(cleanTag(typed)).toBe(tag)
+})
+
+test.each([
+  ["Mia\u0085Roth", "Mia Roth"],
+  ["Mia\u009bRoth", undefined],
+  ["Mia\u0000Roth", undefined],
+])("the name %j is %j", (typed, name) => {
+  expect(lineField(LENGTHS.name).safeParse(typed).data).toBe(name)
 })
 
 test("a pasted list gives its distinct tags", () => {

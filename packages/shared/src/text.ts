@@ -1,6 +1,9 @@
 /** Text as it is stored: NFC, Unix line ends, no surrounding space. */
 export function cleanText(text: string): string {
-  return text.normalize("NFC").replace(/\r\n?/g, "\n").trim()
+  return text
+    .normalize("NFC")
+    .replace(/\r\n?|\u0085/g, "\n")
+    .trim()
 }
 
 /** Code points after cleaning: the one count that forms and the API share. */

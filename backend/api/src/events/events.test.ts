@@ -2,7 +2,7 @@ import { once } from "node:events"
 import { SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import { expect, onTestFinished, test, vi } from "vitest"
 import { PASSWORD, signInByMail } from "../../test/accounts"
-import { times } from "../../test/answers"
+import { atOnce, tally, times } from "../../test/answers"
 import { startApi, apiForFile } from "../../test/api"
 import {
   addMember,
@@ -12,7 +12,6 @@ import {
   doneMeeting,
   introOf,
   noteFor,
-  pastNoteTo,
   QUERY,
   requestTo,
 } from "../../test/people"
@@ -82,11 +81,39 @@ test.each([
 ])("%s closes the sockets of other devices", async (_, act) => {
   const member = await addMember(api)
   const peer = await connect(api, await addSession(api, member))
-  // One event first: by then the server's own check of the new socket is over.
-  await (await addMember(api)).post("/notes", pastNoteTo(member))
-  await peer.received(1)
   await act(member)
   expect(await peer.closed).toBe(SIGNED_OUT_CLOSE_CODE)
+})
+
+test("a session that ends while its socket opens is told that it ended", async () => {
+  const member = await addMember(api)
+  const { query } = api.db
+  // The first look-up of the session is the last to find it.
+  const spy = vi.spyOn(api.db, "query").mockImplementation(async (...args) => {
+    const rows = await query(...args)
+    if (rows[0]?.sessionId) {
+      spy.mockRestore()
+      await api.sql(
+        "update sessions set token_hash = id::text where user_id = $1",
+        member.id
+      )
+    }
+    return rows
+  })
+  const peer = await connect(api, member)
+  expect(await peer.closed).toBe(SIGNED_OUT_CLOSE_CODE)
+})
+
+test("a session holds at most 50 sockets, and another session has its own", async () => {
+  const member = await addMember(api)
+  const peers = await atOnce(52, () => connect(api, member))
+  expect(tally(peers.map(peer => peer.status))).toEqual({ 101: 50, 429: 2 })
+  expect((await connect(api, await addSession(api, member))).status).toBe(101)
+
+  peers.find(peer => peer.socket).socket.close()
+  await expect
+    .poll(async () => (await connect(api, member)).status, PATIENCE)
+    .toBe(101)
 })
 
 test("a socket that answers no ping is dropped, and one that answers stays", async () => {

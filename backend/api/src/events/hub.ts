@@ -39,11 +39,13 @@ export function send(
   else socket.send(JSON.stringify(frame))
 }
 
-/** Passes the database's announcements to this process's sockets. Returns how to join. */
-export async function openHub({
-  db,
-  logger,
-}: Services): Promise<(subscriber: Subscriber) => void> {
+type Hub = {
+  subscribe: (subscriber: Subscriber) => void
+  countSockets: (viewer: Viewer) => number
+}
+
+/** Passes the database's announcements to this process's sockets. */
+export async function openHub({ db, logger }: Services): Promise<Hub> {
   const byMember = new Map<string, Set<Subscriber>>()
   const deliveries = new Map<string, Promise<void>>()
 
@@ -55,6 +57,11 @@ export async function openHub({
       own.delete(subscriber)
       if (own.size === 0) byMember.delete(id)
     })
+  }
+
+  function countSockets({ id, sessionId }: Viewer): number {
+    const own = [...(byMember.get(id) ?? [])]
+    return own.filter(({ viewer }) => viewer.sessionId === sessionId).length
   }
 
   /** Read one after another within a thread, so that they arrive in order. */
@@ -112,7 +119,7 @@ export async function openHub({
     onPayload: payload => dispatch(JSON.parse(payload) as Announcement),
     onResume: () => byMember.forEach(reconnect),
   })
-  return subscribe
+  return { subscribe, countSockets }
 }
 
 /** For clients that missed something: they fetch what is new as they come back. */

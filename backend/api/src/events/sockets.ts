@@ -1,4 +1,8 @@
-import { ERROR_STATUS, idField } from "@skilled-people/shared"
+import {
+  ERROR_STATUS,
+  idField,
+  SIGNED_OUT_CLOSE_CODE,
+} from "@skilled-people/shared"
 import { type IncomingMessage, type Server, STATUS_CODES } from "node:http"
 import type { Duplex } from "node:stream"
 import { type WebSocket, WebSocketServer } from "ws"
@@ -6,13 +10,15 @@ import { authenticate, bearerToken, type Viewer } from "../auth/sessions"
 import { answerFrame } from "../chat/frames"
 import { requireOwnThread } from "../chat/messages"
 import { explainError } from "../http/answer-error"
-import { type ApiError, notFound } from "../http/api-error"
+import { type ApiError, notFound, rateLimited } from "../http/api-error"
+import { refusalOf } from "../http/rule-errors"
 import type { Job } from "../repeat"
 import type { Services } from "../services"
 import { openHub, RESTART_CLOSE_CODE, send } from "./hub"
 import { dropDeadSockets } from "./heartbeat"
 
 const MAX_FRAME_BYTES = 16 * 1024
+const MAX_SOCKETS_PER_SESSION = 50
 const CLOSING_MS = 1000
 
 export async function attachSockets(
@@ -20,7 +26,7 @@ export async function attachSockets(
   services: Services
 ): Promise<Job> {
   const { db, logger } = services
-  const subscribe = await openHub(services)
+  const hub = await openHub(services)
   const sockets = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_FRAME_BYTES,
@@ -42,15 +48,21 @@ export async function attachSockets(
     const thread = searchParams?.get("thread") ?? undefined
     const threadId = idField.safeParse(thread).data
     if (thread !== undefined) await requireOwnThread(db, viewer.id, threadId)
+    if (hub.countSockets(viewer) >= MAX_SOCKETS_PER_SESSION)
+      throw rateLimited("The app is open in too many tabs.", 60)
 
     sockets.handleUpgrade(request, stream, head, socket => {
       // ws closes the socket itself, with the fitting code, after a bad or oversized frame.
       socket.on("error", () => {})
       heartbeat.watch(socket)
-      subscribe({ socket, viewer, threadId })
+      hub.subscribe({ socket, viewer, threadId })
       if (threadId) takeFrames(services, socket, viewer, threadId)
       // A sign-out between the first check and subscribing was announced to nobody.
-      authenticate(db, token).catch(() => socket.close(RESTART_CLOSE_CODE))
+      authenticate(db, token).catch((error: unknown) =>
+        socket.close(
+          refusalOf(error) ? SIGNED_OUT_CLOSE_CODE : RESTART_CLOSE_CODE
+        )
+      )
     })
   }
 
@@ -108,12 +120,13 @@ function takeFrames(
   })
 }
 
-function refuse(stream: Duplex, { body }: ApiError): void {
+function refuse(stream: Duplex, { body, retryAfter }: ApiError): void {
   const status = ERROR_STATUS[body.code]
   const json = JSON.stringify(body)
   const head = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
     "Connection: close",
+    ...(retryAfter ? [`Retry-After: ${retryAfter}`] : []),
     "Content-Type: application/json",
     `Content-Length: ${Buffer.byteLength(json)}`,
   ]

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto"
 import { describe, expect, test } from "vitest"
-import { atOnce, idsOf, readAll, ruleAgainst, times } from "../../test/answers"
+import {
+  atOnce,
+  idsOf,
+  readAll,
+  ruleAgainst,
+  tally,
+  times,
+} from "../../test/answers"
 import { apiForFile } from "../../test/api"
 import { tokenIn } from "../../test/mailbox"
 import {
@@ -8,6 +15,7 @@ import {
   addGroup,
   addMember,
   addTrio,
+  aliasOf,
   uniqueAddress,
 } from "../../test/people"
 
@@ -44,6 +52,26 @@ test("a further address joins only once it is confirmed", async () => {
     token: tokenIn(await api.mail.next(email)),
   })
   expect(await join(member, group)).toBe("200")
+})
+
+test("one mailbox admits one member by domain, and its aliases by code", async () => {
+  const group = await addGroup(api, { domain: uniqueDomain(), code: "OPEN" })
+  const email = uniqueAddress(group.email_domain)
+  const accounts = await atOnce(6, index =>
+    addMember(api, { email: aliasOf(email, index) })
+  )
+  const outcomes = await Promise.all(accounts.map(one => join(one, group)))
+  expect(tally(outcomes)).toEqual({ 200: 1, "403 cannot_join": 5 })
+  const refused = accounts[outcomes.indexOf("403 cannot_join")]
+  expect(await join(refused, group, "OPEN")).toBe("200")
+})
+
+test("addresses that begin with a plus are different mailboxes", async () => {
+  const group = await addGroup(api, { domain: uniqueDomain() })
+  for (const number of ["+15550100", "+15550101"]) {
+    const email = `${number}@${group.email_domain}`
+    expect(await join(await addMember(api, { email }), group)).toBe("200")
+  }
 })
 
 test.each([
@@ -146,6 +174,35 @@ describe("a member whom the operator removed", () => {
     ).toBe("200")
     await operate("allow_member", group, work)
     expect(await join(member, group)).toBe("200")
+  })
+
+  test("cannot rejoin under a +suffix, while look-alike addresses join", async () => {
+    const { group, member, work } = await removed()
+    const joinAs = async email =>
+      join(await addMember(api, { email }), group, "OPEN")
+    const addedLater = await addAddress(
+      api,
+      member,
+      aliasOf(uniqueAddress(), "a")
+    )
+    await member.delete("/me")
+    expect(await joinAs(aliasOf(work))).toBe("403 cannot_join")
+    expect(await joinAs(addedLater.replace("+a", "+b"))).toBe("403 cannot_join")
+    for (const other of ["-2@", ".2@", "2@"])
+      expect(await joinAs(work.replace("@", other))).toBe("200")
+    await operate("allow_member", group, aliasOf(work, "other"))
+    expect(await joinAs(aliasOf(work, "back"))).toBe("200")
+  })
+
+  test("leaves with every account of that mailbox", async () => {
+    const group = await addGroup(api)
+    const email = uniqueAddress()
+    for (const one of [email, aliasOf(email), uniqueAddress()])
+      await addMember(api, { email: one, groups: [group] })
+    await operate("remove_member", group, aliasOf(email))
+    expect(
+      await api.sql("select member_count from groups where id = $1", group.id)
+    ).toEqual([{ member_count: 1 }])
   })
 
   test("cannot rejoin from a new account with any of the same addresses", async () => {

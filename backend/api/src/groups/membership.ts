@@ -1,7 +1,7 @@
 import type { Group } from "@skilled-people/shared"
 import { sql, type SQL } from "drizzle-orm"
 import { limitGuesses } from "../auth/attempts"
-import type { Connection } from "../db/database"
+import type { Connection, Database } from "../db/database"
 import { statement } from "../db/statement"
 import { ApiError } from "../http/api-error"
 import { readGroup } from "./groups"
@@ -17,6 +17,10 @@ const matchCode = statement<{ groupId: string; code: string }, object>(
   p => sql`
     select from groups
     where id = ${p.groupId} and ${bareCode(sql`invite_code`)} = ${bareCode(sql`${p.code}`)}`
+)
+
+const matchDomain = statement<Membership, object>(
+  p => sql`select where domain_admits(${p.groupId}, ${p.userId})`
 )
 
 const requireNotRemoved = statement<Membership>(
@@ -36,7 +40,7 @@ const deleteMembership = statement<Membership>(
 )
 
 export async function joinGroup(
-  db: Connection,
+  db: Database,
   userId: string,
   groupId: string,
   code?: string | null
@@ -44,26 +48,46 @@ export async function joinGroup(
   const group = await readGroup(db, userId, groupId)
   if (group.joined) return group
 
-  if (!group.can_join) {
-    await requireNotRemoved(db, { userId, groupId })
-    if (!code) throw new ApiError("cannot_join", waysIn(group))
-    const right = await limitGuesses(
-      db,
-      "wrong_codes",
-      { subject: userId },
-      async () => {
-        const matches = await matchCode(db, { groupId, code })
-        return matches.length > 0
-      }
-    )
-    if (!right) {
-      throw new ApiError("cannot_join", "That code does not open this group.", {
-        field: "invite_code",
-      })
-    }
-  }
-  await insertMembership(db, { userId, groupId })
+  const membership = { userId, groupId }
+  await requireNotRemoved(db, membership)
+  const [byDomain] = await matchDomain(db, membership)
+  if (byDomain) await joinByDomain(db, membership, group)
+  else if (code) await joinByCode(db, membership, code)
+  else throw cannotJoin(group)
   return readGroup(db, userId, groupId)
+}
+
+function joinByDomain(
+  db: Database,
+  membership: Membership,
+  group: Group
+): Promise<void> {
+  return db.transaction(async tx => {
+    // The insert locks the group, so the second of two aliases that join together sees the first.
+    await insertMembership(tx, membership)
+    const [stillAdmitted] = await matchDomain(tx, membership)
+    if (!stillAdmitted) throw cannotJoin(group)
+  })
+}
+
+async function joinByCode(
+  db: Connection,
+  membership: Membership,
+  code: string
+): Promise<void> {
+  const { userId, groupId } = membership
+  const right = await limitGuesses(
+    db,
+    "wrong_codes",
+    { subject: userId },
+    async () => (await matchCode(db, { groupId, code })).length > 0
+  )
+  if (!right) {
+    throw new ApiError("cannot_join", "That code does not open this group.", {
+      field: "invite_code",
+    })
+  }
+  await insertMembership(db, membership)
 }
 
 export async function leaveGroup(
@@ -75,12 +99,16 @@ export async function leaveGroup(
   return readGroup(db, userId, groupId)
 }
 
-function waysIn({ email_domain, has_code }: Group): string {
+function cannotJoin({ email_domain, has_code }: Group): ApiError {
   const ways = [
-    email_domain && `a confirmed address on ${email_domain}`,
+    email_domain &&
+      `a confirmed address on ${email_domain} whose mailbox no other member uses`,
     has_code && "an invite code",
   ].filter(Boolean)
-  return ways.length > 0
-    ? `Joining needs ${ways.join(" or ")}.`
-    : "This group takes no new members."
+  return new ApiError(
+    "cannot_join",
+    ways.length > 0
+      ? `Joining needs ${ways.join(", or ")}.`
+      : "This group takes no new members."
+  )
 }

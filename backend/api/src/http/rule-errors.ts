@@ -80,6 +80,10 @@ const REFUSALS: Record<string, Refusal> = {
     "rate_limited",
     "You thanked this person for a past meeting in the last 30 days.",
   ],
+  one_claim_a_month: [
+    "already_thanked",
+    "You already have a note that this person wrote within 30 days of this one.",
+  ],
   five_past_notes_a_day: [
     "rate_limited",
     "You have thanked five people for past meetings in a day.",

@@ -12,7 +12,8 @@ type NoteFacts = {
   has_account: boolean
 }
 
-// An invitation may go to a member's further address; their mail setting holds there too.
+// An invitation may go to a member's further address; their mail setting holds there too,
+// and a note that they could not claim is not offered.
 const selectFacts = statement<{ id: string }, NoteFacts>(
   p => sql`
     select coalesce(invitee_email, reader.email) as email, sender.name as sender_name, text,
@@ -20,7 +21,8 @@ const selectFacts = statement<{ id: string }, NoteFacts>(
     from notes
     join users sender on sender.id = sender_id
     left join users reader on reader.id = coalesce(receiver_id, (select user_id from addresses where email = invitee_email))
-    where notes.id = ${p.id} and reader.email_notifications is not false`
+    where notes.id = ${p.id} and reader.email_notifications is not false
+      and (receiver_id is not null or not repeats_thanks(notes, reader.id))`
 )
 
 export async function writeNoteLetter(

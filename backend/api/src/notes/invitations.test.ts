@@ -1,10 +1,11 @@
-import { expect, test } from "vitest"
+import { describe, expect, test } from "vitest"
 import { atOnce, idsOf, times } from "../../test/answers"
 import { apiForFile } from "../../test/api"
 import { tokenIn } from "../../test/mailbox"
 import {
   addAddress,
   addMember,
+  aliasOf,
   countsOf,
   pastNoteTo,
   pointsOf,
@@ -114,6 +115,14 @@ test("to a member's sign-in address it earns 10 at once, and drops the tags they
   ).toMatchObject({ receiver: { id: member.id }, skills: ["sql"] })
   expect(await pointsOf(sender, member)).toEqual([2, 10])
   expect(await countsOf(member)).not.toHaveProperty("juggling")
+  expect((await sender.get("/contacts")).items).toEqual([
+    { invitee_name: "Ruth Adler", invitee_email: member.email },
+  ])
+  expect(JSON.stringify(await member.get("/notes?box=received"))).not.toContain(
+    "Ruth"
+  )
+  await member.delete("/me")
+  expect((await sender.get("/contacts")).items).toEqual([])
 })
 
 test("to a further address, or a member with no profile, it waits", async () => {
@@ -128,6 +137,55 @@ test("to a further address, or a member with no profile, it waits", async () => 
     expect(idsOf((await owner.get("/invitations")).items)).toEqual([note.id])
     expect(await pointsOf(owner)).toEqual([0])
   }
+})
+
+describe("one note to a person in 30 days", () => {
+  const claim = (member, note) =>
+    member.outcome("POST", "/invitations/claim", { note_id: note.id })
+
+  test("covers the aliases of an address", async () => {
+    const { sender, email } = await thankContact()
+    expect(
+      await sender.outcome("POST", "/notes", pastNoteTo(aliasOf(email)))
+    ).toBe("429 rate_limited")
+  })
+
+  test("covers a further address, without telling the sender whose it is", async () => {
+    const [sender, member] = await atOnce(2, () => addMember(api))
+    await sender.post("/notes", pastNoteTo(member))
+    const note = await sender.post(
+      "/notes",
+      pastNoteTo(await addAddress(api, member))
+    )
+    expect(note.receiver.kind).toBe("invited")
+    expect((await member.get("/invitations")).items).toEqual([])
+    expect(await claim(member, note)).toBe("403 already_thanked")
+    expect(await pointsOf(member)).toEqual([10])
+    await member.delete("/me")
+  })
+
+  test("pays one of several that are claimed at once", async () => {
+    const [sender, member] = await atOnce(2, () => addMember(api))
+    const notes = await atOnce(4, async () =>
+      sender.post("/notes", pastNoteTo(await addAddress(api, member)))
+    )
+    await Promise.all(notes.map(note => claim(member, note)))
+    expect(await pointsOf(member)).toEqual([10])
+  })
+
+  test("lets a newcomer claim notes that were written a month apart", async () => {
+    const { sender, email, note } = await thankContact()
+    await api.sql(
+      "update notes set created_at = now() - interval '721 hours' where id = $1",
+      note.id
+    )
+    const later = await sender.post("/notes", pastNoteTo(email))
+    const member = await addMember(api, { email })
+    expect([await claim(member, later), await claim(member, note)]).toEqual([
+      "200",
+      "200",
+    ])
+  })
 })
 
 test("claimed tags pass the cap of 20, which then stops only additions", async () => {

@@ -9,7 +9,8 @@ import { mapPage, newestFirst, readPage } from "../http/paging"
 import { findNote, selectNotes, toNote } from "./view"
 
 const selectWaiting = selectNotes(
-  p => sql`sender_id <> ${p.viewerId} and id = any (array(
+  p => sql`
+    sender_id <> ${p.viewerId} and not repeats_thanks(notes, ${p.viewerId}) and id = any (array(
     select note_id from invitations join addresses using (email)
     where user_id = ${p.viewerId} and claimed_by is null))`
 )

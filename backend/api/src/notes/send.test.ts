@@ -7,6 +7,7 @@ import {
   addAddress,
   addMember,
   addPair,
+  aliasOf,
   countsOf,
   doneMeeting,
   inHours,
@@ -170,6 +171,7 @@ describe("a note for a past meeting", () => {
       sender,
       ` ${sender.email.toUpperCase()} `,
       await addAddress(api, sender),
+      aliasOf(sender.email),
     ]) {
       expect(await sender.outcome("POST", "/notes", pastNoteTo(target))).toBe(
         "403 self_thank"

@@ -35,8 +35,9 @@ const insertPastMeetingNote = statement<NewNote>(p =>
       insert into meetings (receiver_id, helper_id, source, status)
       values (${p.senderId}, ${p.receiver_id}, 'past', 'done') returning id
     ), note as (
-      insert into notes (id, meeting_id, sender_id, text, met_on)
-      select ${p.id}::uuid, id, ${p.senderId}::uuid, ${p.text}, ${p.met_on}::text::date from meeting returning id)`
+      insert into notes (id, meeting_id, sender_id, invitee_email, invitee_name, text, met_on)
+      select ${p.id}::uuid, id, ${p.senderId}::uuid, ${p.invitee_email}, ${p.invitee_name}, ${p.text}, ${p.met_on}::text::date
+      from meeting returning id)`
   )
 )
 
@@ -95,7 +96,8 @@ async function insertNote(db: Connection, note: NewNote): Promise<unknown> {
     note.met_on,
     "met_on"
   )
-  if (!note.invitee_email) return insertPastMeetingNote(db, note)
+  if (!note.invitee_email)
+    return insertPastMeetingNote(db, { ...note, invitee_name: undefined })
 
   const [member] = await selectMemberByAddress(db, {
     email: note.invitee_email,
