@@ -14,6 +14,7 @@ const TYPED_PROJECTS = {
   api: "backend/api",
   app: "frontend/apps/app",
   scripts: "scripts",
+  bench: "bench",
 }
 
 /**

@@ -6,8 +6,15 @@ import { promisify } from "node:util"
 import { findPostgresFolder } from "../../../scripts/lib/programs.js"
 import { findFreePort } from "./free-port"
 
+type Cluster = {
+  url: string
+  start: () => Promise<unknown>
+  stop: (mode?: string) => Promise<unknown>
+  remove: () => Promise<void>
+}
+
 /** A throwaway PostgreSQL cluster on loopback. */
-export async function startCluster() {
+export async function startCluster(): Promise<Cluster> {
   const programs = findPostgresFolder()
   if (!programs) throw new Error("PostgreSQL's initdb was not found.")
 
@@ -18,7 +25,7 @@ export async function startCluster() {
   const port = await findFreePort()
 
   // PostgreSQL refuses to run as root.
-  const run = (program, args) =>
+  const run = (program: string, args: string[]) =>
     promisify(execFile)(path.join(programs, program), ["-D", data, ...args], {
       cwd: folder,
       ...owner,
@@ -62,7 +69,7 @@ export async function startCluster() {
   }
 }
 
-function idsOf(user) {
-  const id = flag => Number(execFileSync("id", [flag, user]))
+function idsOf(user: string) {
+  const id = (flag: string) => Number(execFileSync("id", [flag, user]))
   return { uid: id("-u"), gid: id("-g") }
 }

@@ -9,7 +9,7 @@ export const MAIL_FROM = "meetings@people.example"
 export const PUBLIC_URL = "https://people.example"
 
 /** A mail server on loopback. Each mail also carries its `envelope` recipients. */
-async function startSmtp() {
+export async function startSmtp() {
   const mails = []
   const smtp = { down: false, refusals: new Map() }
   const server = new SMTPServer({

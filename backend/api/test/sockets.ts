@@ -1,4 +1,4 @@
-import { onTestFinished, vi } from "vitest"
+import { expect, onTestFinished, vi } from "vitest"
 import WebSocket from "ws"
 
 export const PATIENCE = { timeout: 30_000, interval: 10 }
@@ -20,6 +20,10 @@ export function upgrade(api, path, protocols = [], options = {}) {
     closed,
     say: (text, id) =>
       socket.send(JSON.stringify({ type: "message", text, id })),
+    hears: frame =>
+      expect
+        .poll(() => frames, PATIENCE)
+        .toContainEqual(expect.objectContaining(frame)),
     /** Waits for this many frames in all, and gives them. */
     received: count =>
       vi.waitFor(() => {

@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm"
 import type { Database } from "../db/database"
 import { statement } from "../db/statement"
 import { ApiError } from "../http/api-error"
+import { signsInWith } from "../users/sign-in-address"
 import { limitGuesses } from "./attempts"
 import { passwordMatches, wrongPassword } from "./passwords"
 import { openSession } from "./sessions"
@@ -12,9 +13,7 @@ const WRONG = "That address and password do not match."
 type Account = { id: string; password_hash: string | null }
 
 const selectAccount = statement<{ email: string }, Account>(
-  p => sql`
-    select id, password_hash from addresses join users on id = user_id
-    where addresses.email = ${p.email} and users.email = addresses.email`
+  p => sql`select id, password_hash from users where ${signsInWith(p.email)}`
 )
 
 // Each costs a hash to check, so only the latest few are.

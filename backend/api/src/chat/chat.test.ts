@@ -47,6 +47,19 @@ test("a message is stored, reaches both people, and raises the other's badge", a
   expect(await badgeOf(receiver)).toBe(1)
 })
 
+test("a meeting's id gives its thread's history too, to its two people", async () => {
+  const { helper, meeting, history } = await conversation()
+  const path = `/threads/${meeting.id}/messages`
+  expect(await history()).toHaveLength(1)
+  expect(await readAll(helper, path)).toEqual(await history())
+  expect(await (await addMember(api)).outcome("GET", path)).toBe(
+    "403 forbidden"
+  )
+  expect((await connect(api, helper, { thread_id: meeting.id })).status).toBe(
+    403
+  )
+})
+
 test("only the two people may connect, with the token outside the URL", async () => {
   const { receiver, meeting } = await conversation()
   const path = `/ws?thread=${meeting.thread_id}`

@@ -18,7 +18,10 @@ export function chatRoutes({ db }: Services): AnyElysia {
       params: idParams,
       query: pageParamsSchema,
       response: pageSchema(messageSchema),
-      detail: { summary: "A thread's messages, newest first" },
+      detail: {
+        summary:
+          "A thread's messages, newest first, by the thread's id or its meeting's",
+      },
     }
   )
 }

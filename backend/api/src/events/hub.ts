@@ -1,12 +1,9 @@
-import {
-  type IncomingFrame,
-  type MemberEvent,
-  SIGNED_OUT_CLOSE_CODE,
-} from "@skilled-people/shared"
+import { type MemberEvent, SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import type { WebSocket } from "ws"
 import type { Viewer } from "../auth/sessions"
 import { findMessage } from "../chat/messages"
 import type { Services } from "../services"
+import { send } from "./send"
 
 /** A thread's socket, or without `threadId` the member's own events. */
 type Subscriber = { socket: WebSocket; viewer: Viewer; threadId?: string }
@@ -28,16 +25,6 @@ type Announcement = { to: string[] } & (
 )
 
 export const RESTART_CLOSE_CODE = 1012
-const MAX_UNSENT_BYTES = 1024 * 1024
-
-export function send(
-  socket: WebSocket,
-  frame: IncomingFrame | MemberEvent
-): void {
-  // A client that stopped reading would otherwise fill our memory.
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate()
-  else socket.send(JSON.stringify(frame))
-}
 
 type Hub = {
   subscribe: (subscriber: Subscriber) => void

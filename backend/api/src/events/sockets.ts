@@ -5,16 +5,16 @@ import {
 } from "@skilled-people/shared"
 import { type IncomingMessage, type Server, STATUS_CODES } from "node:http"
 import type { Duplex } from "node:stream"
-import { type WebSocket, WebSocketServer } from "ws"
-import { authenticate, bearerToken, type Viewer } from "../auth/sessions"
-import { answerFrame } from "../chat/frames"
-import { requireOwnThread } from "../chat/messages"
+import { WebSocketServer } from "ws"
+import { authenticate, bearerToken } from "../auth/sessions"
+import { requireOwnThread } from "../chat/access"
+import { takeFrames } from "../chat/frames"
 import { explainError } from "../http/answer-error"
 import { type ApiError, notFound, rateLimited } from "../http/api-error"
 import { refusalOf } from "../http/rule-errors"
 import type { Job } from "../repeat"
 import type { Services } from "../services"
-import { openHub, RESTART_CLOSE_CODE, send } from "./hub"
+import { openHub, RESTART_CLOSE_CODE } from "./hub"
 import { dropDeadSockets } from "./heartbeat"
 
 const MAX_FRAME_BYTES = 16 * 1024
@@ -56,7 +56,7 @@ export async function attachSockets(
       socket.on("error", () => {})
       heartbeat.watch(socket)
       hub.subscribe({ socket, viewer, threadId })
-      if (threadId) takeFrames(services, socket, viewer, threadId)
+      if (threadId) takeFrames(services, socket, viewer.id, threadId)
       // A sign-out between the first check and subscribing was announced to nobody.
       authenticate(db, token).catch((error: unknown) =>
         socket.close(
@@ -92,32 +92,6 @@ function tokenOf({ headers }: IncomingMessage): string | undefined {
   const [scheme, token] =
     headers["sec-websocket-protocol"]?.split(/\s*,\s*/) ?? []
   return scheme === "bearer" ? token : bearerToken(headers.authorization)
-}
-
-/** One frame at a time, in order. Reading pauses meanwhile, so a flood waits at the sender. */
-function takeFrames(
-  services: Services,
-  socket: WebSocket,
-  viewer: Viewer,
-  threadId: string
-): void {
-  let previous = Promise.resolve()
-  socket.on("message", data => {
-    // A client may ignore our close frame after its session ended.
-    if (socket.readyState !== socket.OPEN) return
-    socket.pause()
-    const current = previous.then(async () => {
-      const answer = await answerFrame(
-        services,
-        viewer.id,
-        threadId,
-        data.toString()
-      )
-      if (answer) send(socket, answer)
-      if (previous === current) socket.resume()
-    })
-    previous = current
-  })
 }
 
 function refuse(stream: Duplex, { body, retryAfter }: ApiError): void {

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto"
 import { notFound } from "./api-error"
 import { refusalOf } from "./rule-errors"
 
-type Creation<Made> = {
-  create: (id: string) => Promise<unknown>
+type Creation<Created, Made> = {
+  create: (id: string) => Promise<Created>
   /** Finds it only if this member made it. */
   find: (id: string) => Promise<Made | undefined>
 }
@@ -13,20 +13,32 @@ type Creation<Made> = {
  * A repeat is always refused by some rule, if only the primary key, so the
  * look-up after a refusal also covers two copies that arrive together.
  */
-export async function createOnce<Made>(
+export async function createOrFind<Created, Made>(
   clientId: string | undefined,
-  { create, find }: Creation<Made>
-): Promise<Made> {
-  const id = clientId ?? randomUUID()
+  { create, find }: Creation<Created, Made>
+): Promise<Created | Made> {
   try {
-    await create(id)
+    return await create(clientId ?? randomUUID())
   } catch (error) {
-    const first = clientId && refusalOf(error) && (await find(id))
+    const first = clientId && refusalOf(error) && (await find(clientId))
     if (!first) throw error
     return first
   }
-  const made = await find(id)
-  // A deletion may have taken it already.
-  if (!made) throw notFound("item")
-  return made
+}
+
+/** The same, and reads a new one back, so that a first call and a repeat answer alike. */
+export function createOnce<Made>(
+  clientId: string | undefined,
+  { create, find }: Creation<unknown, Made>
+): Promise<Made> {
+  return createOrFind(clientId, {
+    find,
+    create: async id => {
+      await create(id)
+      const made = await find(id)
+      // A deletion may have taken it already.
+      if (!made) throw notFound("item")
+      return made
+    },
+  })
 }

@@ -16,8 +16,9 @@ import type { Services } from "../services"
 import { requireProfile } from "../users/profiles"
 import { userIdIn, userParams } from "../users/user-params"
 import { listContacts } from "./contacts"
+import { hideNote } from "./hide"
 import { claimNote, listWaitingNotes } from "./invitations"
-import { hideNote, sendNote } from "./send"
+import { sendNote } from "./send"
 import { listNotes } from "./view"
 
 const notePage = pageSchema(noteSchema)

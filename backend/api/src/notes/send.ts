@@ -6,8 +6,9 @@ import {
 import { sql, type SQL } from "drizzle-orm"
 import type { Connection } from "../db/database"
 import { type Slots, statement } from "../db/statement"
-import { ApiError, checked, found } from "../http/api-error"
+import { checked } from "../http/api-error"
 import { createOnce } from "../http/create-once"
+import { signsInWith } from "../users/sign-in-address"
 import { findNote } from "./view"
 
 type NewNote = NoteInput & { senderId: string }
@@ -57,21 +58,11 @@ const selectMemberByAddress = statement<
 >(
   p => sql`
     select id, array(select tag from skills where skills.user_id = users.id) as skills
-    from addresses join users on id = user_id
-    where addresses.email = ${p.email} and users.email = addresses.email and name <> ''`
+    from users where ${signsInWith(p.email)} and name <> ''`
 )
 
 const selectTimeZone = statement<{ id: string }, { time_zone: string | null }>(
   p => sql`select time_zone from users where id = ${p.id}`
-)
-
-const updateHidden = statement<{
-  senderId: string
-  id: string
-  hidden: boolean
-}>(
-  p =>
-    sql`update notes set hidden_by_sender = ${p.hidden} where id = ${p.id} and sender_id = ${p.senderId}`
 )
 
 export function sendNote(
@@ -114,17 +105,4 @@ async function todayFor(db: Connection, id: string): Promise<string> {
   return new Date().toLocaleDateString("sv", {
     timeZone: user?.time_zone ?? "Pacific/Kiritimati",
   })
-}
-
-export async function hideNote(
-  db: Connection,
-  senderId: string,
-  id: string,
-  hidden: boolean
-): Promise<Note> {
-  await updateHidden(db, { senderId, id, hidden })
-  const note = found(await findNote(db, senderId, id), "note")
-  if (note.sender.id !== senderId)
-    throw new ApiError("forbidden", "Only its sender can hide a note.")
-  return note
 }

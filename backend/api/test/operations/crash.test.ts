@@ -2,8 +2,10 @@ import { randomInt } from "node:crypto"
 import { once } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
 import { expect, test } from "vitest"
+import { NOTE } from "../people"
+import { connect } from "../sockets"
 import { createInstallation } from "./installation"
-import { addMembers, call, NOTE, openSocket } from "./members"
+import { addMembers } from "./members"
 
 const KILLS = 20
 const WRITERS = 4
@@ -29,7 +31,7 @@ async function addDoneMeetings(installation) {
 }
 
 async function writeAndConfirm(server, meeting, confirmed) {
-  const note = await call(server, meeting.sender, "POST /notes", {
+  const note = await server.as(meeting.sender.token).call("POST", "/notes", {
     meeting_id: meeting.id,
     text: NOTE,
     skills: ["slides"],
@@ -37,7 +39,7 @@ async function writeAndConfirm(server, meeting, confirmed) {
   expect(note.status).toBe(200)
   confirmed.notes.push(note.body.id)
 
-  const chat = await openSocket(server, meeting.sender, meeting.thread_id)
+  const chat = await connect(server, meeting.sender, meeting)
   chat.say("And once more, thank you.")
   await Promise.race([once(chat.socket, "message"), chat.closed])
   confirmed.messages.push(...chat.frames.map(frame => frame.id))

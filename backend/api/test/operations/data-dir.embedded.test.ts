@@ -2,14 +2,14 @@ import fs from "node:fs"
 import path from "node:path"
 import { expect, test } from "vitest"
 import { createInstallation, expectRefusal } from "./installation"
-import { signUp, succeed } from "./members"
+import { signUp } from "./members"
 
 test("a second server on the same folder refuses to start", async () => {
   const installation = await createInstallation()
   const first = await installation.start()
 
   expectRefusal(await installation.run(["start"]), /using DATA_DIR/)
-  await succeed(first, null, "GET /health")
+  await first.as().get("/health")
   expect(await installation.rows("select 1 as one")).toEqual([{ one: 1 }])
 })
 

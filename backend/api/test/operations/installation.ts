@@ -3,6 +3,7 @@ import { once } from "node:events"
 import path from "node:path"
 import { expect, onTestFinished } from "vitest"
 import { SERVER_BUNDLE } from "../../../../scripts/lib/build-server.js"
+import { createClient } from "../client"
 import { scratchLocation } from "../scratch"
 
 export const PATIENCE = { timeout: 60_000, interval: 25 }
@@ -48,7 +49,8 @@ export async function createInstallation(settings = {}, bin = SERVER_BUNDLE) {
       .not.toBeNull()
     expect(findPort(), server.output.stderr).not.toBeNull()
     const port = Number(findPort()[1])
-    return { ...server, port, url: `http://127.0.0.1:${port}` }
+    const url = `http://127.0.0.1:${port}`
+    return { ...server, port, url, as: token => createClient(url, token) }
   }
 
   async function sql(script) {

@@ -1,24 +1,26 @@
 import { expect, test } from "vitest"
+import { NOTE } from "../people"
+import { connect } from "../sockets"
 import { createInstallation } from "./installation"
-import { call, doCoreJob, NOTE, openSocket } from "./members"
+import { doCoreJob } from "./members"
 
 test("the log holds no token, password, address or message", async () => {
   const installation = await createInstallation()
   const server = await installation.start()
   const { ana, ben, meeting } = await doCoreJob(installation, server)
-  const chat = await openSocket(server, ana, meeting.thread_id)
+  const chat = await connect(server, ana, meeting)
   chat.say("a private word")
   await chat.hears({ text: "a private word" })
-  await call(server, null, "POST /auth/login", {
+  await server.as().call("POST", "/auth/login", {
     ...ana,
     password: "a wrong guess",
   })
-  await call(server, ana, "GET /search?q=headhunter")
-  await call(server, ana, `GET /users/${ben.email}`)
+  await server.as(ana.token).call("GET", "/search?q=headhunter")
+  await server.as(ana.token).call("GET", `/users/${ben.email}`)
   await fetch(`${server.url}/app/sign-in?token=${ana.linkToken}`)
   // A failure whose message quotes what the member wrote.
   await installation.sql("alter table queries add check (title::int > 0)")
-  const failure = await call(server, ana, "POST /queries", {
+  const failure = await server.as(ana.token).call("POST", "/queries", {
     title: "a doubtful title",
     body: "",
     tags: [],

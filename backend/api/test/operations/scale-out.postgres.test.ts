@@ -1,15 +1,9 @@
-import { once } from "node:events"
-import { SMTPServer } from "smtp-server"
 import { expect, onTestFinished, test } from "vitest"
+import { NOTE, requestTo } from "../people"
+import { connect } from "../sockets"
+import { MAIL_FROM, startSmtp } from "../smtp"
 import { createInstallation, PATIENCE } from "./installation"
-import {
-  addMembers,
-  call,
-  NOTE,
-  openSocket,
-  requestFor,
-  succeed,
-} from "./members"
+import { addMembers } from "./members"
 
 async function startTwo(settings, memberCount = 2) {
   const installation = await createInstallation(settings)
@@ -27,7 +21,7 @@ test("servers that start together migrate once", async () => {
     [1, 2, 3, 4].map(() => installation.start())
   )
 
-  for (const server of servers) await succeed(server, null, "GET /health")
+  for (const server of servers) await server.as().get("/health")
   expect(
     await installation.rows(
       "select distinct count(*) from drizzle.__drizzle_migrations group by hash"
@@ -40,19 +34,21 @@ test("events, chat and sign-out reach sockets on the other server", async () => 
     servers: [one, other],
     members: [ana, ben],
   } = await startTwo()
-  const events = await openSocket(other, ben)
+  const events = await connect(other, ben)
 
-  const meeting = await succeed(one, ana, "POST /meetings", requestFor(ben))
+  const meeting = await one.as(ana.token).post("/meetings", requestTo(ben))
   await events.hears({ type: "event", meeting_id: meeting.id })
 
-  const listening = await openSocket(other, ben, meeting.thread_id)
-  const speaking = await openSocket(one, ana, meeting.thread_id)
+  const listening = await connect(other, ben, meeting)
+  const speaking = await connect(one, ana, meeting)
   speaking.say("Hello from over here")
   await listening.hears({ sender_id: ana.id, text: "Hello from over here" })
 
-  await succeed(one, ben, "POST /auth/logout")
+  await one.as(ben.token).post("/auth/logout")
   await Promise.all([events.closed, listening.closed])
-  expect(await call(other, ben, "GET /me")).toMatchObject({ status: 401 })
+  expect(await other.as(ben.token).call("GET", "/me")).toMatchObject({
+    status: 401,
+  })
 })
 
 test("limits count what was done on either server", async () => {
@@ -60,9 +56,9 @@ test("limits count what was done on either server", async () => {
     servers,
     members: [ana, ben],
   } = await startTwo()
-  const statusesOf = async (...args) => {
+  const statusesOf = async (member, ...request) => {
     const calls = Array.from({ length: 16 }, (_, n) =>
-      call(servers[n % 2], ...args)
+      servers[n % 2].as(member?.token).call("POST", ...request)
     )
     return (await Promise.all(calls)).map(({ status }) => status).sort()
   }
@@ -71,11 +67,11 @@ test("limits count what was done on either server", async () => {
     ...Array(6).fill(429),
   ]
 
-  expect(await statusesOf(ana, "POST /meetings", requestFor(ben))).toEqual(
+  expect(await statusesOf(ana, "/meetings", requestTo(ben))).toEqual(
     tenThenRefused(200)
   )
   expect(
-    await statusesOf(null, "POST /auth/login", {
+    await statusesOf(null, "/auth/login", {
       email: ana.email,
       password: "a wrong guess",
     })
@@ -83,34 +79,18 @@ test("limits count what was done on either server", async () => {
 })
 
 test("each mail goes once", async () => {
-  const recipients = []
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS", "AUTH"],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, session, done) {
-      recipients.push(...session.envelope.rcptTo.map(to => to.address))
-      stream.on("end", done).resume()
-    },
-  }).on("error", () => {})
-  await once(smtp.listen(0, "127.0.0.1"), "listening")
-  onTestFinished(() => smtp.close())
+  const smtp = await startSmtp()
+  onTestFinished(smtp.stop)
   const { installation, servers, members } = await startTwo(
-    {
-      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-      MAIL_FROM: "people@harbor.example",
-    },
+    { SMTP_URL: smtp.url, MAIL_FROM },
     40
   )
 
   await Promise.all(
     members.map((member, n) =>
-      succeed(
-        servers[n % 2],
-        member,
-        "POST /meetings",
-        requestFor(members.at(n - 1))
-      )
+      servers[n % 2]
+        .as(member.token)
+        .post("/meetings", requestTo(members.at(n - 1)))
     )
   )
 
@@ -118,7 +98,8 @@ test("each mail goes once", async () => {
     .poll(() => installation.rows("select from mail_queue"), PATIENCE)
     .toEqual([])
   await Promise.all(servers.map(server => server.stop()))
-  expect(recipients.sort()).toEqual(members.map(({ email }) => email).sort())
+  for (const { email } of members)
+    expect(await smtp.mail.to(email)).toHaveLength(1)
 })
 
 test("a backup taken under writes restores with its points in order", async () => {
@@ -127,7 +108,7 @@ test("a backup taken under writes restores with its points in order", async () =
   const writing = (async () => {
     for (let n = 0; isBusy && n < members.length * 5; n++) {
       const from = n % members.length
-      await succeed(servers[n % 2], members[from], "POST /notes", {
+      await servers[n % 2].as(members[from].token).post("/notes", {
         receiver_id: members.at(from - 1 - Math.floor(n / members.length)).id,
         met_on: "2024-05-06",
         text: NOTE,

@@ -3,8 +3,10 @@ import { request } from "node:http"
 import { json } from "node:stream/consumers"
 import { expect, test } from "vitest"
 import { RESTART_CLOSE_CODE } from "../../src/events/hub"
+import { requestTo } from "../people"
+import { connect } from "../sockets"
 import { createInstallation } from "./installation"
-import { addMembers, openSocket, requestFor } from "./members"
+import { addMembers } from "./members"
 
 /** Resolves once the server has the headers and is waiting for the body. */
 async function beginRequest(server, member, body) {
@@ -26,8 +28,8 @@ test("SIGTERM closes sockets and finishes the request under way", async () => {
   const installation = await createInstallation()
   const server = await installation.start()
   const [ana, ben] = await addMembers(installation, 2)
-  const events = await openSocket(server, ben)
-  const body = JSON.stringify(requestFor(ben))
+  const events = await connect(server, ben)
+  const body = JSON.stringify(requestTo(ben))
   const pending = await beginRequest(server, ana, body)
 
   const ended = server.stop("SIGTERM")
@@ -43,7 +45,7 @@ test("clients that never finish do not keep the server up", async () => {
   const installation = await createInstallation()
   const server = await installation.start()
   const [ana] = await addMembers(installation, 1)
-  const deaf = await openSocket(server, ana)
+  const deaf = await connect(server, ana)
   deaf.socket.pause()
   const dropped = once(await beginRequest(server, ana, "{}"), "error")
 
