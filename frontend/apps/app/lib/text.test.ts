@@ -2,13 +2,17 @@ import { readdirSync, readFileSync } from "node:fs"
 import en from "@/locales/en.json"
 import { t } from "./text"
 
-const source = ["components", "lib", "navigation", "screens"]
-  .flatMap(folder =>
-    readdirSync(folder, { recursive: true }).map(file => `${folder}/${file}`)
-  )
-  .filter(file => /(?<!\.test)\.tsx?$/.test(file))
-  .map(file => readFileSync(file, "utf8"))
-  .join("\n")
+const read = (...folders: string[]) =>
+  folders
+    .flatMap(folder =>
+      readdirSync(folder, { recursive: true }).map(file => `${folder}/${file}`)
+    )
+    .filter(file => /(?<!\.test)\.tsx?$/.test(file))
+    .map(file => readFileSync(file, "utf8"))
+    .join("\n")
+
+const source = read("components", "lib", "navigation", "screens")
+const shared = read("../../../packages/shared/src")
 
 const keys = Object.entries(en).flatMap(([area, texts]) =>
   Object.keys(texts).map(name => `${area}.${name}`)
@@ -22,11 +26,14 @@ test("every key that the code names has a text", () => {
   expect(named.filter(key => !keys.includes(key))).toEqual([])
 })
 
-// Keys built from a value, like `mode.${mode}`, are checked by the compiler.
+// The compiler finds a missing key that is built from a value, like `mode.${mode}`.
 test("every text is used", () => {
   const unused = keys.filter(key => {
-    const [area] = key.split(".")
-    return !source.includes(`"${key}"`) && !source.includes(`\`${area}.\${`)
+    const [area, name] = key.split(".")
+    const isBuilt =
+      source.includes(`\`${area}.\${`) &&
+      (source + shared).includes(`"${name}"`)
+    return !source.includes(`"${key}"`) && !isBuilt
   })
   expect(unused).toEqual([])
 })

@@ -34,6 +34,9 @@ import { Tabs } from "./Tabs"
 
 const Stack = createNativeStackNavigator<Routes>()
 
+/** A tablet shows one centred column. */
+const COLUMN = { width: "100%", maxWidth: 640, alignSelf: "center" } as const
+
 /** Opening another person or meeting adds a screen; it does not reuse the top one. */
 function byParams({ params }: { params?: object }): string {
   return JSON.stringify(params ?? {})
@@ -44,7 +47,7 @@ type RootStackProps = { stage: Stage }
 export function RootStack({ stage }: RootStackProps): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, contentStyle: COLUMN }}
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
     >
       {stage === "signedOut" && (

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import { useQueryClient } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/base/Icon"
@@ -10,6 +11,7 @@ import {
 } from "@/components/base/icons"
 import { Tappable } from "@/components/base/Tappable"
 import { Words } from "@/components/base/Words"
+import { arrowKeyProps } from "@/lib/platform/keys"
 import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "./routes"
@@ -27,11 +29,24 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { badge } = useMe()
+  const client = useQueryClient()
+
+  // Pressing the open tab refreshes it, which is all that a browser has for pulling.
+  function press(
+    { key, name }: (typeof state.routes)[number],
+    isOpen: boolean
+  ): void {
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true })
+    if (isOpen) void client.refetchQueries({ type: "active" })
+    else navigation.navigate(name)
+  }
+
   return (
     <View
       role="tablist"
       aria-label={t("nav.tabs")}
-      className="flex-row border-t border-line bg-page"
+      {...arrowKeyProps()}
+      className="flex-row border-t border-line bg-page web:order-last"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
@@ -45,7 +60,7 @@ export function TabBar({
             role="tab"
             aria-selected={index === state.index}
             aria-label={count > 0 ? t("nav.withNews", { label, count }) : label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => press(route, index === state.index)}
             className="min-h-15 grow items-center justify-center gap-1 py-1.5"
           >
             <View>

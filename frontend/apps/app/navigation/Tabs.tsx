@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
+import { Platform } from "react-native"
 import { CrashGuard } from "@/components/layout/CrashGuard"
 import { FeedScreen } from "@/screens/FeedScreen"
 import { MeetingsScreen } from "@/screens/MeetingsScreen"
@@ -10,10 +11,13 @@ import { TabBar } from "./TabBar"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
+// A browser still draws it last. In front, the Tab key need not cross an endless list to reach it.
+const tabBarPosition = Platform.OS === "web" ? "top" : "bottom"
+
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       tabBar={props => <TabBar {...props} />}
     >

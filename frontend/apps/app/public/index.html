@@ -30,9 +30,32 @@
         --font-medium: Inter-Medium, system-ui, sans-serif;
         --font-strong: Inter-SemiBold, system-ui, sans-serif;
       }
+      html .font-medium {
+        font-weight: 500;
+      }
+      html .font-strong {
+        font-weight: 600;
+      }
+      html * {
+        font-synthesis-weight: none;
+      }
+      /* Two tones, so that the ring shows on a filled control too. */
       :focus-visible {
-        outline: 2px solid var(--color-quiet-ink);
+        outline: 2px solid var(--color-ink);
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--color-page);
+      }
+      a:focus-visible {
+        outline-color: currentColor;
+        outline-offset: 1px;
+        box-shadow: none;
+      }
+      [aria-invalid="true"]:focus-visible {
+        outline-color: var(--color-danger);
+      }
+      [role="heading"]:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
     </style>
   </head>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { FeedItem } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { Button } from "@/components/base/Button"
+import { UsersIcon } from "@/components/base/icons"
 import { Heading } from "@/components/base/Words"
 import { Screen } from "@/components/layout/Screen"
 import { NoteCard } from "@/components/notes/NoteCard"
@@ -37,7 +38,7 @@ export function FeedScreen(): ReactElement {
     <>
       <WaitingNotes />
       {(hasNoGroup || count === 0) && (
-        <EmptyState text={t("feed.empty")}>
+        <EmptyState icon={UsersIcon} text={t("feed.empty")}>
           <Button
             variant="filled"
             label={t("groups.browse")}

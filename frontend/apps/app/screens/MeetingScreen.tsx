@@ -8,6 +8,7 @@ import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
 import { Screen } from "@/components/layout/Screen"
 import { MeetingBanner } from "@/components/meetings/MeetingBanner"
 import { MeetingOptions } from "@/components/meetings/MeetingOptions"
+import { Avatar } from "@/components/people/Avatar"
 import { Loaded } from "@/components/states/Loaded"
 import { useWrite } from "@/lib/api/write"
 import {
@@ -52,6 +53,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   return (
     <Screen
       title={fullName(other)}
+      picture={<Avatar person={other} />}
       action={
         <MeetingOptions
           meeting={meeting}

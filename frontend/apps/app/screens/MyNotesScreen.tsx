@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { HeartIcon } from "@/components/base/icons"
 import { Screen } from "@/components/layout/Screen"
 import { NoteBoxes } from "@/components/notes/NoteBoxes"
 import { NoteCard } from "@/components/notes/NoteCard"
@@ -41,7 +42,11 @@ export function MyNotesScreen({ route }: RouteProps<"MyNotes">): ReactElement {
           )
         }
         empty={
-          <EmptyState text={t(`noNotes.${box}`)} hint={t(`noNotesHint.${box}`)}>
+          <EmptyState
+            icon={HeartIcon}
+            text={t(`noNotes.${box}`)}
+            hint={t(`noNotesHint.${box}`)}
+          >
             {box === "sent" && (
               <Button
                 label={t("contact.title")}

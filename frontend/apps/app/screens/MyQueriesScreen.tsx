@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { CircleQuestionMarkIcon } from "@/components/base/icons"
 import { Screen } from "@/components/layout/Screen"
 import { NewQueryButton } from "@/components/queries/NewQueryButton"
 import { QueryCard } from "@/components/queries/QueryCard"
@@ -14,7 +15,13 @@ export function MyQueriesScreen(): ReactElement {
         list={useOwnQueries()}
         keyOf={idOf}
         row={query => <QueryCard query={query} />}
-        empty={<EmptyState text={t("query.none")} hint={t("query.noneHint")} />}
+        empty={
+          <EmptyState
+            icon={CircleQuestionMarkIcon}
+            text={t("query.none")}
+            hint={t("query.noneHint")}
+          />
+        }
       />
     </Screen>
   )

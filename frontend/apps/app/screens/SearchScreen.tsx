@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react"
+import { SearchIcon } from "@/components/base/icons"
 import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
 import { Screen } from "@/components/layout/Screen"
 import { SearchBar } from "@/components/people/SearchBar"
@@ -25,7 +26,11 @@ export function SearchScreen(): ReactElement {
           keyOf={idOf}
           row={profile => <SearchResult profile={profile} />}
           empty={
-            <EmptyState text={t("search.empty")} hint={t("search.emptyHint")} />
+            <EmptyState
+              icon={SearchIcon}
+              text={t("search.empty")}
+              hint={t("search.emptyHint")}
+            />
           }
         />
       </KeyboardFrame>

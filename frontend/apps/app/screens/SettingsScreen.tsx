@@ -96,6 +96,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => navigation.navigate("ChangePassword")}
             />
             <MenuRow
+              acts
               icon={LogOutIcon}
               label={t("settings.signOut")}
               onPress={askToSignOut}
@@ -104,6 +105,7 @@ export function SettingsScreen(): ReactElement {
         </View>
         <View className="gap-2 px-4 py-2">
           <MenuRow
+            acts
             danger
             icon={TrashIcon}
             label={t("settings.delete")}

@@ -9,9 +9,12 @@ import { Tappable } from "./Tappable"
 import { Words } from "./Words"
 
 const VARIANTS = {
-  filled: { box: "bg-main", tone: "main-ink" },
-  outline: { box: "border border-line bg-page", tone: "ink" },
-  plain: { box: "", tone: "ink" },
+  filled: { box: "bg-main web:hover:bg-main/90", tone: "main-ink" },
+  outline: {
+    box: "border border-line bg-page web:hover:bg-quiet",
+    tone: "ink",
+  },
+  plain: { box: "web:hover:bg-quiet", tone: "ink" },
   danger: { box: "border border-line bg-page", tone: "danger" },
 } as const
 

@@ -7,7 +7,7 @@ import { Words } from "./Words"
 
 type LinkedTextProps = Pick<
   ComponentProps<typeof Words>,
-  "tone" | "className"
+  "tone" | "className" | "numberOfLines"
 > & {
   text: string
 }

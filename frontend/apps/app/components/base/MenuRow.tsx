@@ -9,6 +9,8 @@ export type MenuItem = {
   label: string
   icon: LucideIcon
   onPress(): void
+  /** It acts on the spot and opens no screen, so it has no chevron. */
+  acts?: boolean
   danger?: boolean
   disabled?: boolean
 }
@@ -17,6 +19,7 @@ export function MenuRow({
   label,
   icon,
   onPress,
+  acts,
   danger,
   disabled,
 }: MenuItem): ReactElement {
@@ -31,7 +34,7 @@ export function MenuRow({
       <Words tone={tone} className="flex-1">
         {label}
       </Words>
-      <Icon icon={ChevronRightIcon} tone="quiet-ink" />
+      {!acts && <Icon icon={ChevronRightIcon} tone="quiet-ink" />}
     </Tappable>
   )
 }

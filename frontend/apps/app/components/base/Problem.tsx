@@ -1,18 +1,23 @@
-import { useEffect, type ReactElement } from "react"
+import { useEffect, type ComponentProps, type ReactElement } from "react"
 import { announceAlert } from "@/lib/platform/announce"
 import { Words } from "./Words"
 
-type ProblemProps = { message: string | null | undefined; id?: string }
+type ProblemProps = ComponentProps<typeof Words> & {
+  message: string | null | undefined
+}
 
 /** An error, shown and spoken. */
-export function Problem({ message, id }: ProblemProps): ReactElement | null {
+export function Problem({
+  message,
+  ...words
+}: ProblemProps): ReactElement | null {
   useEffect(() => {
     if (message) announceAlert(message)
   }, [message])
 
   if (!message) return null
   return (
-    <Words id={id} role="alert" variant="small" tone="danger">
+    <Words role="alert" variant="small" tone="danger" {...words}>
       {message}
     </Words>
   )

@@ -2,6 +2,7 @@ import { clsx } from "clsx"
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { arrowKeyProps } from "@/lib/platform/keys"
 import { t } from "@/lib/text"
 import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
@@ -35,6 +36,7 @@ export function Segments<Value>({
     <View
       role={kind === "tab" ? "tablist" : "radiogroup"}
       aria-label={label}
+      {...arrowKeyProps()}
       className="flex-row flex-wrap rounded-md bg-quiet"
     >
       {segments.map(({ news = 0, ...segment }) => {

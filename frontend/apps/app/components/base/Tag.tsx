@@ -2,6 +2,7 @@ import { clsx } from "clsx"
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { isolate } from "@/lib/text"
 import { Icon } from "./Icon"
 import { Caption, Words } from "./Words"
 
@@ -36,7 +37,7 @@ export function Tag({
     >
       {icon && <Icon icon={icon} tone={tone} size={13} />}
       <Words variant="tag" tone={tone} className="shrink">
-        {label}
+        {isolate(label)}
         {count > 0 && <Caption>{` ${count.toLocaleString()}`}</Caption>}
       </Words>
     </View>

@@ -1,7 +1,7 @@
 import { clsx } from "clsx"
 import type { ReactElement } from "react"
 import { Pressable, type PressableProps } from "react-native"
-import { spaceBarProps } from "@/lib/platform/browser"
+import { spaceBarProps } from "@/lib/platform/keys"
 
 type TappableProps = Omit<PressableProps, "onPress"> & { onPress(): void }
 

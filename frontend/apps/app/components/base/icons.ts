@@ -8,6 +8,7 @@ export { default as ChevronDownIcon } from "lucide-react-native/icons/chevron-do
 export { default as ChevronLeftIcon } from "lucide-react-native/icons/chevron-left"
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right"
 export { default as CircleIcon } from "lucide-react-native/icons/circle"
+export { default as CircleAlertIcon } from "lucide-react-native/icons/circle-alert"
 export { default as CircleCheckIcon } from "lucide-react-native/icons/circle-check"
 export { default as CircleQuestionMarkIcon } from "lucide-react-native/icons/circle-question-mark"
 export { default as EllipsisVerticalIcon } from "lucide-react-native/icons/ellipsis-vertical"

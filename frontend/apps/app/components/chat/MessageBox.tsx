@@ -9,6 +9,7 @@ import { Input } from "@/components/form/Input"
 import { useChat } from "@/lib/chat/useChat"
 import { useMessageDraft } from "@/lib/chat/useMessageDraft"
 import { announce } from "@/lib/platform/announce"
+import { enterKeyProps } from "@/lib/platform/keys"
 import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 
@@ -23,6 +24,12 @@ export function MessageBox({
     if (sender_id !== me.id) announce(t("chat.said", { name: otherName, text }))
   })
   const draft = useMessageDraft(threadId, chat)
+  const isOpen = chat.status === "open"
+  const hasText = !isBlank(draft.text)
+
+  function send(): void {
+    if (isOpen && hasText && !draft.busy) draft.send()
+  }
 
   return (
     <View className="gap-2 border-t border-line px-4 py-3">
@@ -39,17 +46,18 @@ export function MessageBox({
           placeholder={t("chat.message")}
           value={draft.text}
           onChangeText={draft.setText}
+          {...enterKeyProps(send)}
           className="max-h-32 min-h-12 flex-1"
         />
         <Button
           writes
           iconOnly
-          variant="filled"
+          variant={hasText ? "filled" : "outline"}
           icon={ArrowUpIcon}
           label={t("chat.send")}
           busy={draft.busy}
-          disabled={chat.status !== "open"}
-          onPress={() => !isBlank(draft.text) && draft.send()}
+          disabled={!isOpen}
+          onPress={send}
         />
       </View>
     </View>

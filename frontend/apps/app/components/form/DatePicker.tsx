@@ -1,7 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { usePalette } from "@/lib/palette"
 import { dateOptions } from "./nativePicker"
 import type { PickerProps } from "./pickerProps"
 
@@ -14,7 +13,6 @@ export function DatePicker(props: PickerProps): ReactElement {
         mode={props.kind === "moment" ? "datetime" : "date"}
         display="compact"
         accessibilityLabel={props.label}
-        accentColor={usePalette().ink}
       />
     </View>
   )

@@ -18,8 +18,9 @@ export function Input({
       placeholderTextColorClassName="accent-quiet-ink"
       textAlignVertical={props.multiline ? "top" : "center"}
       className={clsx(
-        "min-w-0 rounded-md border bg-page px-3.5 py-3 font-regular text-body text-ink",
+        "min-w-0 rounded-md border px-3.5 py-3 font-regular text-body text-ink",
         props.multiline && "web:field-sizing-content web:resize-none",
+        props.readOnly ? "bg-quiet" : "bg-page",
         invalid ? "border-danger" : "border-line",
         className ?? "min-h-12"
       )}

@@ -20,7 +20,7 @@ export function PastDateField<Typed extends FieldValues, Valid>({
 }: PastDateFieldProps<Typed, Valid>): ReactElement {
   const { value, error, onChange } = useField<string, Typed, Valid>(field)
   return (
-    <Labelled {...{ label, hint, error }}>
+    <Labelled revealsError {...{ label, hint, error }}>
       <View className="rounded-md border border-line px-3.5">
         <DatePicker kind="pastDate" {...{ label, value, onChange }} />
       </View>

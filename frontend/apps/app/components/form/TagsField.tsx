@@ -1,5 +1,5 @@
 import { splitTags } from "@skilled-people/shared"
-import { useState, type ReactElement } from "react"
+import { useId, useState, type ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
@@ -28,6 +28,7 @@ export function TagsField<Typed extends FieldValues, Valid>({
   const { value, error, onChange, register } = useField<string[], Typed, Valid>(
     field
   )
+  const noteId = useId()
   const [added, setAdded] = useState(value)
   const [typing, setTyping] = useState("")
 
@@ -46,6 +47,7 @@ export function TagsField<Typed extends FieldValues, Valid>({
       aside={t("form.countOf", { used: value.length, max })}
       hint={t("form.tagsHint")}
       error={error}
+      noteId={noteId}
     >
       {added.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
@@ -72,6 +74,7 @@ export function TagsField<Typed extends FieldValues, Valid>({
           // A one-line field would flatten a pasted list into one tag.
           multiline
           aria-label={label}
+          aria-describedby={noteId}
           invalid={error !== undefined}
           value={typing}
           onChangeText={text => update(added, text)}

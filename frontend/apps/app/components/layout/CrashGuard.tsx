@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react"
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary"
 import { Button } from "@/components/base/Button"
+import { CircleAlertIcon } from "@/components/base/icons"
 import { EmptyState } from "@/components/states/EmptyState"
 import { t } from "@/lib/text"
 import { Screen } from "./Screen"
@@ -8,7 +9,7 @@ import { Screen } from "./Screen"
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <Screen title={t("state.crashedTitle")}>
-      <EmptyState text={t("state.crashed")}>
+      <EmptyState icon={CircleAlertIcon} text={t("state.crashed")}>
         <Button label={t("state.retry")} onPress={resetErrorBoundary} />
       </EmptyState>
     </Screen>

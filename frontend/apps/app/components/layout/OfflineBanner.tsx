@@ -4,20 +4,21 @@ import { Icon } from "@/components/base/Icon"
 import { WifiOffIcon } from "@/components/base/icons"
 import { Caption, Words } from "@/components/base/Words"
 import { useOnline } from "@/lib/api/connection"
+import { useAnnounceChange } from "@/lib/feedback/useAnnounceChange"
 import { t } from "@/lib/text"
 
-type OfflineBannerProps = { withHint: boolean }
+type OfflineBannerProps = { withHint: boolean; inView?: boolean }
 
 export function OfflineBanner({
   withHint,
+  inView = true,
 }: OfflineBannerProps): ReactElement | null {
-  if (useOnline()) return null
+  const online = useOnline()
+  useAnnounceChange(t(online ? "state.backOnline" : "state.lost"), inView)
+
+  if (online) return null
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      className="flex-row flex-wrap items-center gap-x-2 bg-quiet px-4 py-2"
-    >
+    <View className="flex-row flex-wrap items-center gap-x-2 bg-quiet px-4 py-2">
       <Icon icon={WifiOffIcon} size={14} />
       <Words variant="tag">{t("state.offline")}</Words>
       {withHint && <Caption>{t("state.reconnect")}</Caption>}

@@ -11,11 +11,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/base/Button"
 import { ChevronLeftIcon } from "@/components/base/icons"
 import { Words } from "@/components/base/Words"
-import { t } from "@/lib/text"
+import { useFocusHome } from "@/lib/platform/focus"
+import { isolate, t } from "@/lib/text"
 import { OfflineBanner } from "./OfflineBanner"
 
 export type ScreenProps = {
   title: string
+  /** Sits before the title. */
+  picture?: ReactNode
   /** Sits at the header's end. */
   action?: ReactNode
   /** Set where the screen itself says why its button is disabled offline. */
@@ -25,6 +28,7 @@ export type ScreenProps = {
 
 export function Screen({
   title,
+  picture,
   action,
   explainsOffline,
   children,
@@ -35,12 +39,14 @@ export function Screen({
   const isFirst = useNavigationState(state => state.routes[0]?.key === key)
   const hasBack = inStack && !isFirst
   const inView = useIsFocused()
+  const home = useFocusHome(inView)
   const { top, bottom } = useSafeAreaInsets()
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   return (
     <View
+      ref={home}
       // A browser would let the Tab key into the tabs behind this one.
       className={clsx("flex-1 bg-page", !inView && "web:invisible")}
       style={{ paddingTop: top, paddingBottom: inStack ? bottom : 0 }}
@@ -55,18 +61,19 @@ export function Screen({
             onPress={navigation.goBack}
           />
         )}
+        {picture && <View className="pr-3">{picture}</View>}
         <Words
           variant="header"
           role="heading"
           aria-level={1}
-          numberOfLines={1}
+          numberOfLines={2}
           className={clsx("flex-1 pr-3", !hasBack && "pl-3")}
         >
-          {title}
+          {isolate(title)}
         </Words>
         {action}
       </View>
-      <OfflineBanner withHint={!explainsOffline} />
+      <OfflineBanner inView={inView} withHint={!explainsOffline} />
       {children}
     </View>
   )

@@ -4,16 +4,41 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet"
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
-import { BackHandler, View } from "react-native"
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react"
+import { BackHandler, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { usePalette } from "@/lib/palette"
+import { t } from "@/lib/text"
 
 export type SheetProps = { label: string; onClose(): void; children: ReactNode }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("nav.close")}
+      accessibilityHint=""
+    />
+  )
+}
+
+/** VoiceOver skips only a modal view's siblings, so this must wrap the whole sheet. */
+function ModalLayer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View
+      aria-modal
+      style={[StyleSheet.absoluteFill, { pointerEvents: "box-none" }]}
+    >
+      {children}
+    </View>
   )
 }
 
@@ -40,12 +65,17 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
       topInset={top}
       // Otherwise VoiceOver reads the whole sheet as one element.
       accessible={false}
+      containerComponent={ModalLayer}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: palette.page }}
       handleIndicatorStyle={{ backgroundColor: palette["quiet-ink"] }}
     >
       <BottomSheetView style={{ paddingBottom: bottom }}>
-        <View aria-modal aria-label={label} className="px-4 pb-4">
+        <View
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          className="px-4 pb-4"
+        >
           {children}
         </View>
       </BottomSheetView>

@@ -10,6 +10,7 @@ import { Tappable } from "@/components/base/Tappable"
 import type { Write } from "@/lib/api/write"
 import { ask } from "@/lib/feedback/question"
 import type { Move } from "@/lib/meetings/api"
+import { arrowKeyProps } from "@/lib/platform/keys"
 import { t } from "@/lib/text"
 import { suggestTime } from "@/lib/time/calendar"
 import type { OtherClock } from "@/lib/time/format"
@@ -66,7 +67,12 @@ export function AnswerRequest({
         />
       )}
       {canAccept && !namesOwnTime && (
-        <View role="radiogroup" aria-label={t("times.label")} className="gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t("times.label")}
+          {...arrowKeyProps()}
+          className="gap-2"
+        >
           {times.map(option => (
             <Tappable
               key={option}

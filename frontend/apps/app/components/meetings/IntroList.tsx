@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { Button } from "@/components/base/Button"
+import { HandshakeIcon } from "@/components/base/icons"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
 import { useIntros } from "@/lib/intros/api"
@@ -15,7 +16,11 @@ export function IntroList(): ReactElement {
       keyOf={idOf}
       row={intro => <IntroRow intro={intro} />}
       empty={
-        <EmptyState text={t("noMeetings.introductions")}>
+        <EmptyState
+          icon={HandshakeIcon}
+          text={t("noMeetings.introductions")}
+          hint={t("noMeetingsHint.introductions")}
+        >
           <Button
             label={t("intro.twoPeople")}
             onPress={() => navigation.navigate("Introduce")}

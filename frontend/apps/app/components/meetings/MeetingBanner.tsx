@@ -1,18 +1,22 @@
-import { useNavigation } from "@react-navigation/native"
+import { useIsFocused } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
+import { clsx } from "clsx"
 import type { ReactElement } from "react"
 import { ScrollView, View } from "react-native"
-import { Button } from "@/components/base/Button"
 import { Problem } from "@/components/base/Problem"
 import { Caption, Heading } from "@/components/base/Words"
+import { useKeyboardShown } from "@/components/layout/useKeyboardShown"
 import type { Write } from "@/lib/api/write"
+import { useAnnounceChange } from "@/lib/feedback/useAnnounceChange"
 import type { Move } from "@/lib/meetings/api"
 import { isLive, otherPerson, stageOf, timesAhead } from "@/lib/meetings/stage"
+import { useFocusHome } from "@/lib/platform/focus"
 import { joinFacts, t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import { shortName } from "@/lib/users/names"
 import { AnswerRequest } from "./AnswerRequest"
 import { MeetingFacts } from "./MeetingFacts"
+import { NextStep } from "./NextStep"
 import { StatusTag } from "./StatusTag"
 
 type MeetingBannerProps = {
@@ -29,30 +33,37 @@ export function MeetingBanner({
   move,
   onThank,
 }: MeetingBannerProps): ReactElement {
-  const navigation = useNavigation()
   const me = useMe()
-  const { id, status, scheduled_at } = meeting
+  const { status, scheduled_at } = meeting
   const stage = stageOf(meeting, me.id, now)
   const name = shortName(otherPerson(meeting, me.id))
   const other = { name, timeZone: meeting.other_time_zone }
   const ahead = timesAhead(meeting, now)
   const settled =
     scheduled_at && meeting.source !== "past" ? [scheduled_at] : []
+  const title = t(`stageTitle.${stage}`, { name })
+  const inView = useIsFocused()
+  const home = useFocusHome(inView, stage)
+  useAnnounceChange(title, inView)
+  // A keyboard leaves room for the banner or the messages. The time picker may have opened it, though.
+  const makesRoom = useKeyboardShown() && stage !== "nameTime"
 
   return (
-    <View className="max-h-[60%] border-b border-line">
+    <View
+      ref={home}
+      className={clsx(
+        "max-h-[66%] border-b border-line",
+        makesRoom && "hidden"
+      )}
+    >
       <ScrollView
+        persistentScrollbar
         contentContainerClassName="gap-2.5 p-4"
         keyboardShouldPersistTaps="handled"
       >
-        <View
-          aria-live="polite"
-          className="flex-row flex-wrap items-center gap-x-2 gap-y-1"
-        >
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="max-w-full grow basis-[10rem]">
-            <Heading variant="strong">
-              {t(`stageTitle.${stage}`, { name })}
-            </Heading>
+            <Heading variant="strong">{title}</Heading>
             <Caption>
               {meeting.source === "past"
                 ? t("meetings.past")
@@ -77,47 +88,9 @@ export function MeetingBanner({
             move={move}
           />
         )}
-        {stage === "staleForReceiver" && (
-          <Button
-            variant="filled"
-            label={t("thread.proposeTimes")}
-            onPress={() => navigation.navigate("ProposeTimes", { id })}
-          />
-        )}
-        {stage === "upcoming" && !meeting.place_or_link && (
-          <Button
-            label={t(`addPlace.${meeting.mode}`)}
-            onPress={() => navigation.navigate("ChangePlace", { id })}
-          />
-        )}
-        {stage === "markDone" && (
-          <Button
-            writes
-            variant="filled"
-            label={t("thread.markDone")}
-            busy={move.busy}
-            onPress={() => move.run({ action: "done" })}
-          />
-        )}
-        {stage === "thank" && (
-          <Button
-            variant="filled"
-            label={t("composer.send")}
-            onPress={onThank}
-          />
-        )}
-        {meeting.note_id !== null && (
-          <Button
-            label={t("thread.readNote")}
-            onPress={() =>
-              navigation.navigate("MyNotes", {
-                box: stage === "thanked" ? "sent" : "received",
-              })
-            }
-          />
-        )}
-        <Problem message={move.error?.message} />
       </ScrollView>
+      <NextStep {...{ meeting, stage, move, onThank }} />
+      <Problem message={move.error?.message} className="px-4 pb-3" />
     </View>
   )
 }

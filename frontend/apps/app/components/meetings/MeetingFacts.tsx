@@ -11,6 +11,9 @@ import { fullName } from "@/lib/users/names"
 import { MODE_ICONS } from "./modes"
 import { TimeLine } from "./TimeLine"
 
+/** A call's link can run to hundreds of characters, and is tapped, not read. */
+const BARE_LINK = /^https?:\S+$/i
+
 type MeetingFactsProps = {
   meeting: MeetingDetail
   times: string[]
@@ -45,7 +48,11 @@ export function MeetingFacts({
       {place_or_link ? (
         <View className="flex-row items-center gap-2.5">
           <Icon icon={MODE_ICONS[mode]} tone="quiet-ink" />
-          <LinkedText text={place_or_link} className="flex-1" />
+          <LinkedText
+            text={place_or_link}
+            numberOfLines={BARE_LINK.test(place_or_link) ? 1 : undefined}
+            className="flex-1"
+          />
         </View>
       ) : null}
     </>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { Button } from "@/components/base/Button"
+import { CalendarIcon } from "@/components/base/icons"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
 import { useMeetings, type MeetingBox } from "@/lib/meetings/api"
@@ -17,7 +18,11 @@ export function MeetingList({ box }: MeetingListProps): ReactElement {
       keyOf={idOf}
       row={meeting => <MeetingRow meeting={meeting} />}
       empty={
-        <EmptyState text={t(`noMeetings.${box}`)}>
+        <EmptyState
+          icon={CalendarIcon}
+          text={t(`noMeetings.${box}`)}
+          hint={t(`noMeetingsHint.${box}`)}
+        >
           {box === "incoming" ? (
             <Button
               label={t("groups.browse")}

@@ -50,6 +50,7 @@ export function MeetingOptions({
     actions.includes("cancel") && {
       label: t("thread.cancel"),
       icon: XIcon,
+      acts: true,
       danger: true,
       disabled: !online,
       onPress: () =>

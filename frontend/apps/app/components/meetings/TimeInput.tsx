@@ -1,3 +1,4 @@
+import { clsx } from "clsx"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
@@ -23,9 +24,18 @@ export function TimeInput({
   const theirs = formatForOther(picker.value, other)
   return (
     <View className="flex-row items-center rounded-md border border-line">
-      <View className="flex-1 px-3.5">
-        <DatePicker kind="moment" {...picker} />
-        {theirs !== null && <Caption className="pb-2.5">{theirs}</Caption>}
+      <View
+        className={clsx(
+          "flex-1 flex-row flex-wrap items-center gap-x-2 pl-3.5",
+          !onRemove && "pr-3.5"
+        )}
+      >
+        <View className="max-w-full grow basis-[11.5rem]">
+          <DatePicker kind="moment" {...picker} />
+        </View>
+        {theirs !== null && (
+          <Caption className="max-w-full py-1.5">{theirs}</Caption>
+        )}
       </View>
       {onRemove && (
         <Button

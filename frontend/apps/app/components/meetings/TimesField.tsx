@@ -27,7 +27,12 @@ export function TimesField<Typed extends FieldValues, Valid>({
     onChange,
   } = useField<string[], Typed, Valid>(field)
   return (
-    <Labelled label={t("times.label")} aside={deviceZoneName()} error={error}>
+    <Labelled
+      revealsError
+      label={t("times.label")}
+      aside={deviceZoneName()}
+      error={error}
+    >
       {times.map((time, index) => (
         <TimeInput
           key={index}

@@ -34,6 +34,7 @@ export function EndorseField<Typed extends FieldValues, Valid>({
 
   return (
     <Labelled
+      revealsError
       label={t("composer.endorse")}
       aside={t("form.countOf", { used: value.length, max: MAX_ENDORSEMENTS })}
       error={refused ? t("composer.tooMany", { max: MAX_ENDORSEMENTS }) : error}

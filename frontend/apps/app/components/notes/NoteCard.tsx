@@ -5,12 +5,12 @@ import { Pressable } from "react-native"
 import { Icon } from "@/components/base/Icon"
 import { HeartIcon } from "@/components/base/icons"
 import { TagList } from "@/components/base/Tag"
-import { Words } from "@/components/base/Words"
 import { PersonLine } from "@/components/people/PersonLine"
 import { Sentence } from "@/components/people/Sentence"
 import { joinFacts, t } from "@/lib/text"
 import { formatAge, formatCalendarDate } from "@/lib/time/format"
 import { useNow } from "@/lib/time/useNow"
+import { NoteText } from "./NoteText"
 
 type NoteCardProps = {
   note: Note
@@ -50,10 +50,9 @@ export function NoteCard({ note, onProfileOf }: NoteCardProps): ReactElement {
           met_on && t("notes.metOn", { date: formatCalendarDate(met_on) }),
           unclaimed && note.invitee_email && t("notes.unclaimed")
         )}
-      >
-        <Icon icon={HeartIcon} tone="thanks-ink" />
-      </PersonLine>
-      <Words>{note.text}</Words>
+        mark={<Icon icon={HeartIcon} tone="thanks-ink" />}
+      />
+      <NoteText note={note} />
       <TagList tags={note.skills} surface="thanks" />
     </Pressable>
   )

@@ -10,6 +10,10 @@ type PersonLineProps = {
   /** Takes the name's place. */
   title?: ReactNode
   detail?: string
+  /** Cuts a long detail short, where a tap shows all of it. */
+  brief?: boolean
+  /** Keeps its corner, however large the text. */
+  mark?: ReactElement | false
   /** Sits at the line's end, or under it where text is large. */
   children?: ReactNode
 }
@@ -18,18 +22,23 @@ export function PersonLine({
   person,
   title,
   detail,
+  brief,
+  mark,
   children,
 }: PersonLineProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       <Avatar person={person} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="min-h-10 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         <View className="max-w-full grow basis-[7.5rem]">
           {title ?? <Words variant="strong">{isolate(fullName(person))}</Words>}
-          {detail ? <Caption>{detail}</Caption> : null}
+          {detail ? (
+            <Caption numberOfLines={brief ? 2 : undefined}>{detail}</Caption>
+          ) : null}
         </View>
         {children}
       </View>
+      {mark && <View className="h-10 justify-center">{mark}</View>}
     </View>
   )
 }

@@ -3,7 +3,7 @@ import type { Profile } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
-import { Words } from "@/components/base/Words"
+import { Notice } from "@/components/base/Notice"
 import { t } from "@/lib/text"
 
 type ProfileActionsProps = { profile: Profile }
@@ -21,13 +21,15 @@ export function ProfileActions({
         onPress={() => navigation.navigate("RequestMeeting", { userId })}
       />
       {!can_request && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Words tone="quiet-ink">{t("profile.noSharedGroup")}</Words>
+        <Notice
+          title={t("profile.noSharedGroup")}
+          body={t("profile.waysToAsk")}
+        >
           <Button
             label={t("groups.browse")}
             onPress={() => navigation.navigate("Groups")}
           />
-        </View>
+        </Notice>
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -22,6 +22,7 @@ export function SearchResult({ profile }: SearchResultProps): ReactElement {
       className="gap-2.5 p-4"
     >
       <PersonLine
+        brief
         person={profile}
         detail={joinFacts(profile.headline, profile.city)}
       >

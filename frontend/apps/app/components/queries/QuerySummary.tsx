@@ -36,12 +36,9 @@ export function QuerySummary({ query, full }: QuerySummaryProps): ReactElement {
           mode && t(`mode.${mode}`),
           count > 0 && t("query.offerCount", { count })
         )}
+        mark={open && <Icon icon={CircleQuestionMarkIcon} tone="quiet-ink" />}
       >
-        {open ? (
-          <Icon icon={CircleQuestionMarkIcon} tone="quiet-ink" />
-        ) : (
-          <Tag label={t("query.closed")} />
-        )}
+        {!open && <Tag label={t("query.closed")} />}
       </PersonLine>
       <Words variant={full ? "header" : "strong"}>{query.title}</Words>
       {full && query.body ? <Words selectable>{query.body}</Words> : null}

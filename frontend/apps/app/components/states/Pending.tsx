@@ -1,6 +1,8 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { Icon } from "@/components/base/Icon"
+import { CircleAlertIcon } from "@/components/base/icons"
 import { Problem } from "@/components/base/Problem"
 import { useOnline } from "@/lib/api/connection"
 import { isRefusal } from "@/lib/api/errors"
@@ -15,12 +17,18 @@ export function Pending({
   retry,
   rows = 4,
 }: PendingProps): ReactElement {
-  if (!useOnline()) return <EmptyState text={t("state.notSaved")} />
+  if (!useOnline()) return <EmptyState text={t("state.loadsLater")} />
 
   if (error) {
     return (
       <View className="items-center gap-4 px-6 py-10">
-        <Problem message={error.message} />
+        <Icon icon={CircleAlertIcon} tone="danger" size={24} />
+        <Problem
+          message={error.message}
+          variant="button"
+          tone="ink"
+          className="text-center"
+        />
         {!isRefusal(error) && (
           <Button label={t("state.retry")} onPress={retry} />
         )}

@@ -1,0 +1,44 @@
+import { useEffect, useRef, type RefObject } from "react"
+
+function isShown(element: Element | null): element is HTMLElement {
+  return (
+    element !== null &&
+    element !== document.body &&
+    element.getClientRects().length > 0 &&
+    getComputedStyle(element).visibility === "visible"
+  )
+}
+
+/**
+ * Takes in a focus that has lost its control, when the region comes into view or
+ * `step` changes. It goes to where it last was in the region, or else to its heading.
+ */
+export function useFocusHome(
+  inView: boolean,
+  step?: string
+): RefObject<HTMLElement | null> {
+  const region = useRef<HTMLElement>(null)
+  const last = useRef<Element>(null)
+
+  useEffect(() => {
+    const element = region.current
+    if (!inView || !element) return
+    const remember = (): void => void (last.current = document.activeElement)
+    element.addEventListener("focusin", remember)
+
+    // By the next frame the navigator has shown this screen and hidden the last.
+    const frame = requestAnimationFrame(() => {
+      if (isShown(document.activeElement)) return
+      const heading = element.querySelector<HTMLElement>("[role=heading]")
+      heading?.setAttribute("tabindex", "-1")
+      const home = isShown(last.current) ? last.current : heading
+      home?.focus({ preventScroll: true })
+    })
+    return () => {
+      element.removeEventListener("focusin", remember)
+      cancelAnimationFrame(frame)
+    }
+  }, [inView, step])
+
+  return region
+}
