@@ -25,9 +25,10 @@ export function Navigation({
   const palette = usePalette()
 
   useEffect(() => {
-    if (!ready || stage !== "member" || pendingPath === null) return
-    setPendingPath(null)
+    if (!ready || pendingPath === null) return
     const state = stateFromPath(pendingPath, stage)
+    if (state === null) return
+    setPendingPath(null)
     if (state) container.resetRoot(state)
   }, [container, ready, stage, pendingPath])
 

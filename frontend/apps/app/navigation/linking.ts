@@ -1,4 +1,5 @@
 import {
+  findFocusedRoute,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -63,12 +64,20 @@ const screens: PathConfigMap<Routes> = {
 
 type LinkState = ReturnType<typeof getStateFromPath<Routes>>
 
-/** The linked screen, over the stage's first so that Back leads somewhere. */
-export function stateFromPath(path: string, stage: Stage): LinkState {
-  return getStateFromPath<Routes>(path, {
+/**
+ * The linked screen, over the stage's first so that Back leads somewhere.
+ * Null if it has to wait for sign-in and profile setup.
+ */
+export function stateFromPath(path: string, stage: Stage): LinkState | null {
+  const state = getStateFromPath<Routes>(path, {
     screens,
     initialRouteName: FIRST_SCREEN[stage],
   })
+  const target = state && findFocusedRoute(state)
+  if (!target) return undefined
+  // A browser would put this in its address bar as it is, without the base.
+  delete target.path
+  return target.name in ENTRY_PATHS || stage === "member" ? state : null
 }
 
 /** `spent` means that the current link was opened by an earlier session. */
@@ -86,8 +95,7 @@ export function linkingFor(
     getStateFromPath(fullPath): LinkState {
       const path = fullPath.replace(new RegExp(`^(${WEB_BASE})?/?`), "")
       const state = stateFromPath(path, stage)
-      const target = state?.routes.at(-1)?.name
-      if (!target || target in ENTRY_PATHS || stage === "member") return state
+      if (state !== null) return state
       if (path !== "" && !spent) setPendingPath(path)
       return undefined
     },

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { useWrite } from "@/lib/api/write"
 import { showToast } from "@/lib/feedback/toast"
+import { hasWaitingNotes } from "@/lib/notes/api"
 import { t } from "@/lib/text"
 import { confirmAddress } from "@/lib/users/me"
 import type { RouteProps } from "@/navigation/routes"
@@ -12,10 +13,17 @@ export function AddressLinkScreen({
 }: RouteProps<"AddressLink">): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
-  const { run, ...progress } = useWrite(() => confirmAddress(token), {
-    onDone(): void {
+
+  /** An address is added to claim a note or to join a group; gives the screen for it. */
+  async function confirm(): Promise<"MyNotes" | "Groups"> {
+    await confirmAddress(token)
+    return (await hasWaitingNotes().catch(() => false)) ? "MyNotes" : "Groups"
+  }
+
+  const { run, ...progress } = useWrite(confirm, {
+    onDone(name): void {
       showToast(t("address.confirmed"))
-      navigation.reset({ routes: [{ name: "Tabs" }, { name: "Groups" }] })
+      navigation.reset({ routes: [{ name: "Tabs" }, { name }] })
     },
   })
   return (

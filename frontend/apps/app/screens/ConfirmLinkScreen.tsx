@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { TextField, VERBATIM } from "@/components/form/TextField"
-import { signInByLink } from "@/lib/auth/api"
+import { useSignInByLink } from "@/lib/auth/api"
 import { awaitedMailAtom } from "@/lib/auth/state"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/text"
@@ -15,6 +15,7 @@ export function ConfirmLinkScreen({
   route,
 }: RouteProps<"ConfirmLink">): ReactElement {
   const token = route.params?.token ?? ""
+  const signInByLink = useSignInByLink()
   const mail = useAtomValue(awaitedMailAtom)
   const form = useSchemaForm({
     schema: passwordSchema,

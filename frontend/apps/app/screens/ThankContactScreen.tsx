@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { contactSchema, type Contact } from "@skilled-people/shared"
-import type { ReactElement } from "react"
+import { useRef, type ReactElement } from "react"
 import { Tappable } from "@/components/base/Tappable"
 import { Heading, Words } from "@/components/base/Words"
 import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
@@ -8,13 +8,14 @@ import { FormScreen } from "@/components/layout/FormScreen"
 import { PersonLine } from "@/components/people/PersonLine"
 import { ShortList } from "@/components/states/ShortList"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { CONTACT_DRAFT, useContacts } from "@/lib/notes/api"
-import { writeDraft } from "@/lib/storage/drafts"
+import { CONTACT_DRAFT, noteDraftKey, useContacts } from "@/lib/notes/api"
+import { moveDraft, writeDraft } from "@/lib/storage/drafts"
 import { t } from "@/lib/text"
 
 export function ThankContactScreen(): ReactElement {
   const navigation = useNavigation()
   const contacts = useContacts()
+  const typedBefore = useRef<string>(null)
 
   function openComposer(contact: Contact): void {
     // Kept until the note is sent, since it is the way back to the note's draft.
@@ -27,13 +28,20 @@ export function ThankContactScreen(): ReactElement {
     defaults: { invitee_name: "", invitee_email: "" },
     draft: CONTACT_DRAFT,
     send: async contact => contact,
-    onDone: openComposer,
+    onDone(contact): void {
+      // Coming back to correct the address keeps the note.
+      const draft = noteDraftKey(contact.invitee_email)
+      if (typedBefore.current) moveDraft(typedBefore.current, draft)
+      typedBefore.current = draft
+      openComposer(contact)
+    },
   })
 
   return (
     <FormScreen
       title={t("contact.title")}
       form={form}
+      worksOffline
       submitLabel={t("contact.write")}
     >
       <Words>{t("contact.why")}</Words>

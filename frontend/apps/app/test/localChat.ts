@@ -21,11 +21,25 @@ export function createLocalChat(senderId: string) {
     listeners.forEach(({ onFrame }) => onFrame({ type: "message", ...message }))
   }
 
+  function drop() {
+    connected = false
+    listeners.forEach(listener => listener.onDrop?.())
+  }
+
+  function restore() {
+    connected = true
+    listeners.forEach(listener => listener.onOpen())
+  }
+
   const connect: ChatTransport = (_, listener) => {
     listeners.add(listener)
     listener.onOpen()
     return {
       send: ({ id, text }) => store(senderId, text, id),
+      reconnect() {
+        drop()
+        restore()
+      },
       close: () => void listeners.delete(listener),
     }
   }
@@ -36,13 +50,7 @@ export function createLocalChat(senderId: string) {
     store,
     /** Loses every frame from now on, without the client noticing. */
     goQuiet: () => void (connected = false),
-    drop() {
-      connected = false
-      listeners.forEach(listener => listener.onDrop?.())
-    },
-    restore() {
-      connected = true
-      listeners.forEach(listener => listener.onOpen())
-    },
+    drop,
+    restore,
   }
 }

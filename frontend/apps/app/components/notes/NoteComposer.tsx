@@ -14,7 +14,7 @@ import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { FormScreen } from "@/components/layout/FormScreen"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { sendNote } from "@/lib/notes/api"
+import { noteDraftKey, sendNote } from "@/lib/notes/api"
 import { t } from "@/lib/text"
 import { toCalendarDate } from "@/lib/time/calendar"
 import { useNow } from "@/lib/time/useNow"
@@ -40,19 +40,20 @@ export function NoteComposer({
   const [sent, setSent] = useState<Note>()
   const today = toCalendarDate(new Date(useNow()))
   const needsDate = !("meeting_id" in target)
-  const whom =
-    "invitee_email" in target ? target.invitee_email : Object.values(target)[0]
+  const [whom = ""] =
+    "invitee_email" in target ? [target.invitee_email] : Object.values(target)
 
   const form = useSchemaForm({
     schema: noteContentSchema.extend({ met_on: pastDateField(today) }),
     defaults: { text: "", skills: [], met_on: today },
-    draft: `note ${whom}`,
-    send: ({ met_on, ...content }, id) =>
-      sendNote({ id, ...content, ...target, ...(needsDate && { met_on }) }),
-    onDone(note): void {
-      setSent(note)
+    draft: noteDraftKey(whom),
+    async send({ met_on, ...content }, id): Promise<Note> {
+      const date = needsDate && { met_on }
+      const note = await sendNote({ id, ...content, ...target, ...date })
       onSent?.()
+      return note
     },
+    onDone: setSent,
   })
   const { control } = form
 

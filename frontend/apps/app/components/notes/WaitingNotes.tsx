@@ -15,7 +15,10 @@ import { fullName } from "@/lib/users/names"
 type WaitingNoteProps = { note: Note }
 
 function WaitingNote({ note }: WaitingNoteProps): ReactElement {
-  const claim = useWrite(claimNote, { onDone: celebrateClaim })
+  // The claim's event can take this row away before its answer comes.
+  const claim = useWrite(() =>
+    claimNote({ note_id: note.id }).then(celebrateClaim)
+  )
   return (
     <View className="gap-2 px-4 pt-4">
       <Notice
@@ -27,7 +30,7 @@ function WaitingNote({ note }: WaitingNoteProps): ReactElement {
           writes
           label={t("claim.withPoints", { count: POINTS.received })}
           busy={claim.busy}
-          onPress={() => claim.run({ note_id: note.id })}
+          onPress={claim.run}
         />
       </Notice>
       <Problem message={claim.error?.message} />

@@ -14,9 +14,9 @@ const http = create({
 })
 
 export async function send<Result>(
-  request: AxiosRequestConfig
+  request: AxiosRequestConfig,
+  token = currentSession()?.token
 ): Promise<Result> {
-  const token = currentSession()?.token
   try {
     const { data } = await http.request<Result>({
       ...request,
@@ -30,7 +30,7 @@ export async function send<Result>(
   } catch (cause) {
     const error = errorFromBody(isAxiosError(cause) && cause.response?.data)
     if (error.code === "unreachable") onlineManager.setOnline(false)
-    if (error.code === "unauthenticated" && token) await endSession(token)
+    if (error.code === "unauthenticated" && token) void endSession(token, true)
     throw error
   }
 }

@@ -14,6 +14,8 @@ export type SocketListener<Incoming> = {
 
 export type Socket<Outgoing> = {
   send(frame: Outgoing): void
+  /** For a connection that looks open and has stopped answering. */
+  reconnect(): void
   close(): void
 }
 
@@ -77,5 +79,9 @@ export function keepSocket<Incoming, Outgoing>(
   }
 
   reconnect()
-  return { send: frame => socket?.send(JSON.stringify(frame)), close }
+  return {
+    send: frame => socket?.send(JSON.stringify(frame)),
+    reconnect,
+    close,
+  }
 }

@@ -6,6 +6,7 @@ export type Write<Input> = {
   error: Error | null
 }
 
+/** Called only while the component is still there, since they often navigate. */
 type Outcomes<Result> = {
   onDone?(result: Result): void
   onError?(error: Error): void
@@ -19,9 +20,12 @@ export function useWrite<Result, Input = void>(
   const client = useQueryClient()
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: Input) => send(input),
-    onSuccess: result => onDone?.(result),
-    onError,
     onSettled: () => void client.invalidateQueries(),
   })
-  return { run: input => mutate(input), busy: isPending, error }
+  return {
+    run: input =>
+      mutate(input, { onSuccess: result => onDone?.(result), onError }),
+    busy: isPending,
+    error,
+  }
 }

@@ -1,12 +1,18 @@
 import type {
   Config,
   Credentials,
+  Me,
   Session,
   VerifyLinkInput,
 } from "@skilled-people/shared"
 import { useQuery } from "@tanstack/react-query"
+import { use } from "react"
 import { get, post, send } from "@/lib/api/client"
+import { showToast } from "@/lib/feedback/toast"
+import { noteLink } from "@/lib/links/pendingPath"
 import { store } from "@/lib/store"
+import { t } from "@/lib/text"
+import { MeContext } from "@/lib/users/me"
 import { endSession, startSession } from "./session"
 import { awaitedMailAtom, currentSession, type MailRequest } from "./state"
 
@@ -23,14 +29,30 @@ export function useServerConfig(): Config | undefined {
   }).data
 }
 
-export async function signIn(credentials: Credentials): Promise<void> {
-  const { token } = await post<Session>("/auth/login", credentials)
-  await startSession(token)
+export function signIn(credentials: Credentials): Promise<void> {
+  return startSession(post<Session>("/auth/login", credentials))
 }
 
-export async function signInByLink(link: VerifyLinkInput): Promise<void> {
-  const { token } = await post<Session>("/auth/magic/verify", link)
-  await startSession(token)
+async function belongsTo(token: string, memberId: string): Promise<boolean> {
+  // The link is spent by now, so a failure here must not fail the sign-in.
+  const me = await send<Me>({ url: "/me" }, token).catch(() => null)
+  return me?.id === memberId
+}
+
+/** A link may be opened while someone is signed in, as it is to change a password. */
+export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
+  const member = use(MeContext)
+  return async link => {
+    const grant = post<Session>("/auth/magic/verify", link).then(
+      async ({ token }) => ({
+        token,
+        sameMember: member !== null && (await belongsTo(token, member.id)),
+      })
+    )
+    await startSession(grant)
+    const { sameMember } = await grant
+    if (sameMember && link.password) showToast(t("link.passwordSet"))
+  }
 }
 
 export async function requestMail(request: MailRequest): Promise<void> {
@@ -41,6 +63,8 @@ export async function requestMail(request: MailRequest): Promise<void> {
 
 async function leaveAfter(farewell: () => Promise<unknown>): Promise<void> {
   const session = currentSession()
+  // Whoever signs in next is not to land where this member's link led.
+  noteLink(null)
   await farewell()
   if (session) await endSession(session.token)
 }

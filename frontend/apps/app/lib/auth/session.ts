@@ -1,7 +1,8 @@
 import { toastAtom } from "@/lib/feedback/toast"
+import { noteLink, postponeLastLink } from "@/lib/links/pendingPath"
 import { newId } from "@/lib/newId"
 import { tokenStore } from "@/lib/platform/tokenStore"
-import { loadDrafts } from "@/lib/storage/drafts"
+import { carryDraftsTo, loadDrafts } from "@/lib/storage/drafts"
 import { emptyShelvesExcept } from "@/lib/storage/shelf"
 import { store } from "@/lib/store"
 import {
@@ -24,38 +25,57 @@ async function readSavedSession(): Promise<SavedSession | null> {
   }
 }
 
-async function enter(
-  session: SavedSession | null,
-  fromLaunch: boolean
-): Promise<void> {
-  await loadDrafts(session)
+function enter(session: SavedSession | null, fromLaunch: boolean): void {
   store.set(awaitedMailAtom, null)
   store.set(toastAtom, null)
   store.set(signInStateAtom, { session, fromLaunch })
 }
 
 export async function restoreSession(): Promise<void> {
-  await enter(await readSavedSession(), true)
+  const session = await readSavedSession()
+  await loadDrafts(session)
+  enter(session, true)
 }
 
-export async function startSession(token: string): Promise<void> {
+type Grant = {
+  token: string
+  /** The member who is signed in here has signed in again. */
+  sameMember?: boolean
+}
+
+async function takeOver({ token, sameMember }: Grant): Promise<void> {
   const session = { token, shelf: newId() }
-  await enter(session, false)
+  if (!sameMember) await loadDrafts(session)
+  noteLink(null)
+  enter(session, false)
   // If the keychain refuses, the member is still signed in until the app closes.
-  await Promise.allSettled([
-    tokenStore.setItem(SESSION_KEY, JSON.stringify(session)),
-    emptyShelvesExcept(session),
-  ])
+  const stored = tokenStore.setItem(SESSION_KEY, JSON.stringify(session))
+  if (sameMember) carryDraftsTo(session)
+  await Promise.allSettled([stored, emptyShelvesExcept(session)])
 }
 
-/** Does nothing if a newer session has taken this token's place. */
-export async function endSession(token: string): Promise<void> {
+let signingIn: Promise<void> | undefined
+
+export function startSession(grant: Promise<Grant>): Promise<void> {
+  signingIn = grant.then(takeOver)
+  return signingIn
+}
+
+/**
+ * Does nothing if a newer session has taken this token's place.
+ * `lapsed` means that it had ended earlier, unknown to this device.
+ */
+export async function endSession(token: string, lapsed = false): Promise<void> {
+  // A new password ends the old session before the new one has arrived.
+  await Promise.allSettled([signingIn])
   const saved = await readSavedSession()
   if (currentSession()?.token !== token) return
 
   // Another browser tab may have signed in since this one did.
   const successor = saved?.token === token ? null : saved
-  await enter(successor, false)
+  await loadDrafts(successor)
+  enter(successor, false)
+  if (lapsed) postponeLastLink()
   await Promise.allSettled([
     successor ?? tokenStore.removeItem(SESSION_KEY),
     emptyShelvesExcept(successor),

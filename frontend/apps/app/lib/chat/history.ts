@@ -1,6 +1,7 @@
 import type { Message } from "@skilled-people/shared"
 import type { QueryClient } from "@tanstack/react-query"
 import { route } from "@/lib/api/client"
+import { outdate } from "@/lib/api/outdate"
 import { listOptions, type Pages } from "@/lib/api/read"
 
 export function historyOptions(
@@ -11,16 +12,8 @@ export function historyOptions(
   })
 }
 
-/** Fetches what was missed. A fetch already under way may be too old to hold it. */
-export async function fillGap(
-  client: QueryClient,
-  threadId: string
-): Promise<void> {
-  const { queryKey } = historyOptions(threadId)
-  if (client.isFetching({ queryKey })) {
-    await client.refetchQueries({ queryKey }, { cancelRefetch: false })
-  }
-  await client.invalidateQueries({ queryKey })
+export function fillGap(client: QueryClient, threadId: string): Promise<void> {
+  return outdate(client, { queryKey: historyOptions(threadId).queryKey })
 }
 
 /** Adds a message that directly follows the history; anything else is refetched. */

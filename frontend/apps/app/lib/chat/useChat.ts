@@ -55,7 +55,11 @@ export function useChat(
 
   function deliver(id: string, text: string): Promise<void> {
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(settle, ECHO_TIMEOUT_MS, t("chat.notSent"))
+      // The drop settles it.
+      const timer = setTimeout(
+        () => socket.current?.reconnect(),
+        ECHO_TIMEOUT_MS
+      )
       function settle(failure?: string): void {
         clearTimeout(timer)
         awaited.current = null

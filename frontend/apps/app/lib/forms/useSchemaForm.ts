@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useEffect, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 import {
   useForm,
   type Control,
@@ -12,7 +12,7 @@ import type * as z from "zod"
 import { ApiError } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
 import { newId } from "@/lib/newId"
-import { readDraft, writeDraft } from "@/lib/storage/drafts"
+import { readDraft, sendingId, writeDraft } from "@/lib/storage/drafts"
 
 type Options<Typed extends FieldValues, Valid, Result> = {
   schema: z.ZodType<Valid, Typed>
@@ -58,11 +58,16 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
     } as DefaultValues<Typed>,
   })
 
+  const keepDraft = useEffectEvent((key: string, values: Typed) => {
+    const blank = JSON.stringify(values) === JSON.stringify(defaults)
+    writeDraft(key, blank ? null : values)
+  })
+
   useEffect(() => {
     if (!draft) return
     return fields.subscribe({
       formState: { values: true },
-      callback: ({ values, name }) => name && writeDraft(draft, values),
+      callback: ({ values, name }) => name && keepDraft(draft, values),
     })
   }, [fields, draft])
 
@@ -71,11 +76,15 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
     return name && name in defaults ? (name as Path<Typed>) : undefined
   }
 
-  const write = useWrite((values: Valid) => send(values, id), {
-    onDone(result): void {
-      if (draft) writeDraft(draft, null)
-      onDone?.(result)
-    },
+  async function sendDraft(values: Valid): Promise<Result> {
+    if (!draft) return send(values, id)
+    const result = await send(values, sendingId(draft, id))
+    writeDraft(draft, null)
+    return result
+  }
+
+  const write = useWrite(sendDraft, {
+    onDone,
     onError(error): void {
       const name = fieldOf(error)
       if (!name) return

@@ -1,7 +1,7 @@
 import type { Group } from "@skilled-people/shared"
-import { keepPreviousData } from "@tanstack/react-query"
 import { post, route } from "@/lib/api/client"
 import { listOptions, useList, type List } from "@/lib/api/read"
+import { useLastResults } from "@/lib/api/useLastResults"
 import { useSettled } from "@/lib/useSettled"
 
 export function useGroups(filter: {
@@ -13,7 +13,7 @@ export function useGroups(filter: {
       joined: filter.joined,
       q: useSettled(filter.text ?? ""),
     }),
-    placeholderData: keepPreviousData,
+    placeholderData: useLastResults(),
   })
 }
 

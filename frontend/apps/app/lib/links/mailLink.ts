@@ -21,8 +21,10 @@ export function pastedLinkField(
     const link = /^[\w-]+$/.test(text) ? `${expected}?token=${text}` : text
     const [, kind, token] =
       /(sign-in|confirm|address|invitation)\?token=([\w-]+)/.exec(link) ?? []
-    if (token) return { screen: LINK_SCREENS[kind as LinkKind], token }
-    context.addIssue(t("checkMail.notALink"))
+    // The other kinds need a member, who may not be signed in.
+    const fits = kind === expected || kind === "sign-in" || kind === "confirm"
+    if (token && fits) return { screen: LINK_SCREENS[kind], token }
+    context.addIssue(t(token ? "checkMail.otherMail" : "checkMail.notALink"))
     return z.NEVER
   })
 }

@@ -6,7 +6,9 @@ import type {
   MeetingRequest,
 } from "@skilled-people/shared"
 import { useQueryClient } from "@tanstack/react-query"
+import { useEffect } from "react"
 import { post, route, send } from "@/lib/api/client"
+import { outdate } from "@/lib/api/outdate"
 import {
   itemsOf,
   listOptions,
@@ -15,6 +17,7 @@ import {
   type Detail,
   type List,
 } from "@/lib/api/read"
+import { meOptions, useMe } from "@/lib/users/me"
 import { untilNextChange } from "./timing"
 
 export type MeetingBox = MeetingParams["box"]
@@ -24,11 +27,21 @@ function meetingKey(id: string): string[] {
 }
 
 export function useMeetings(box: MeetingBox): List<Meeting> {
-  return useList({
+  const client = useQueryClient()
+  const list = useList({
     ...listOptions<Meeting>("meetings", "/meetings", { box }),
     refetchInterval: ({ state }) =>
       state.data ? untilNextChange(itemsOf(state.data)) : false,
   })
+
+  // The badge must agree with the rows, whose news can lapse with no event.
+  const news = list.items?.filter(meeting => meeting.unread).length
+  const counted = useMe().unread[box]
+  useEffect(() => {
+    if (news !== undefined && news < counted) void outdate(client, meOptions)
+  }, [client, news, counted])
+
+  return list
 }
 
 export function useMeeting(id: string): Detail<MeetingDetail> {

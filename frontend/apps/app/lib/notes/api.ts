@@ -4,13 +4,19 @@ import type {
   Note,
   NoteInput,
   NoteParams,
+  Page,
 } from "@skilled-people/shared"
-import { post, route } from "@/lib/api/client"
+import { get, post, route } from "@/lib/api/client"
 import { listOptions, useList, type List } from "@/lib/api/read"
 
 export type NoteBox = NoteParams["box"]
 
 export const CONTACT_DRAFT = "contact"
+
+/** `whom` is the id of a meeting or a member, or a contact's address. */
+export function noteDraftKey(whom: string): string {
+  return `note ${whom}`
+}
 
 export function useProfileNotes(userId: string, box: NoteBox): List<Note> {
   return useList(
@@ -37,6 +43,11 @@ export function sendNote(note: NoteInput): Promise<Note> {
 
 export function hideNote(id: string, hidden: boolean): Promise<Note> {
   return post(route`/notes/${id}/hide`, { hidden })
+}
+
+export async function hasWaitingNotes(): Promise<boolean> {
+  const { items } = await get<Page<Note>>("/invitations")
+  return items.length > 0
 }
 
 export function claimNote(claim: Claim): Promise<Note> {

@@ -1,13 +1,18 @@
-import { useQueryClient } from "@tanstack/react-query"
+import { useQuery, useQueryClient } from "@tanstack/react-query"
 import { useEffect, useEffectEvent } from "react"
 import { useOnline } from "@/lib/api/connection"
+import { outdate } from "@/lib/api/outdate"
+import { meOptions, useMe } from "@/lib/users/me"
 import { localPush, type PushEvent } from "./localPush"
+
+/** A request stops counting when its times pass, for which there is no event. */
+const BADGE_RECHECK_MS = 60_000
 
 const MEETING_QUERIES = ["me", "meeting", "meetings"]
 
 /** The cached queries that each event puts out of date. */
 const OUTDATED: Record<PushEvent["kind"], unknown[]> = {
-  connected: [...MEETING_QUERIES, "intros"],
+  connected: [...MEETING_QUERIES, "intros", "query", "notes"],
   request: [...MEETING_QUERIES, "intros", "query"],
   meeting: [...MEETING_QUERIES, "intros"],
   message: MEETING_QUERIES,
@@ -21,9 +26,14 @@ const OUTDATED: Record<PushEvent["kind"], unknown[]> = {
 export function useLiveUpdates(onEvent: (event: PushEvent) => void): void {
   const client = useQueryClient()
   const online = useOnline()
+  useQuery({
+    ...meOptions,
+    refetchOnMount: false,
+    refetchInterval: useMe().badge > 0 && BADGE_RECHECK_MS,
+  })
 
   const receive = useEffectEvent((event: PushEvent) => {
-    void client.invalidateQueries({
+    void outdate(client, {
       predicate: ({ queryKey }) => OUTDATED[event.kind].includes(queryKey[0]),
     })
     onEvent(event)

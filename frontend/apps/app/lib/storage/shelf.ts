@@ -7,6 +7,8 @@ type Shelf = {
   getItem(key: string): Promise<string | null>
   setItem(key: string, value: string): Promise<void>
   removeItem(key: string): Promise<void>
+  /** The items whose keys begin with `folder`, by the rest of their keys. */
+  readFolder(folder: string): Promise<[key: string, value: string][]>
 }
 
 /** One session's storage. It takes no more writes once that session has ended. */
@@ -18,6 +20,16 @@ export function shelfOf({ shelf }: SavedSession): Shelf {
     async setItem(key, value): Promise<void> {
       if (currentSession()?.shelf !== shelf) return
       await AsyncStorage.setItem(place(key), value)
+    },
+    async readFolder(folder): Promise<[string, string][]> {
+      const start = place(folder)
+      const keys = await AsyncStorage.getAllKeys()
+      const items = await AsyncStorage.multiGet(
+        keys.filter(key => key.startsWith(start))
+      )
+      return items.flatMap(([key, value]) =>
+        value === null ? [] : [[key.slice(start.length), value]]
+      )
     },
   }
 }

@@ -1,5 +1,4 @@
 import type { Person, Profile } from "@skilled-people/shared"
-import { keepPreviousData } from "@tanstack/react-query"
 import { route } from "@/lib/api/client"
 import {
   listOptions,
@@ -8,6 +7,7 @@ import {
   type Detail,
   type List,
 } from "@/lib/api/read"
+import { useLastResults } from "@/lib/api/useLastResults"
 import { useSettled } from "@/lib/useSettled"
 
 export type SearchFilters = {
@@ -33,7 +33,7 @@ export function useSearch(filters: SearchFilters): List<Profile> {
       city: useSettled(filters.city),
       group: filters.group || undefined,
     }),
-    placeholderData: keepPreviousData,
+    placeholderData: useLastResults(),
   })
 }
 
@@ -43,7 +43,7 @@ export function useConnections(text: string): List<Person> {
       q: useSettled(text),
       limit: 6,
     }),
-    placeholderData: keepPreviousData,
+    placeholderData: useLastResults(),
   })
 }
 
