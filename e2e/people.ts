@@ -1,28 +1,28 @@
 import { test as base, expect } from "@playwright/test"
 import { randomUUID } from "node:crypto"
+import { PASSWORD, phoneOf } from "./phone"
 import { startServer } from "./server"
 
-export const PASSWORD = "a long made-up password"
+export { PASSWORD }
 export const NOTE = "Thank you for giving up your lunch break."
 
-function phoneOf(page, url) {
-  const text = words => page.getByText(words).filter({ visible: true })
-  const control = (name, role = "button") =>
-    page.getByRole(role, { name, exact: true }).first()
+export function requestTo(helper) {
   return {
-    page,
-    text,
-    control,
-    open: path => page.goto(`${url}/app/${path}`),
-    tap: (name, role) => control(name, role).click(),
-    type: (label, value) =>
-      page
-        .getByLabel(label, { exact: true })
-        .filter({ visible: true })
-        .first()
-        .fill(value),
-    see: words => expect(text(words).first()).toBeVisible(),
+    helper_id: helper.id,
+    mode: "online",
+    proposed_times: [1, 2].map(
+      days => new Date(Date.now() + days * 86_400_000)
+    ),
+    message: "Could you spare half an hour?",
   }
+}
+
+export function thank(sender, helper, text = NOTE) {
+  return sender.api("POST", "/notes", {
+    receiver_id: helper.id,
+    met_on: "2026-03-01",
+    text,
+  })
 }
 
 export const test = base.extend({
@@ -35,12 +35,16 @@ export const test = base.extend({
     { scope: "worker", timeout: 120_000 },
   ],
 
-  /** Opens the app in a browser that shares nothing with the others. */
+  /** A browser that shares nothing with the others. An uncaught error in it fails the test. */
   newPhone: async ({ browser, server }, provide) => {
-    await provide(async () =>
-      phoneOf(await (await browser.newContext()).newPage(), server.url)
-    )
+    const uncaught = []
+    await provide(async options => {
+      const context = await browser.newContext(options)
+      context.on("weberror", event => uncaught.push(event.error()))
+      return phoneOf(await context.newPage(), server.url)
+    })
     for (const context of browser.contexts()) await context.close()
+    expect(uncaught).toEqual([])
   },
 
   /** A group that opens to addresses on the returned domain. */
@@ -53,10 +57,10 @@ export const test = base.extend({
       return domain
     }),
 
-  /** A made-up member, set up through the API and signed in through the screen. */
-  newMember: ({ server, newPhone, request }, provide) =>
+  /** A made-up member, set up through the API. */
+  newAccount: ({ server, request }, provide) =>
     provide(async (name, domain = "home.example") => {
-      const account = { email: `${randomUUID()}@${domain}`, password: PASSWORD }
+      const email = `${randomUUID()}@${domain}`
       const headers = {}
       async function api(method, path, data) {
         const answer = await request.fetch(server.url + path, {
@@ -68,45 +72,52 @@ export const test = base.extend({
         return answer.json()
       }
 
-      await api("POST", "/auth/signup", account)
-      const token = new URL(
-        await server.mailedLink("confirm")
-      ).searchParams.get("token")
-      const session = await api("POST", "/auth/magic/verify", {
-        token,
+      await api("POST", "/auth/signup", { email, password: PASSWORD })
+      const link = new URL(await server.mailedLink("confirm"))
+      const { token } = await api("POST", "/auth/magic/verify", {
+        token: link.searchParams.get("token"),
         password: PASSWORD,
       })
-      headers.authorization = `Bearer ${session.token}`
+      headers.authorization = `Bearer ${token}`
       const { id } = await api("PUT", "/users/me", {
         name,
         skills: ["negotiation", "hiring", "pricing", "coaching"],
       })
       const [group] = (await api("GET", "/groups")).items
       if (group?.can_join) await api("POST", `/groups/${group.id}/join`)
-
-      const phone = await newPhone()
-      await phone.open("")
-      await phone.type("E-mail address", account.email)
-      await phone.type("Password", PASSWORD)
-      await phone.tap("Sign in")
-      await expect(phone.control("Search", "tab")).toBeVisible()
-      return { ...phone, id, api, headers }
+      return { id, email, token, api, headers }
     }),
 
-  /** Two members of one group, and the steps of a meeting between them. */
-  pair: async ({ server, newGroup, newMember }, provide) => {
-    const domain = newGroup()
-    const lena = await newMember("Lena Brandt", domain)
-    const maya = await newMember("Maya Okafor", domain)
-    const requested = () =>
-      lena.api("POST", "/meetings", {
-        helper_id: maya.id,
-        mode: "online",
-        proposed_times: [1, 2].map(
-          days => new Date(Date.now() + days * 86_400_000)
-        ),
-        message: "Could you spare half an hour?",
+  /** A phone that holds the account's session. The app is not open yet. */
+  phoneFor: ({ server, newPhone }, provide) =>
+    provide(async (account, options) => {
+      const session = { token: account.token, shelf: randomUUID() }
+      const localStorage = [{ name: "session", value: JSON.stringify(session) }]
+      const phone = await newPhone({
+        ...options,
+        storageState: {
+          cookies: [],
+          origins: [{ origin: server.url, localStorage }],
+        },
       })
+      return { ...phone, ...account }
+    }),
+
+  /** A made-up member with the Feed open. */
+  newMember: ({ newAccount, phoneFor }, provide) =>
+    provide(async (name, domain) => {
+      const member = await phoneFor(await newAccount(name, domain))
+      await member.open("")
+      await expect(member.control("Search", "tab")).toBeVisible()
+      return member
+    }),
+
+  /** Two members of one group, whose apps are not open yet, and the steps of a meeting. */
+  pair: async ({ server, newGroup, newAccount, phoneFor }, provide) => {
+    const domain = newGroup()
+    const lena = await phoneFor(await newAccount("Lena Brandt", domain))
+    const maya = await phoneFor(await newAccount("Maya Okafor", domain))
+    const requested = () => lena.api("POST", "/meetings", requestTo(maya))
     async function justHeld() {
       const { id, proposed_times } = await requested()
       await maya.api("POST", `/meetings/${id}/accept`, {

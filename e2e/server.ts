@@ -16,7 +16,9 @@ export async function startServer() {
 
   /** Waits for the server to print something that no earlier call took. */
   async function printed(pattern) {
-    await expect.poll(() => output, { timeout: 60_000 }).toMatch(pattern)
+    await expect
+      .poll(() => output, { timeout: 60_000, intervals: [50] })
+      .toMatch(pattern)
     const [text] = output.match(pattern)
     output = output.replace(text, "")
     return text

@@ -1,0 +1,95 @@
+import { expect } from "@playwright/test"
+import sharp from "sharp"
+import { requestTo, test, thank } from "./people"
+
+async function pick(phone, button, buffer, mimeType = "image/png") {
+  const chooser = phone.page.waitForEvent("filechooser")
+  await phone.tap(button)
+  await (await chooser).setFiles({ name: "picked", mimeType, buffer })
+}
+
+function photosOn({ page }) {
+  return page.locator('[style*="/photos/"]').filter({ visible: true })
+}
+
+test("a photo shows with its person, and a bad or oversized file leaves it be", async ({
+  pair: { lena, maya, requested },
+}) => {
+  await requested()
+  await thank(lena, maya)
+  const png = await sharp({
+    create: { width: 64, height: 64, channels: 3, background: "teal" },
+  })
+    .png()
+    .toBuffer()
+  await lena.open("profile/edit")
+  await pick(lena, "Add a photo", png)
+  await expect(photosOn(lena)).toHaveCount(1)
+  const { photo_url } = await lena.api("GET", "/me")
+
+  await pick(lena, "Change photo", Buffer.from("%PDF"), "application/pdf")
+  await lena.see("That could not be opened.")
+  await pick(lena, "Change photo", Buffer.from("not a picture"))
+  await lena.see(/not a picture/)
+  await pick(lena, "Change photo", Buffer.alloc(10 * 2 ** 20 + 1))
+  await lena.see("That picture is too large.")
+  expect((await lena.api("GET", "/me")).photo_url).toBe(photo_url)
+
+  const photo = maya.page
+    .locator(`[style*="${photo_url}"]`)
+    .filter({ visible: true })
+    .first()
+  await maya.open("")
+  for (const [name, role] of [
+    ["Feed", "tab"],
+    ["Profile", "tab"],
+    ["Search", "tab"],
+    [/^Meetings/, "tab"],
+  ]) {
+    await maya.tap(name, role)
+    await expect(photo).toBeVisible()
+  }
+})
+
+test("someone who wrote and then deleted their account is a former member everywhere", async ({
+  pair: { domain, lena, maya },
+  newAccount,
+}) => {
+  const daniel = await newAccount("Daniel Kovács", domain)
+  const query = await maya.api("POST", "/queries", {
+    title: "Who knows rigging?",
+    tags: [],
+  })
+  await lena.api("POST", `/queries/${query.id}/offers`, {})
+  await thank(maya, lena, "Thank you for something from long ago.")
+  await lena.api("POST", "/intros", {
+    receiver_id: maya.id,
+    helper_id: daniel.id,
+    message: "You two should talk.",
+  })
+  await lena.api("POST", "/meetings", requestTo(maya))
+
+  await lena.open("settings")
+  await lena.tap("Delete account")
+  await lena.see("Your notes and messages stay")
+  await lena.tap("Delete for good")
+  await expect(lena.control("Sign in")).toBeVisible()
+
+  await maya.open("")
+  await maya.see(/Maya Okafor thanked (a )?former member/i)
+  await maya.tap(/Who knows rigging/)
+  await maya.see("No offers yet.")
+  await maya.tap("Back")
+  await maya.tap("Meetings, 2 new", "tab")
+  await maya.tap(/Former member/)
+  await maya.see("Could you spare half an hour?")
+  await maya.see("This person has deleted their account.")
+  await maya.tap("Back")
+  await maya.tap(/^Outgoing/, "tab")
+  await maya.see("Former member")
+  await maya.tap(/^Introductions/, "tab")
+  await maya.tap(/Introduced by (a )?former member/i)
+  await maya.see(/former member introduced you/i)
+  await maya.tap("Back")
+  await expect(maya.control("Meetings", "tab")).toBeVisible()
+})
