@@ -104,13 +104,13 @@ test("a sign-in link survives a mail scanner, works once, and inherits nothing o
   newPhone,
 }) => {
   const maya = await newAccount("Maya Okafor")
-  const scanner = await newPhone()
+  const scanner = await newPhone({ userAgent: "iPhone" })
   await scanner.open("")
   await scanner.type("E-mail address", maya.email)
   await scanner.tap("E-mail me a sign-in link")
   const link = await server.mailedLink("sign-in")
   await scanner.page.goto(link, { waitUntil: "networkidle" })
-  await scanner.see("This link signs you in")
+  await expect(scanner.control("Open in the app")).toBeVisible()
 
   const shared = await newMember("Lena Brandt")
   await shared.tap("New query")

@@ -11,7 +11,7 @@ import { TextField, VERBATIM } from "@/components/form/TextField"
 import { FormScreen } from "@/components/layout/FormScreen"
 import { useWrite } from "@/lib/api/write"
 import { requestMail, useServerConfig } from "@/lib/auth/api"
-import { awaitedMailAtom } from "@/lib/auth/state"
+import { awaitedMailAtom, currentSession } from "@/lib/auth/state"
 import { showToast } from "@/lib/feedback/toast"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { pastedLinkField } from "@/lib/links/mailLink"
@@ -25,7 +25,9 @@ export function CheckMailScreen(): ReactElement {
     onDone: () => showToast(t("checkMail.resent")),
   })
   const form = useSchemaForm({
-    schema: z.object({ link: pastedLinkField(mail?.kind ?? "sign-in") }),
+    schema: z.object({
+      link: pastedLinkField(mail?.kind ?? "sign-in", currentSession() !== null),
+    }),
     defaults: { link: "" },
     send: async ({ link: { screen, token } }) =>
       navigation.navigate(screen, { token }),

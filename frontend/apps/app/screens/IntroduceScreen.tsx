@@ -28,24 +28,29 @@ export function IntroduceScreen({
       ),
   })
   const { control } = form
-  const people = useWatch({ control, name: ["receiver_id", "helper_id"] })
+  const [receiver, helper] = useWatch({
+    control,
+    name: ["receiver_id", "helper_id"],
+  })
 
   return (
     <FormScreen
       title={t("intro.title")}
       form={form}
       submitLabel={t("intro.send")}
-      blockedBy={people.includes("") ? t("intro.pickBoth") : undefined}
+      blockedBy={receiver && helper ? undefined : t("intro.pickBoth")}
     >
       <ConnectionField
         control={control}
         name="receiver_id"
+        except={helper}
         label={t("intro.receiver")}
         searchLabel={t("intro.findReceiver")}
       />
       <ConnectionField
         control={control}
         name="helper_id"
+        except={receiver}
         label={t("intro.helper")}
         searchLabel={t("intro.findHelper")}
       />

@@ -16,6 +16,18 @@ jest.mock("@/lib/api/client", () => ({
 }))
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }))
 
+function showThread() {
+  render(
+    <QueryClientProvider client={createQueryClient()}>
+      <MeContext value={{ id: "me" } as never}>
+        <MessageList threadId="thread" otherName="Maya" />
+        <MessageBox threadId="thread" otherName="Maya" />
+      </MeContext>
+    </QueryClientProvider>
+  )
+  return screen.findByText("line 1")
+}
+
 async function openThread() {
   const chat = createLocalChat("me")
   chat.store("maya", "line 1")
@@ -25,15 +37,7 @@ async function openThread() {
     next: null,
   }))
   await loadDrafts(null)
-  render(
-    <QueryClientProvider client={createQueryClient()}>
-      <MeContext value={{ id: "me" } as never}>
-        <MessageList threadId="thread" otherName="Maya" />
-        <MessageBox threadId="thread" otherName="Maya" />
-      </MeContext>
-    </QueryClientProvider>
-  )
-  await screen.findByText("line 1")
+  await showThread()
   return chat
 }
 
@@ -63,7 +67,7 @@ test("messages sent during a drop appear once, in order", async () => {
   expect(screen.queryByText("Reconnecting")).toBeNull()
 })
 
-test("a message whose echo is lost stays typed, and is not doubled by a retry", async () => {
+test("a message whose echo is lost stays typed, and is not doubled when the thread is opened again", async () => {
   const chat = await openThread()
   fireEvent.changeText(screen.getByLabelText("Message"), "line 2")
   chat.goQuiet()
@@ -72,10 +76,26 @@ test("a message whose echo is lost stays typed, and is not doubled by a retry", 
   await screen.findByText(/may not have arrived/)
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("line 2")
 
-  act(chat.restore)
+  screen.unmount()
+  chat.restore()
+  await showThread()
   await send()
   await screen.findByDisplayValue("")
   expect(chat.stored.map(message => message.text)).toEqual(["line 1", "line 2"])
+})
+
+test("a connection that has gone quiet is replaced", async () => {
+  const chat = await openThread()
+  fireEvent.changeText(screen.getByLabelText("Message"), "line 2")
+  chat.goQuiet()
+  jest.useFakeTimers()
+  await send()
+  await act(() => jest.advanceTimersByTimeAsync(11_000))
+  jest.useRealTimers()
+
+  await screen.findByText(/may not have arrived/)
+  chat.store("maya", "line 3")
+  expect(await screen.findByText("line 3")).toBeOnTheScreen()
 })
 
 test("a message that is too long is kept, with the reason", async () => {

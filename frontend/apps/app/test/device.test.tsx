@@ -1,11 +1,14 @@
 /** @jest-environment ./test/demoEnvironment.js */
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { screen, waitFor } from "@testing-library/react-native"
+import axios from "axios"
 import * as ImagePicker from "expo-image-picker"
 import * as Location from "expo-location"
 import * as SecureStore from "expo-secure-store"
+import { Platform } from "react-native"
 import { checkNotifications } from "react-native-permissions"
 import sharp from "sharp"
+import * as client from "@/lib/api/client"
 import {
   answerAlert,
   launch,
@@ -64,6 +67,28 @@ test("a link opened while signed out lands after sign-up and profile setup", asy
   await tap("Save")
   await screen.findByRole("button", { name: "Offer help" })
   await see(query.title)
+})
+
+test("a sign-in link opens in the app, also over a session that has ended", async () => {
+  const baseURL = demoServer.origin
+  launch()
+  await signInAs("Lena Brandt")
+  const session = await SecureStore.getItemAsync("session")
+  screen.unmount()
+  const headers = { Authorization: `Bearer ${JSON.parse(session!).token}` }
+  await axios.post("/auth/logout", {}, { baseURL, headers })
+  await axios.post(
+    "/auth/magic-link",
+    { email: "jun@harbor.example" },
+    { baseURL }
+  )
+  await AsyncStorage.clear()
+
+  const { search } = new URL(await mailedLink("sign-in"))
+  launch(`skilledpeople://sign-in${search}`)
+  await tap("Continue")
+  await openSettings()
+  await see("Signed in as jun@harbor.example")
 })
 
 test("the link that opened one session does not open the next", async () => {
@@ -139,6 +164,7 @@ test.each([
       await otherPhone("maya@northfield.example")
     ).get("/me")
     const asker = await otherPhone(email)
+    const post = jest.spyOn(client, "post")
     launch()
     await signInAs("Maya Okafor")
     await see(/thanked/)
@@ -159,6 +185,11 @@ test.each([
     await waitFor(() =>
       expect(screen.queryAllByText(/^Alerts are off/)).toHaveLength(1 - alerts)
     )
+    const registered = post.mock.calls.filter(([url]) => url === "/devices")
+    expect(registered.map(([, device]) => device)).toEqual(
+      Array(alerts).fill({ token: expect.any(String), platform: Platform.OS })
+    )
+    post.mockRestore()
   }
 )
 

@@ -28,24 +28,24 @@ export function MailLinkScreen({
   children,
 }: MailLinkScreenProps): ReactElement {
   const navigation = useNavigation()
+  const dead = hasCode(form.error, "bad_link", "invalid")
   return (
     <Screen title={t(`linkTitle.${kind}`)}>
       <KeyboardScroll>
         <View className="gap-4 p-4">
           <Words>{t(`linkBody.${kind}`)}</Words>
-          <OpenInApp path={`${kind}?token=${encodeURIComponent(token)}`} />
-          {children}
+          {!dead && (
+            <OpenInApp path={`${kind}?token=${encodeURIComponent(token)}`} />
+          )}
+          {!dead && children}
           <Problem message={form.error?.message} />
           <Button
-            writes
-            variant={IS_PHONE_BROWSER ? "outline" : "filled"}
-            label={t("link.continue")}
+            writes={!dead}
+            variant={IS_PHONE_BROWSER && !dead ? "outline" : "filled"}
+            label={t(dead ? "link.startAgain" : "link.continue")}
             busy={form.busy}
-            onPress={form.submit}
+            onPress={dead ? navigation.goBack : form.submit}
           />
-          {hasCode(form.error, "bad_link", "invalid") && (
-            <Button label={t("link.startAgain")} onPress={navigation.goBack} />
-          )}
         </View>
       </KeyboardScroll>
     </Screen>

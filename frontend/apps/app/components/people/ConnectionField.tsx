@@ -13,16 +13,26 @@ import { t } from "@/lib/text"
 import { useConnections, useProfile } from "@/lib/users/api"
 import { PersonLine } from "./PersonLine"
 
-type ChooserProps = { searchLabel: string; onChoose(id: string): void }
+type ChooserProps = {
+  searchLabel: string
+  /** The id of someone who is not to be offered. */
+  except: string
+  onChoose(id: string): void
+}
 
-function Chooser({ searchLabel, onChoose }: ChooserProps): ReactElement {
+function Chooser({
+  searchLabel,
+  except,
+  onChoose,
+}: ChooserProps): ReactElement {
   const [text, setText] = useState("")
   const connections = useConnections(text)
+  const items = connections.items?.filter(person => person.id !== except)
   return (
     <>
       <SearchInput label={searchLabel} value={text} onChangeText={setText} />
       <ShortList
-        list={connections}
+        list={{ ...connections, items }}
         keyOf={person => person.id ?? ""}
         row={(person: Person) => (
           <Tappable
@@ -61,14 +71,13 @@ function Chosen({ id, onClear }: ChosenProps): ReactElement {
 type ConnectionFieldProps<Typed extends FieldValues, Valid> = FieldProps<
   Typed,
   Valid
-> & {
-  label: string
-  searchLabel: string
-}
+> &
+  Omit<ChooserProps, "onChoose"> & { label: string }
 
 export function ConnectionField<Typed extends FieldValues, Valid>({
   label,
   searchLabel,
+  except,
   ...field
 }: ConnectionFieldProps<Typed, Valid>): ReactElement {
   const { value, error, onChange } = useField<string, Typed, Valid>(field)
@@ -77,7 +86,11 @@ export function ConnectionField<Typed extends FieldValues, Valid>({
       {value ? (
         <Chosen id={value} onClear={() => onChange("")} />
       ) : (
-        <Chooser searchLabel={searchLabel} onChoose={onChange} />
+        <Chooser
+          searchLabel={searchLabel}
+          except={except}
+          onChoose={onChange}
+        />
       )}
     </Labelled>
   )

@@ -10,7 +10,7 @@ test.each([
   ],
   ["a-B_1", "SignInLink"],
 ])("the pasted %p opens %s", (pasted, screen) => {
-  expect(pastedLinkField("sign-in").parse(pasted)).toEqual({
+  expect(pastedLinkField("sign-in", true).parse(pasted)).toEqual({
     screen,
     token: "a-B_1",
   })
@@ -20,7 +20,8 @@ test.each(["", "https://help.example/app/"])(
   "%p is refused, with the reason",
   pasted => {
     expect(
-      pastedLinkField("sign-in").safeParse(pasted).error?.issues[0].message
+      pastedLinkField("sign-in", true).safeParse(pasted).error?.issues[0]
+        .message
     ).toBe("Paste the whole link from the mail.")
   }
 )

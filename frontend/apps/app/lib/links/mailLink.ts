@@ -14,16 +14,16 @@ type MailLink = { screen: (typeof LINK_SCREENS)[LinkKind]; token: string }
 
 /** Takes a bare token, or a link amid other words or rewritten by a mail filter. */
 export function pastedLinkField(
-  expected: LinkKind
+  expected: LinkKind,
+  signedIn: boolean
 ): z.ZodType<MailLink, string> {
   return z.string().transform((pasted, context) => {
     const text = pasted.trim().replace(/%3F/gi, "?").replace(/%3D/gi, "=")
     const link = /^[\w-]+$/.test(text) ? `${expected}?token=${text}` : text
     const [, kind, token] =
       /(sign-in|confirm|address|invitation)\?token=([\w-]+)/.exec(link) ?? []
-    // The other kinds need a member, who may not be signed in.
-    const fits = kind === expected || kind === "sign-in" || kind === "confirm"
-    if (token && fits) return { screen: LINK_SCREENS[kind], token }
+    const opens = signedIn || kind === "sign-in" || kind === "confirm"
+    if (token && opens) return { screen: LINK_SCREENS[kind as LinkKind], token }
     context.addIssue(t(token ? "checkMail.otherMail" : "checkMail.notALink"))
     return z.NEVER
   })
