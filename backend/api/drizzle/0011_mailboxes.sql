@@ -220,3 +220,17 @@ end $$;
 
 create trigger canonical_tags before insert or update of tags on queries
 for each row execute function canonical_tags();
+--> statement-breakpoint
+
+-- Anything but a bare domain would match no address, and nobody would be told.
+create function require_one_domain() returns trigger language plpgsql as $$
+begin
+  if new.email_domain ~ '[\s,;:/@*]|^\.|\.$' then
+    perform refuse('one_domain', 'email_domain takes one whole domain, like harbor.example');
+  end if;
+  return new;
+end $$;
+--> statement-breakpoint
+
+create trigger require_one_domain before insert or update of email_domain on groups
+for each row execute function require_one_domain();

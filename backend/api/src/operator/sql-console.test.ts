@@ -61,3 +61,15 @@ test("a script's settings end with it, even when it fails", async () => {
     )
   ).toEqual([{ count: 0, zone: "UTC" }])
 })
+
+test.each([
+  "copy groups from stdin",
+  "select 1;\n-- a dump\nCOPY public.groups (name, kind)\nFROM STDIN;",
+  "copy (select name from groups) to stdout csv",
+])("%j is refused, and the database goes on answering", async script => {
+  const db = await scratchDatabase()
+  await expect(runSql(db, script)).rejects.toThrow("cannot COPY")
+  expect(await runSql(db, "select 'a copy from stdin' as text")).toContain(
+    "(1 row)"
+  )
+})

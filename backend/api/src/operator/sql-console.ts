@@ -1,8 +1,18 @@
 import type { Driver, ScriptResult } from "../db/driver"
 import { migrate } from "../db/migrate"
+import { OperatorError } from "../operator-error"
+
+// The embedded database would wait for the rows for ever, and the server with it.
+const COPY_THROUGH_CLIENT =
+  /(?:^|;|\*\/)\s*copy\b[^;]*\b(?:from\s+stdin|to\s+stdout)\b/im
 
 /** Runs a script as one transaction, unless it says otherwise, and describes each result. */
 export async function runSql(db: Driver, script: string): Promise<string> {
+  if (COPY_THROUGH_CLIENT.test(script)) {
+    throw new OperatorError(
+      "The console cannot COPY from stdin or to stdout. Use INSERT and SELECT, or backup and restore."
+    )
+  }
   await db.transaction(migrate)
   const results = await db.transaction(async tx => {
     try {
