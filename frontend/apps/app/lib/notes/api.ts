@@ -18,10 +18,15 @@ export function noteDraftKey(whom: string): string {
   return `note ${whom}`
 }
 
+export function profileNotesOptions(
+  userId: string,
+  box: NoteBox
+): ReturnType<typeof listOptions<Note>> {
+  return listOptions("notes", route`/users/${userId}/notes`, { box })
+}
+
 export function useProfileNotes(userId: string, box: NoteBox): List<Note> {
-  return useList(
-    listOptions<Note>("notes", route`/users/${userId}/notes`, { box })
-  )
+  return useList(profileNotesOptions(userId, box))
 }
 
 /** Unlike a profile's, these include the hidden ones. */
