@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf } from "@/components/states/PagedList"
 import { Pending } from "@/components/states/Pending"
+import { useLateRows } from "@/components/states/useLateRows"
 import { useList } from "@/lib/api/read"
 import { historyOptions } from "@/lib/chat/history"
 import { t } from "@/lib/text"
@@ -16,12 +17,13 @@ export function MessageList({
   otherName,
 }: MessageListProps): ReactElement {
   const { items, error, refresh, loadMore } = useList(historyOptions(threadId))
+  const rows = useLateRows(items)
 
-  if (!items?.length) {
+  if (rows.length === 0) {
     return (
       <View className="flex-1 justify-end overflow-hidden">
         {items ? (
-          <EmptyState text={t("chat.empty")} />
+          items.length === 0 && <EmptyState text={t("chat.empty")} />
         ) : (
           <Pending rows={2} error={error} retry={refresh} />
         )}
@@ -29,7 +31,7 @@ export function MessageList({
     )
   }
 
-  const messages = [...items].reverse()
+  const messages = [...rows].reverse()
   return (
     <FlashList
       role="region"

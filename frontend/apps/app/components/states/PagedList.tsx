@@ -1,9 +1,11 @@
-import { FlashList } from "@shopify/flash-list"
-import { useState, type ReactElement, type ReactNode } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useRef, useState, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import type { List } from "@/lib/api/read"
 import { Pending } from "./Pending"
+import { useLateRows } from "./useLateRows"
 
 export type ListProps<Item> = {
   list: List<Item>
@@ -29,6 +31,9 @@ export function PagedList<Item>({
   const [pulled, setPulled] = useState(false)
   const online = useOnline()
   const { items, error, hasMore } = list
+  const rows = useLateRows(items)
+  const scroller = useRef<FlashListRef<Item>>(null)
+  useScrollToTop(scroller)
 
   function pull(): void {
     setPulled(true)
@@ -38,7 +43,8 @@ export function PagedList<Item>({
   const unfinished = !items || (online && (hasMore || error !== null))
   return (
     <FlashList
-      data={items}
+      ref={scroller}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
         <View className="border-b border-line">{row(item)}</View>

@@ -10,6 +10,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { useDeferredValue } from "react"
 import { get } from "./client"
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>
@@ -49,10 +50,15 @@ export function listOptions<Item>(
   })
 }
 
+/** One paint late, so that going back shows the screen before it starts to refresh. */
+function useInView(): boolean {
+  return useDeferredValue(useIsFocused())
+}
+
 /** A paged list, refreshed whenever its screen comes into view. */
 export function useList<Item>(options: ListOptions<Item>): List<Item> {
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
-    { ...options, subscribed: useIsFocused() }
+    { ...options, subscribed: useInView() }
   )
 
   async function loadMore(): Promise<void> {
@@ -96,7 +102,7 @@ export function useDetail<Data extends object, Row>({
   const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey: key,
     queryFn: () => get<Data>(url),
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     refetchInterval: ({ state }) =>
       state.data && refetchAfter ? refetchAfter(state.data) : false,
   })

@@ -12,6 +12,7 @@ type SavedQuery = PersistedClient["clientState"]["queries"][number]
 // With the drafts, this stays under 1 MB.
 const MAX_BYTES = 700_000
 const SAVED_PAGES = 2
+const SAVE_DELAY_MS = 200
 /** Saved first, in this order, when not everything fits. */
 const ESSENTIAL: unknown[] = ["me", "feed", "meetings"]
 /** Raise it when the API's shapes change, so that older caches are dropped. */
@@ -63,6 +64,12 @@ export function serializeWithinBudget(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
 }
 
+/** A save starts inside the tap that changed the cache, whose paint goes first. */
+async function serializeLater(client: PersistedClient): Promise<string> {
+  await new Promise(resolve => setTimeout(resolve, SAVE_DELAY_MS))
+  return serializeWithinBudget(client)
+}
+
 export function cacheOptionsFor(
   session: SavedSession | null
 ): PersistQueryClientProviderProps["persistOptions"] {
@@ -70,7 +77,7 @@ export function cacheOptionsFor(
     persister: createAsyncStoragePersister({
       storage: session && shelfOf(session),
       key: "cache",
-      serialize: serializeWithinBudget,
+      serialize: serializeLater,
     }),
     maxAge: Infinity,
     buster: CACHE_VERSION,
