@@ -6,6 +6,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryFunction,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseQueryResult,
@@ -21,7 +22,7 @@ type ListOptions<Item> = UseInfiniteQueryOptions<
   Pages<Item>,
   QueryKey,
   string | undefined
->
+> & { queryFn?: QueryFunction<Page<Item>, QueryKey, string | undefined> }
 
 export type List<Item> = {
   /** Undefined until the first page has come, from the cache or the server. */
