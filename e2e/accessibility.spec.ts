@@ -112,6 +112,15 @@ test("Enter sends a message, which is spoken to the other person", async ({
   await expect(box).toBeFocused()
 })
 
+test("pressing the open tab refreshes it", async ({ pair: { lena, maya } }) => {
+  await maya.api("POST", "/queries", { title: "Who has sailed alone?" })
+  await lena.open("")
+  await lena.see("Who has sailed alone?")
+  await maya.api("POST", "/queries", { title: "Who keeps bees?" })
+  await lena.tap("Feed", "tab")
+  await lena.see("Who keeps bees?")
+})
+
 /** Text that is cut off at its own edge, or at the window's. */
 function clippedText() {
   return [...document.querySelectorAll("#root [dir=auto]")]
@@ -144,6 +153,13 @@ test("the core job works at 200% text on a small phone", async ({
     await control(name, role).click()
   }
 
+  // Meetings reopens where it was left, until there is news elsewhere.
+  await maya.open("meetings?segment=introductions")
+  await maya.tap("Feed", "tab")
+  await maya.tap("Meetings", "tab")
+  await maya.see("No introductions yet.")
+  await maya.tap("Feed", "tab")
+
   await lena.open(`users/${maya.id}`)
   await tap(lena, "Request meeting")
   await tap(lena, "Add a time")
@@ -156,8 +172,10 @@ test("the core job works at 200% text on a small phone", async ({
   await tap(lena, "Send request")
   await lena.see("Waiting for Maya")
 
-  await maya.open("meetings")
+  await tap(maya, "Meetings, 1 new", "tab")
   await tap(maya, /^Lena Brandt/)
+  await expect(maya.text("Could we talk?")).toBeInViewport({ ratio: 0.9 })
+  await expect(maya.control("Accept")).toBeInViewport({ ratio: 1 })
   await tap(maya, /10:00/, "radio")
   await tap(maya, "Accept")
   await maya.see("You are meeting Lena")

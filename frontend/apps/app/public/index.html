@@ -57,6 +57,29 @@
         outline: none;
         box-shadow: none;
       }
+      /* Not Tailwind classes, since those are compiled for phones too. */
+      .date-field {
+        position: relative;
+        min-height: 48px;
+        container-type: inline-size;
+      }
+      .date-field input {
+        position: absolute;
+        top: 0;
+        left: -14px;
+        width: calc(100% + 20px);
+        height: 100%;
+        padding: 0 6px 0 14px;
+        border-radius: 6px;
+        background: var(--color-page);
+        color: var(--color-ink);
+        color-scheme: light dark;
+        font: min(0.9375rem, 7.5cqw) var(--font-regular);
+        cursor: pointer;
+      }
+      .date-field div + input:not(:focus-within) {
+        opacity: 0;
+      }
     </style>
   </head>
   <body>

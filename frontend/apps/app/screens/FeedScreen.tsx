@@ -38,7 +38,7 @@ export function FeedScreen(): ReactElement {
     <>
       <WaitingNotes />
       {(hasNoGroup || count === 0) && (
-        <EmptyState icon={UsersIcon} text={t("feed.empty")}>
+        <EmptyState icon={count ? undefined : UsersIcon} text={t("feed.empty")}>
           <Button
             variant="filled"
             label={t("groups.browse")}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
+import { View } from "react-native"
 import { Caption } from "@/components/base/Words"
 import { MessageBox } from "@/components/chat/MessageBox"
 import { MessageList } from "@/components/chat/MessageList"
@@ -71,7 +72,10 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
         />
         {meeting.source !== "past" && (
           <>
-            <MessageList {...chat} />
+            {/* However much the banner has to say, some messages stay in view. */}
+            <View className="min-h-[25%] flex-1">
+              <MessageList {...chat} />
+            </View>
             {other.kind === "member" ? (
               <MessageBox {...chat} />
             ) : (

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
-import { useState, type ReactElement } from "react"
+import { useEffect, useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Segments } from "@/components/base/Segments"
 import { Screen } from "@/components/layout/Screen"
@@ -9,18 +9,28 @@ import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "@/navigation/routes"
 
-const SEGMENTS = ["incoming", "outgoing", "introductions"] as const
+const BOXES = ["incoming", "outgoing"] as const
+const SEGMENTS = [...BOXES, "introductions"] as const
 
 export function MeetingsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, "Meetings">): ReactElement {
   const { unread } = useMe()
-  // It opens where the news is.
-  const [first] = useState<(typeof SEGMENTS)[number]>(
-    unread.outgoing > 0 && unread.incoming === 0 ? "outgoing" : "incoming"
+  const withNews = BOXES.find(box => unread[box] > 0)
+  const [first, setFirst] = useState<(typeof SEGMENTS)[number]>(
+    withNews ?? "incoming"
   )
   const shown = SEGMENTS.find(name => name === route.params?.segment) ?? first
+
+  // Coming from another tab, it opens where the news is, or else where it was left.
+  useEffect(
+    () =>
+      navigation.addListener("tabPress", () => {
+        if (!navigation.isFocused()) setFirst(withNews ?? shown)
+      }),
+    [navigation, withNews, shown]
+  )
 
   return (
     <Screen title={t("tab.Meetings")}>

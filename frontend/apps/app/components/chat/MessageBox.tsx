@@ -1,6 +1,6 @@
 import { isBlank } from "@skilled-people/shared"
-import type { ReactElement } from "react"
-import { View } from "react-native"
+import { useRef, type ReactElement } from "react"
+import { View, type TextInput } from "react-native"
 import { Button } from "@/components/base/Button"
 import { ArrowUpIcon } from "@/components/base/icons"
 import { Problem } from "@/components/base/Problem"
@@ -24,6 +24,7 @@ export function MessageBox({
     if (sender_id !== me.id) announce(t("chat.said", { name: otherName, text }))
   })
   const draft = useMessageDraft(threadId, chat)
+  const box = useRef<TextInput>(null)
   const isOpen = chat.status === "open"
   const hasText = !isBlank(draft.text)
 
@@ -41,6 +42,7 @@ export function MessageBox({
       <Problem message={draft.error?.message} />
       <View className="flex-row items-end gap-2">
         <Input
+          ref={box}
           multiline
           aria-label={t("chat.message")}
           placeholder={t("chat.message")}
@@ -57,7 +59,11 @@ export function MessageBox({
           label={t("chat.send")}
           busy={draft.busy}
           disabled={!isOpen}
-          onPress={send}
+          onPress={() => {
+            // A browser would close its keyboard, since the button took the focus.
+            box.current?.focus()
+            send()
+          }}
         />
       </View>
     </View>

@@ -1,4 +1,3 @@
-import { clsx } from "clsx"
 import { useState, type ReactElement } from "react"
 import { fromWallClock, toCalendarDate, toWallClock } from "@/lib/time/calendar"
 import { useNow } from "@/lib/time/useNow"
@@ -12,7 +11,7 @@ const KINDS = {
   pastDate: { type: "date", show: asIs, read: asIs },
 }
 
-/** The browser's field has no weekday and cannot wrap, so it shows only while in use. */
+/** The browser's field has no weekday and cannot wrap, so index.html shows it only while in use. */
 export function DatePicker(props: PickerProps): ReactElement {
   const { kind, label, value, onChange } = props
   const { type, show, read } = KINDS[kind]
@@ -21,7 +20,7 @@ export function DatePicker(props: PickerProps): ReactElement {
   const [typed, setTyped] = useState("")
 
   return (
-    <div className="@container relative min-h-12">
+    <div className="date-field">
       {value && (
         <div aria-hidden>
           <PickedDate {...props} />
@@ -37,10 +36,6 @@ export function DatePicker(props: PickerProps): ReactElement {
           onChange(read(target.value))
         }}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
-        className={clsx(
-          "absolute inset-y-0 -left-3.5 h-full w-[calc(100%+20px)] cursor-pointer rounded-md bg-page pr-1.5 pl-3.5 font-regular text-[min(0.9375rem,7.5cqw)] text-ink scheme-light-dark",
-          value && "not-focus-within:opacity-0"
-        )}
       />
     </div>
   )

@@ -1,29 +1,43 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query"
 import { fireEvent, render, screen } from "@testing-library/react-native"
-import { Text } from "react-native"
+import { NoteComposer } from "@/components/notes/NoteComposer"
 import { CrashGuard } from "./CrashGuard"
 
-test("a screen that crashes offers a retry", async () => {
+test("a screen that crashes offers a retry, and keeps its draft", async () => {
   jest.spyOn(console, "error").mockImplementation()
   const Stack = createNativeStackNavigator()
-  let broken = true
-  function Fragile() {
-    if (broken) throw new Error("Broken")
-    return <Text>Mended</Text>
-  }
-
-  render(
-    <NavigationContainer>
-      <Stack.Navigator
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
-      >
-        <Stack.Screen name="Fragile" component={Fragile} />
-      </Stack.Navigator>
-    </NavigationContainer>
+  const client = new QueryClient()
+  const app = (skills: unknown) => (
+    <QueryClientProvider client={client}>
+      <NavigationContainer>
+        <Stack.Navigator
+          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        >
+          <Stack.Screen name="Composer">
+            {() => (
+              <NoteComposer
+                target={{ meeting_id: "a meeting" }}
+                name="Maya"
+                skills={skills as string[]}
+                onClose={() => {}}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>
   )
+
+  render(app([]))
+  fireEvent.changeText(await screen.findByLabelText("Your note"), "Thank you f")
+  screen.rerender(app({ not: "a list" }))
   const retry = await screen.findByRole("button", { name: "Try again" })
-  broken = false
+
+  screen.rerender(app([]))
   fireEvent.press(retry)
-  expect(screen.getByText("Mended")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Your note")).toHaveDisplayValue(
+    "Thank you f"
+  )
 })

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
 import { clsx } from "clsx"
-import type { ReactElement } from "react"
+import { useRef, type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
 import { Problem } from "@/components/base/Problem"
 import { Caption, Heading } from "@/components/base/Words"
@@ -18,6 +18,8 @@ import { AnswerRequest } from "./AnswerRequest"
 import { MeetingFacts } from "./MeetingFacts"
 import { NextStep } from "./NextStep"
 import { StatusTag } from "./StatusTag"
+import { TimeChoice } from "./TimeChoice"
+import { useTimeChoice } from "./useTimeChoice"
 
 type MeetingBannerProps = {
   meeting: MeetingDetail
@@ -26,7 +28,7 @@ type MeetingBannerProps = {
   onThank(): void
 }
 
-/** Says what happens next and whose turn it is, with the button for that step. */
+/** Says what happens next and whose turn it is, with the buttons for that step kept in view. */
 export function MeetingBanner({
   meeting,
   now,
@@ -41,6 +43,9 @@ export function MeetingBanner({
   const ahead = timesAhead(meeting, now)
   const settled =
     scheduled_at && meeting.source !== "past" ? [scheduled_at] : []
+  const canAccept = meeting.actions.includes("accept")
+  const choice = useTimeChoice(meeting, ahead)
+  const facts = useRef<ScrollView>(null)
   const title = t(`stageTitle.${stage}`, { name })
   const inView = useIsFocused()
   const home = useFocusHome(inView, stage)
@@ -52,13 +57,14 @@ export function MeetingBanner({
     <View
       ref={home}
       className={clsx(
-        "max-h-[66%] border-b border-line",
+        "shrink gap-2.5 border-b border-line pb-4",
         makesRoom && "hidden"
       )}
     >
       <ScrollView
+        ref={facts}
         persistentScrollbar
-        contentContainerClassName="gap-2.5 p-4"
+        contentContainerClassName="gap-2.5 px-4 pt-4"
         keyboardShouldPersistTaps="handled"
       >
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -80,17 +86,19 @@ export function MeetingBanner({
           />
         )}
         <Caption>{t(`stageNext.${stage}`, { name })}</Caption>
-        {meeting.actions.includes("decline") && (
-          <AnswerRequest
-            meeting={meeting}
-            times={ahead}
-            other={other}
-            move={move}
-          />
-        )}
+        {canAccept && <TimeChoice {...choice} other={other} />}
       </ScrollView>
+      {meeting.actions.includes("decline") && (
+        <AnswerRequest
+          otherName={name}
+          canAccept={canAccept}
+          time={choice.time}
+          move={move}
+          onMissingTime={() => facts.current?.scrollToEnd()}
+        />
+      )}
       <NextStep {...{ meeting, stage, move, onThank }} />
-      <Problem message={move.error?.message} className="px-4 pb-3" />
+      <Problem message={move.error?.message} className="px-4" />
     </View>
   )
 }

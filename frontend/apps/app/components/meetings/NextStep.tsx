@@ -14,7 +14,7 @@ type NextStepProps = {
   onThank(): void
 }
 
-/** The banner's one button, if the stage has one. It stays in view while the facts scroll. */
+/** The banner's one button, if the stage has one. */
 export function NextStep({
   meeting: { id, mode, note_id, place_or_link },
   stage,
@@ -60,5 +60,5 @@ export function NextStep({
   }
 
   const button = step()
-  return button && <Button {...button} className="mx-4 mb-4" />
+  return button && <Button {...button} className="mx-4" />
 }
