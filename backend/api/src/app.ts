@@ -11,7 +11,7 @@ import { groupRoutes } from "./groups/routes"
 import { answerError, explainError } from "./http/answer-error"
 import { readJson, readQueryString } from "./http/read-request"
 import { introRoutes } from "./intros/routes"
-import { meetingRoutes } from "./meetings/routes"
+import { meetingListRoutes, meetingRoutes } from "./meetings/routes"
 import { noteRoutes } from "./notes/routes"
 import { photoRoutes } from "./photos/routes"
 import { queryRoutes } from "./queries/routes"
@@ -28,6 +28,7 @@ const FEATURES = [
   searchRoutes,
   groupRoutes,
   meetingRoutes,
+  meetingListRoutes,
   chatRoutes,
   noteRoutes,
   feedRoutes,

@@ -1,5 +1,5 @@
 import type { Session } from "@skilled-people/shared"
-import { sql } from "drizzle-orm"
+import { type Placeholder, sql, type SQL } from "drizzle-orm"
 import type { Connection } from "../db/database"
 import { statement } from "../db/statement"
 import { ApiError } from "../http/api-error"
@@ -9,12 +9,18 @@ export type Viewer = { id: string; sessionId: string; hasProfile: boolean }
 
 export const SESSION_IS_LIVE = sql`(last_used_at > now() - interval '90 days')`
 
-const selectViewer = statement<{ hash: string }, Viewer & { idle: boolean }>(
-  p => sql`
-    select user_id as id, sessions.id as "sessionId", name <> '' as "hasProfile",
+/** The one row, or none, of the Viewer whose token has this hash. */
+export function viewerWith(hash: Placeholder): SQL {
+  return sql`(
+    select user_id as id, sessions.id as "sessionId", name <> '' as "hasProfile", person, time_zone,
       last_used_at < now() - interval '1 hour' as idle
     from sessions join users on users.id = user_id
-    where token_hash = ${p.hash} and ${SESSION_IS_LIVE} and deleted_at is null`
+    where token_hash = ${hash} and ${SESSION_IS_LIVE} and deleted_at is null limit 1) viewer`
+}
+
+const selectViewer = statement<{ hash: string }, Viewer & { idle: boolean }>(
+  p =>
+    sql`select id, "sessionId", "hasProfile", idle from ${viewerWith(p.hash)}`
 )
 
 const touchSession = statement<{ id: string }>(
@@ -34,6 +40,10 @@ export function bearerToken(header?: string | null): string | undefined {
   return header?.match(/^Bearer +(\S+)$/i)?.[1]
 }
 
+export function refuseSignedOut(): never {
+  throw new ApiError("unauthenticated", "Sign in to continue.")
+}
+
 export async function authenticate(
   db: Connection,
   token: string | undefined
@@ -41,7 +51,7 @@ export async function authenticate(
   const [viewer] = token
     ? await selectViewer(db, { hash: hashText(token) })
     : []
-  if (!viewer) throw new ApiError("unauthenticated", "Sign in to continue.")
+  if (!viewer) refuseSignedOut()
   // At most once an hour, so that reading stays a read.
   if (viewer.idle) await touchSession(db, { id: viewer.sessionId })
   return viewer

@@ -7,6 +7,8 @@ const INVARIANTS = {
     left join (select user_id, sum(amount) as total from point_events group by user_id) earned
       on user_id = users.id
     where points <> coalesce(total, 0)`,
+  "search ranks members by their points": `
+    select from search_entries join users on id = user_id where search_entries.points <> users.points`,
   "a skill's count is the number of its endorsements": `
     select from skills
     left join (

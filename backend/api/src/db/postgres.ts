@@ -59,8 +59,13 @@ export function connectPostgres(url: string): Driver {
 }
 
 function queryOn(client: Client): Connection["query"] {
-  return (text, params) =>
-    client.unsafe(text, params as postgres.SerializableParameter[], PREPARED)
+  return async (text, params) => {
+    const values = params as postgres.SerializableParameter[]
+    const result = await client.unsafe(text, values, PREPARED)
+    // The library's result outlives young collections. Left in it, every row would
+    // be moved to the old heap, for 50 MB more memory and a fifth more CPU.
+    return result.splice(0)
+  }
 }
 
 /**

@@ -1,46 +1,56 @@
-import type {
-  FeedItem,
-  Note,
-  Page,
-  PageParams,
-  Query,
-} from "@skilled-people/shared"
+import type { FeedItem, Page, PageParams, Query } from "@skilled-people/shared"
 import { sql } from "drizzle-orm"
+import { viewerStatement } from "../auth/viewer-statement"
 import type { Connection } from "../db/database"
-import { newestFirst, type Order, readPage, type TimeKey } from "../http/paging"
-import { selectNotes, toNote } from "../notes/view"
-import { selectQueries } from "../queries/view"
+import {
+  mapPage,
+  newestFirst,
+  newestRows,
+  type Order,
+  readPage,
+  type Slice,
+  type TimeKey,
+} from "../http/paging"
+import { noteColumns, type NoteRow, toNote } from "../notes/view"
+import { QUERY_COLUMNS } from "../queries/view"
 
-const selectAllNotes = selectNotes(() => sql`true`)
-const selectOpenQueries = selectQueries(() => sql`status = 'open'`)
+/** The note's columns mean nothing in a row that has a query. */
+type FeedRow = NoteRow & { query: Query | null }
 
-function subjectOf(item: FeedItem): Note | Query {
-  return item.type === "note" ? item.note : item.query
-}
+const selectFeed = viewerStatement<Slice<TimeKey>, FeedRow>(
+  (viewerId, p) => sql`
+    select ${noteColumns(viewerId)},
+      case when notes.id is null then
+        (select to_json(query) from (select ${QUERY_COLUMNS} from queries where id = item.id) query)
+      end as query
+    from (
+      (select id, created_at, row(notes.*)::notes as note from ${newestRows(sql`notes`, sql`true`, p)} notes
+        order by created_at desc, id desc)
+      union all
+      (select id, created_at, null from ${newestRows(sql`queries`, sql`status = 'open'`, p)} queries
+        order by created_at desc, id desc)
+      order by created_at desc, id desc limit ${p.limit}
+    ) item, lateral (select (note).*) notes
+    order by item.created_at desc, item.id desc`
+)
 
-const feedOrder: Order<FeedItem, TimeKey> = {
+const feedOrder: Order<FeedRow, TimeKey> = {
   ...newestFirst,
-  keyOf: item => newestFirst.keyOf(subjectOf(item)),
+  keyOf: row => newestFirst.keyOf(row.query ?? row),
 }
 
-function newerFirst(one: FeedItem, other: FeedItem): number {
-  const [a, b] = [subjectOf(one), subjectOf(other)]
-  return a.created_at + a.id < b.created_at + b.id ? 1 : -1
+function toItem(row: FeedRow): FeedItem {
+  const { query } = row
+  return query ? { type: "query", query } : { type: "note", note: toNote(row) }
 }
 
-export function readFeed(
+export async function readFeed(
   db: Connection,
-  viewerId: string,
+  token: string,
   params: PageParams
 ): Promise<Page<FeedItem>> {
-  return readPage(params, feedOrder, async slice => {
-    const [notes, queries] = await Promise.all([
-      selectAllNotes(db, { ...slice, viewerId }),
-      selectOpenQueries(db, { ...slice, viewerId }),
-    ])
-    return [
-      ...notes.map((row): FeedItem => ({ type: "note", note: toNote(row) })),
-      ...queries.map((query): FeedItem => ({ type: "query", query })),
-    ].sort(newerFirst)
-  })
+  const page = await readPage(params, feedOrder, slice =>
+    selectFeed(db, token, slice)
+  )
+  return mapPage(page, toItem)
 }

@@ -4,14 +4,14 @@ import {
   pageSchema,
 } from "@skilled-people/shared"
 import type { AnyElysia } from "elysia"
-import { signedIn } from "../auth/signed-in"
+import { withToken } from "../auth/signed-in"
 import type { Services } from "../services"
 import { readFeed } from "./feed"
 
 export function feedRoutes({ db }: Services): AnyElysia {
-  return signedIn(db, "Feed").get(
+  return withToken("Feed").get(
     "/feed",
-    ({ viewer, query }) => readFeed(db, viewer.id, query),
+    ({ token, query }) => readFeed(db, token, query),
     {
       query: pageParamsSchema,
       response: pageSchema(feedItemSchema),

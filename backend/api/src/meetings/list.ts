@@ -1,9 +1,9 @@
 import type { Meeting, MeetingParams, Page } from "@skilled-people/shared"
 import { sql, type SQL } from "drizzle-orm"
 import * as z from "zod"
+import { type ViewerStatement, viewerStatement } from "../auth/viewer-statement"
 import type { Connection } from "../db/database"
 import { OPEN_FOR_HELPER, OPEN_FOR_RECEIVER } from "../db/schema/meetings"
-import { type Statement, statement } from "../db/statement"
 import {
   mapPage,
   newestFirst,
@@ -13,7 +13,13 @@ import {
   timeKeySchema,
 } from "../http/paging"
 import { hasRole, IS_STALE, isUnread, type Role } from "./unread"
-import { IS_DUE, meetingColumns, type MeetingRow, toMeeting } from "./view"
+import {
+  IS_DUE,
+  meetingColumns,
+  type MeetingRow,
+  party,
+  toMeeting,
+} from "./view"
 
 const meetingKey = timeKeySchema.extend({ urgency: z.int().min(0).max(3) })
 type MeetingKey = z.infer<typeof meetingKey>
@@ -44,23 +50,22 @@ function urgency(role: Role): SQL {
 function selectList(
   role: Role,
   isOpen: SQL
-): Statement<Slice<MeetingKey> & { viewerId: string }, ListRow> {
-  return statement(p => {
-    const own = sql`(select *, ${urgency(role)} as urgency from meetings where ${hasRole(role, p.viewerId)}) meetings`
-    const order = sql`order by urgency desc, meetings.created_at desc, meetings.id desc limit ${p.limit}`
+): ViewerStatement<Slice<MeetingKey>, ListRow> {
+  return viewerStatement((viewerId, p) => {
+    const own = sql`meetings where ${hasRole(role, viewerId)}`
+    const order = sql`order by urgency desc, meetings.created_at desc, meetings.id desc`
     return sql`
-      select ${meetingColumns(p.viewerId)}, urgency from (
+      select ${meetingColumns(viewerId)}, urgency from (select viewer.person, viewer.time_zone) ${sql.raw(role)}, (
         select * from (
-          (select * from ${own}
-            where ${isOpen} and urgency > 0
+          (select * from (select *, ${urgency(role)} as urgency from ${own} and ${isOpen} offset 0) open
+            where urgency > 0
               and (urgency, created_at, id) < (${p.urgency}, ${p.at}::timestamptz, ${p.id}::uuid))
           union all
-          (select * from ${own}
-            where urgency = 0 and (created_at, id) < (
+          (select *, 0 from ${own} and ${urgency(role)} = 0 and (created_at, id) < (
               case when ${p.urgency} = 0 then ${p.at}::timestamptz else 'infinity' end, ${p.id}::uuid)
             order by created_at desc, id desc limit ${p.limit})
-        ) meetings ${order}
-      ) meetings ${order}`
+        ) meetings ${order} limit ${p.limit}
+      ) meetings, ${party(role === "helper" ? "receiver" : "helper")} ${order}`
   })
 }
 
@@ -71,11 +76,11 @@ const SELECT_BOX = {
 
 export async function listMeetings(
   db: Connection,
-  viewerId: string,
+  token: string,
   params: MeetingParams
 ): Promise<Page<Meeting>> {
   const page = await readPage(params, urgentFirst, slice =>
-    SELECT_BOX[params.box](db, { ...slice, viewerId })
+    SELECT_BOX[params.box](db, token, slice)
   )
-  return mapPage(page, ({ urgency, ...row }) => toMeeting(viewerId, row))
+  return mapPage(page, toMeeting)
 }

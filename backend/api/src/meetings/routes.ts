@@ -9,7 +9,7 @@ import {
 } from "@skilled-people/shared"
 import type { AnyElysia } from "elysia"
 import { authorId } from "../auth/sessions"
-import { signedIn } from "../auth/signed-in"
+import { signedIn, withToken } from "../auth/signed-in"
 import { idParams } from "../http/schemas"
 import type { Services } from "../services"
 import { acceptMeeting, changeMeeting, endMeeting } from "./changes"
@@ -20,6 +20,18 @@ import { readMeeting } from "./view"
 
 const oneMeeting = { params: idParams, response: meetingDetailSchema }
 
+export function meetingListRoutes({ db }: Services): AnyElysia {
+  return withToken("Meetings").get(
+    "/meetings",
+    ({ token, query }) => listMeetings(db, token, query),
+    {
+      query: meetingParamsSchema,
+      response: pageSchema(meetingSchema),
+      detail: { summary: "Meetings, those that wait for the member first" },
+    }
+  )
+}
+
 export function meetingRoutes({ db }: Services): AnyElysia {
   return signedIn(db, "Meetings")
     .post(
@@ -29,15 +41,6 @@ export function meetingRoutes({ db }: Services): AnyElysia {
         body: meetingRequestSchema,
         response: meetingDetailSchema,
         detail: { summary: "Request a meeting" },
-      }
-    )
-    .get(
-      "/meetings",
-      ({ viewer, query }) => listMeetings(db, viewer.id, query),
-      {
-        query: meetingParamsSchema,
-        response: pageSchema(meetingSchema),
-        detail: { summary: "Meetings, those that wait for the member first" },
       }
     )
     .get(

@@ -1,4 +1,4 @@
-import { type Placeholder, sql, type SQL } from "drizzle-orm"
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm"
 import type { Connection } from "../db/database"
 import { statement } from "../db/statement"
 
@@ -10,11 +10,11 @@ export function isUnread(role: Role): SQL {
   return sql`(${sql.raw(`${role}_unread`)} and (written_while_stale or not ${IS_STALE}))`
 }
 
-export function hasRole(role: Role, userId: Placeholder): SQL {
+export function hasRole(role: Role, userId: SQLWrapper): SQL {
   return sql`${sql.raw(`${role}_id`)} = ${userId}`
 }
 
-export function countUnread(role: Role, userId: Placeholder): SQL {
+export function countUnread(role: Role, userId: SQLWrapper): SQL {
   return sql`(select count(*) from meetings where ${hasRole(role, userId)} and ${isUnread(role)})`
 }
 

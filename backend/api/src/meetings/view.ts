@@ -3,44 +3,50 @@ import type {
   MeetingAction,
   MeetingDetail,
 } from "@skilled-people/shared"
-import { type Placeholder, sql, type SQL } from "drizzle-orm"
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm"
 import type { Connection } from "../db/database"
 import { iso, statement } from "../db/statement"
 import { ApiError, found } from "../http/api-error"
 import { person } from "../users/person"
-import { IS_STALE, isUnread } from "./unread"
+import { IS_STALE, isUnread, type Role } from "./unread"
 
-type Timing = { stale: boolean; due: boolean }
-export type MeetingRow = Omit<Meeting, "actions"> & Timing
+/** What the viewer's actions depend on, beside the meeting's own fields. */
+type Situation = { helping: boolean; stale: boolean; due: boolean }
+export type MeetingRow = Omit<Meeting, "actions"> & Situation
 
 export const IS_DUE = sql`(status = 'accepted' and scheduled_at <= now())`
 
-/** The columns of a MeetingRow, from a row named `meetings`. */
-export function meetingColumns(viewerId: Placeholder): SQL {
+/** A user's row under the name of their role. The limit keeps it a look-up by key. */
+export function party(role: Role): SQL {
+  return sql`lateral (select person, time_zone from users where id = ${sql.raw(`${role}_id`)} limit 1) ${sql.raw(role)}`
+}
+
+/** The columns of a MeetingRow, from a row named `meetings` and each `party`. */
+export function meetingColumns(viewerId: SQLWrapper): SQL {
   const helping = sql`helper_id = ${viewerId}`
   return sql`
-    meetings.id, ${person(sql`receiver_id`)} as receiver, ${person(sql`helper_id`)} as helper,
+    meetings.id, receiver.person as receiver, helper.person as helper,
     mode, place_or_link, status, source, thread_id, note_id,
     array(select ${iso(sql`proposed`)} from unnest(proposed_times) proposed) as proposed_times,
     ${iso(sql`scheduled_at`)} as scheduled_at, ${iso(sql`meetings.created_at`)} as created_at,
     case when ${helping} then ${isUnread("helper")} else ${isUnread("receiver")} end as unread,
-    (select time_zone from users where id = case when ${helping} then receiver_id else helper_id end) as other_time_zone,
-    ${IS_STALE} as stale, ${IS_DUE} as due`
+    case when ${helping} then receiver.time_zone else helper.time_zone end as other_time_zone,
+    ${helping} as helping, ${IS_STALE} as stale, ${IS_DUE} as due`
 }
 
-export function toMeeting<Row extends MeetingRow>(
-  viewerId: string,
-  row: Row
-): Omit<Row, keyof Timing> & Pick<Meeting, "actions"> {
-  const { stale, due, ...meeting } = row
-  return { ...meeting, actions: actionsFor(viewerId, row) }
+/** Copying a row is slow; the route's response schema drops the columns it does not name. */
+export function toMeeting<Row extends MeetingRow>(row: Row): Row & Meeting {
+  return Object.assign(row, { actions: actionsFor(row) })
 }
 
-function actionsFor(
-  viewerId: string,
-  { status, helper, note_id, stale, due }: MeetingRow
-): MeetingAction[] {
-  const helping = helper.id === viewerId
+function actionsFor({
+  status,
+  helper,
+  note_id,
+  helping,
+  stale,
+  due,
+}: MeetingRow): MeetingAction[] {
   switch (status) {
     case "requested":
       if (!helping) return ["cancel", "propose"]
@@ -56,7 +62,7 @@ function actionsFor(
 
 const selectMeeting = statement<
   { viewerId: string; id: string },
-  Omit<MeetingDetail, "actions"> & Timing
+  Omit<MeetingDetail, "actions"> & Situation
 >(
   p => sql`
     select ${meetingColumns(p.viewerId)},
@@ -65,7 +71,7 @@ const selectMeeting = statement<
         where mine.user_id = receiver_id and theirs.user_id = helper_id) as shared_group,
       (select json_build_object('introducer', ${person(sql`introducer_id`)}, 'message', message)
         from intros where intros.id = intro_id) as intro
-    from meetings where id = ${p.id}`
+    from meetings, ${party("receiver")}, ${party("helper")} where id = ${p.id}`
 )
 
 /** Whoever the viewer is: check with `readMeeting` before showing it. */
@@ -75,7 +81,7 @@ export async function findMeeting(
   id: string
 ): Promise<MeetingDetail[]> {
   const rows = await selectMeeting(db, { viewerId, id })
-  return rows.map(row => toMeeting(viewerId, row))
+  return rows.map(toMeeting)
 }
 
 export async function readMeeting(

@@ -1,5 +1,5 @@
 import type { Note, NoteParams, Page } from "@skilled-people/shared"
-import { type Placeholder, sql, type SQL } from "drizzle-orm"
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm"
 import type { Connection } from "../db/database"
 import { iso, type Slots, type Statement, statement } from "../db/statement"
 import {
@@ -21,7 +21,7 @@ export type NoteRow = Note & { for_sender: ForSender | null }
 export type NoteSlice = Slice<TimeKey> & { viewerId: string; ownerId?: string }
 
 /** The columns of a NoteRow, from a row named `notes`. */
-function noteColumns(viewerId: Placeholder): SQL {
+export function noteColumns(viewerId: SQLWrapper): SQL {
   return sql`
     notes.id, ${person(sql`sender_id`)} as sender, ${person(sql`receiver_id`)} as receiver, text,
     array(select tag from endorsements where note_id = notes.id order by tag) as skills,
@@ -31,8 +31,8 @@ function noteColumns(viewerId: Placeholder): SQL {
     ) end as for_sender`
 }
 
-export function toNote({ for_sender, ...note }: NoteRow): Note {
-  return for_sender ? { ...note, ...for_sender } : note
+export function toNote(row: NoteRow): Note {
+  return Object.assign(row, row.for_sender)
 }
 
 /** A slice of the notes that meet a condition, newest first. */

@@ -5,9 +5,9 @@ import type {
   Query,
   QueryDetail,
 } from "@skilled-people/shared"
-import { sql, type SQL } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 import type { Connection } from "../db/database"
-import { iso, type Slots, type Statement, statement } from "../db/statement"
+import { iso, statement } from "../db/statement"
 import { found } from "../http/api-error"
 import {
   newestFirst,
@@ -18,25 +18,17 @@ import {
 } from "../http/paging"
 import { person } from "../users/person"
 
-type QuerySlice = Slice<TimeKey> & { viewerId: string }
-
-const QUERY_COLUMNS = sql`
+/** The columns of a Query, from a row named `queries`. */
+export const QUERY_COLUMNS = sql`
   queries.id, ${person(sql`author_id`)} as author, title, body, tags, mode, status,
   (select count(*)::integer from offers where query_id = queries.id) as offer_count,
   ${iso(sql`queries.created_at`)} as created_at`
 
-/** A slice of the queries that meet a condition, newest first. */
-export function selectQueries(
-  condition: (slots: Slots<QuerySlice>) => SQL
-): Statement<QuerySlice, Query> {
-  return statement(
-    p => sql`
-      select ${QUERY_COLUMNS} from ${newestRows(sql`queries`, condition(p), p)} queries
-      order by queries.created_at desc, id desc`
-  )
-}
-
-const selectOwn = selectQueries(p => sql`author_id = ${p.viewerId}`)
+const selectOwn = statement<Slice<TimeKey> & { viewerId: string }, Query>(
+  p => sql`
+    select ${QUERY_COLUMNS} from ${newestRows(sql`queries`, sql`author_id = ${p.viewerId}`, p)} queries
+    order by queries.created_at desc, id desc`
+)
 
 const selectQuery = statement<{ id: string }, Query>(
   p => sql`select ${QUERY_COLUMNS} from queries where id = ${p.id}`

@@ -5,8 +5,8 @@ import { statement } from "../db/statement"
 import { mapPage, readPage } from "../http/paging"
 import { person } from "../users/person"
 import {
+  bestEntries,
   bestMatches,
-  isCandidate,
   type MatchSlice,
   mostPointsFirst,
 } from "./matches"
@@ -17,18 +17,15 @@ const selectConnections = statement<MatchSlice & { q?: string }, ConnectionRow>(
   p => {
     const inOwnGroups = sql`search_query(${p.q}, null, null, array(select group_id from memberships where user_id = ${p.viewerId}))`
     const words = sql`(select search_query(${p.q}, null, null, null))`
+    const hasMet = sql`user_id = any (array(
+      select case when helper_id = ${p.viewerId} then receiver_id else helper_id end from meetings
+      where (helper_id = ${p.viewerId} or receiver_id = ${p.viewerId}) and makes_connection(status, source)))`
     return sql`
-    select id, points, ${person(sql`best.id`)} as person from (
-      select * from ${bestMatches(inOwnGroups, p)} in_groups
-      union
-      select id, points from users
-      where id = any (array(
-          select case when helper_id = ${p.viewerId} then receiver_id else helper_id end from meetings
-          where (helper_id = ${p.viewerId} or receiver_id = ${p.viewerId}) and makes_connection(status, source)))
-        and ${isCandidate(p)}
-        and (${words} is null or (select words from search_entries where user_id = id) @@ ${words})
-      order by points desc, id desc limit ${p.limit}
-    ) best order by points desc, id desc`
+      select id, points, ${person(sql`best.id`)} as person from (
+        select * from ${bestMatches(inOwnGroups, p)} in_groups
+        union ${bestEntries(sql`${hasMet} and coalesce(words @@ ${words}, true)`, p)}
+        order by points desc, id desc limit ${p.limit}
+      ) best order by points desc, id desc`
   }
 )
 

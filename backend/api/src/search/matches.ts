@@ -15,11 +15,19 @@ export const mostPointsFirst: Order<Rank, Rank> = {
   keyOf: ({ points, id }) => ({ points, id }),
 }
 
-const SCANNED = constant(1000)
+const SCANNED = constant(500)
 
 /** Members after the cursor, but never the viewer. */
-export function isCandidate(p: Slots<MatchSlice>): SQL {
-  return sql`name <> '' and id <> ${p.viewerId} and (points, id) < (${p.points}, ${p.id}::uuid)`
+function isCandidate(id: SQL, p: Slots<MatchSlice>): SQL {
+  return sql`${id} <> ${p.viewerId} and (points, ${id}) < (${p.points}, ${p.id}::uuid)`
+}
+
+/** The ids and points of the best members whose search entry meets a condition. */
+export function bestEntries(condition: SQL, p: Slots<MatchSlice>): SQL {
+  return sql`(
+    select user_id as id, points from search_entries
+    where ${condition} and ${isCandidate(sql`user_id`, p)}
+    order by points desc, user_id desc limit ${p.limit})`
 }
 
 /**
@@ -28,21 +36,17 @@ export function isCandidate(p: Slots<MatchSlice>): SQL {
  */
 export function bestMatches(query: SQL, p: Slots<MatchSlice>): SQL {
   const wanted = sql`(select query from wanted)`
-  const byPoints = sql`select id, points from users where ${isCandidate(p)} order by points desc, id desc`
+  const byPoints = sql`
+    select id, points from users where name <> '' and ${isCandidate(sql`id`, p)}
+    order by points desc, id desc`
+  const isPageShort = sql`(select count(*) from near) < ${p.limit} and exists (${byPoints} offset ${SCANNED})`
   return sql`(
     with wanted as materialized (select ${query} as query),
     near as materialized (
       select * from (${byPoints} limit ${SCANNED}) scanned
       where ${wanted} is null or (select words from search_entries where user_id = id) @@ ${wanted}
-      limit ${p.limit}
-    ), indexed as materialized (
-      select user_id from search_entries
-      where (select count(*) from near) < ${p.limit} and exists (${byPoints} offset ${SCANNED})
-        and words @@ ${wanted}
-    )
+      limit ${p.limit})
     select * from near
-    union
-    select member.* from indexed,
-      lateral (select id, points from users where id = user_id and ${isCandidate(p)} limit 1) member
+    union ${bestEntries(sql`${isPageShort} and words @@ ${wanted}`, p)}
     order by points desc, id desc limit ${p.limit})`
 }

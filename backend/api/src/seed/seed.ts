@@ -14,7 +14,7 @@ export async function seed(
       indexAfterwards(tx, makeHistory(members, now))
     )
     await tx.runScript(
-      "insert into search_entries (user_id, words) select id, search_words(users) from users"
+      "insert into search_entries (user_id, words, points) select id, search_words(users), points from users"
     )
     return loaded
   })

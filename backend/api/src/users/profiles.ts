@@ -36,7 +36,7 @@ export function toProfile<Row extends ProfileRow>(
 ): Row & Profile {
   const can_request =
     row.id !== viewerId && row.groups.some(group => group.shared)
-  return { ...row, can_request }
+  return Object.assign(row, { can_request })
 }
 
 type Lookup = { viewerId: string; id: string }

@@ -24,8 +24,18 @@ export const groups = pgTable(
     email_domain: text(),
     invite_code: text(),
     member_count: integer().notNull().default(0),
+    /** What the list is searched and sorted by. */
+    folded: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`fold(name || chr(10) || coalesce(email_domain, ''))`
+      ),
   },
-  () => [check("group_name_length", sql`length(name) between 1 and 120`)]
+  table => [
+    check("group_name_length", sql`length(name) between 1 and 120`),
+    index("groups_by_name").on(sql`folded collate "C"`, table.id),
+    index("groups_by_domain").on(table.email_domain),
+  ]
 )
 
 export const memberships = pgTable(

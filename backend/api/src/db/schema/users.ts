@@ -6,6 +6,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -31,6 +32,10 @@ export const users = pgTable(
     password_hash: text(),
     created_at: instant().notNull().defaultNow(),
     deleted_at: instant(),
+    /** The API's Person, stored because a page of a list shows dozens. */
+    person: json()
+      .notNull()
+      .generatedAlwaysAs(sql`as_person(id, name, photo_url, deleted_at)`),
   },
   table => [
     index("users_by_points")
@@ -88,6 +93,8 @@ export const searchEntries = pgTable(
       .primaryKey()
       .references(() => users.id),
     words: tsvector().notNull(),
+    /** A copy, kept by a trigger, so that matches are ranked without a look-up each. */
+    points: integer().notNull().default(0),
   },
   table => [
     index("search_entries_by_word")

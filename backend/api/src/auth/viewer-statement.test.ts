@@ -1,0 +1,44 @@
+import { describe, expect, test } from "vitest"
+import { apiForFile } from "../../test/api"
+import { addPair, QUERY, requestTo } from "../../test/people"
+
+const api = apiForFile()
+
+async function memberWithItems() {
+  const { receiver, helper } = await addPair(api)
+  await receiver.post("/meetings", requestTo(helper))
+  await receiver.post("/queries", QUERY)
+  return receiver
+}
+
+function idleFor(member, days) {
+  return api.sql(
+    "update sessions set last_used_at = last_used_at - make_interval(days => $2) where user_id = $1",
+    member.id,
+    days
+  )
+}
+
+describe.each(["/feed?limit=1", "/meetings?box=outgoing"])("GET %s", path => {
+  test("renews an idle session, and refuses a lapsed one", async () => {
+    const member = await memberWithItems()
+    for (const days of [89, 89]) {
+      await idleFor(member, days)
+      expect((await member.get(path)).items).toHaveLength(1)
+    }
+    await idleFor(member, 91)
+    expect(await member.outcome("GET", path)).toBe("401 unauthenticated")
+  })
+
+  test("refuses a token that was signed out, deleted or never given", async () => {
+    const [signedOut, deleted] = [
+      await memberWithItems(),
+      await memberWithItems(),
+    ]
+    await signedOut.post("/auth/logout")
+    await deleted.delete("/me")
+    for (const caller of [signedOut, deleted, api.as("made-up")]) {
+      expect(await caller.outcome("GET", path)).toBe("401 unauthenticated")
+    }
+  })
+})
