@@ -68,6 +68,7 @@ test("a request whose answers are lost is made once, also after a restart", asyn
     await lena.tap("Send request")
     await expect.poll(() => sent).toBe(taps)
     await lena.see("The server did not answer.")
+    await lena.page.evaluate(() => dispatchEvent(new Event("online")))
   }
   await lena.page.reload()
   await lena.tap("Send request")

@@ -8,8 +8,8 @@ async function pick(phone, button, buffer, mimeType = "image/png") {
   await (await chooser).setFiles({ name: "picked", mimeType, buffer })
 }
 
-function photosOn({ page }) {
-  return page.locator('[style*="/photos/"]').filter({ visible: true })
+function photosOn({ page }, url = "/photos/") {
+  return page.locator(`[style*="${url}"]`).filter({ visible: true })
 }
 
 test("a photo shows with its person, and a bad or oversized file leaves it be", async ({
@@ -35,18 +35,21 @@ test("a photo shows with its person, and a bad or oversized file leaves it be", 
   await lena.see("That picture is too large.")
   expect((await lena.api("GET", "/me")).photo_url).toBe(photo_url)
 
-  const photo = maya.page
-    .locator(`[style*="${photo_url}"]`)
-    .filter({ visible: true })
-    .first()
-  await maya.open("")
-  for (const [name, role] of [
+  await lena.api("PUT", "/users/me", { name: "Lena Brandt", skills: ["knots"] })
+  const photo = photosOn(maya, photo_url).first()
+  await maya.open("search")
+  await maya.type("Name, skill or city", "knots")
+  for (const step of [
+    ["Search", "tab"],
     ["Feed", "tab"],
     ["Profile", "tab"],
-    ["Search", "tab"],
     [/^Meetings/, "tab"],
+    [/Lena Brandt/],
+    ["Meeting options"],
+    ["View profile"],
+    ["Thank for a past meeting"],
   ]) {
-    await maya.tap(name, role)
+    await maya.tap(...step)
     await expect(photo).toBeVisible()
   }
 })

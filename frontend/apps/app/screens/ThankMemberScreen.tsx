@@ -4,7 +4,6 @@ import { NoteComposer } from "@/components/notes/NoteComposer"
 import { Loaded } from "@/components/states/Loaded"
 import { t } from "@/lib/text"
 import { useProfile } from "@/lib/users/api"
-import { shortName } from "@/lib/users/names"
 import type { RouteProps } from "@/navigation/routes"
 
 export function ThankMemberScreen({
@@ -19,7 +18,7 @@ export function ThankMemberScreen({
           target={
             meetingId ? { meeting_id: meetingId } : { receiver_id: userId }
           }
-          name={shortName(helper)}
+          person={helper}
           skills={helper.skills.map(skill => skill.tag)}
           onClose={navigation.goBack}
         />

@@ -13,6 +13,7 @@ import {
   answerAlert,
   launch,
   mailedLink,
+  openLink,
   openSettings,
   otherPhone,
   see,
@@ -89,6 +90,28 @@ test("a sign-in link opens in the app, also over a session that has ended", asyn
   await tap("Continue")
   await openSettings()
   await see("Signed in as jun@harbor.example")
+})
+
+test("a new password's link opens in the running app, and the drafts stay", async () => {
+  launch()
+  await signInAs("Tomás Silva")
+  await tap("New query")
+  await type("Title", "A half-written thought")
+  await tap("Back")
+  await openSettings()
+  await tap("Change password")
+  await type("New password", "another made-up password")
+  await tap("Send the link")
+  const { search } = new URL(await mailedLink("confirm"))
+  await openLink(`skilledpeople://confirm${search}`)
+  await tap("Continue")
+  await screen.findByRole("tab", { name: "Feed" })
+  await waitFor(async () => expect(await stored()).toContain("half-written"))
+
+  launch("skilledpeople://queries/new")
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue(
+    "A half-written thought"
+  )
 })
 
 test("the link that opened one session does not open the next", async () => {

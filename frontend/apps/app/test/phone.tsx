@@ -41,6 +41,12 @@ export function launch(link: string | null = null) {
   render(<App />)
 }
 
+/** Taps a link while the app is running. */
+export function openLink(url: string) {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1]
+  return act(async () => listener?.({ url }))
+}
+
 type Role = Parameters<typeof screen.findByRole>[0]
 
 export async function tap(name: string | RegExp, role: Role = "button") {
@@ -104,12 +110,17 @@ export async function otherPhone(email: string) {
   })
 }
 
+const takenLinks = new Set<string>()
+
+/** Waits for a link that no earlier call returned. */
 export function mailedLink(kind: string) {
   return waitFor(() => {
-    const links = demoServer
+    const link = demoServer
       .output()
       .match(new RegExp(`http\\S+/${kind}\\?token=[\\w-]+`, "g"))
-    if (!links) throw new Error(`No ${kind} link has been mailed.`)
-    return links[links.length - 1]
+      ?.find(link => !takenLinks.has(link))
+    if (!link) throw new Error(`No ${kind} link has been mailed.`)
+    takenLinks.add(link)
+    return link
   })
 }

@@ -9,6 +9,8 @@ type NoticeProps = {
   title: string
   body?: string
   thanks?: boolean
+  /** Takes the place of the heart. */
+  picture?: ReactElement
   children?: ReactNode
 }
 
@@ -16,6 +18,7 @@ export function Notice({
   title,
   body,
   thanks,
+  picture,
   children,
 }: NoticeProps): ReactElement {
   return (
@@ -25,7 +28,8 @@ export function Notice({
         thanks ? "bg-thanks" : "border border-line"
       )}
     >
-      {thanks && <Icon icon={HeartIcon} tone="thanks-ink" size={20} />}
+      {picture ??
+        (thanks && <Icon icon={HeartIcon} tone="thanks-ink" size={20} />)}
       <View className="flex-1 gap-3">
         <View className="gap-0.5">
           <Words variant="strong" tone={thanks ? "thanks-ink" : "ink"}>

@@ -6,6 +6,7 @@ import { Screen } from "./Screen"
 
 type FormScreenProps = SubmitProps & {
   title: string
+  picture?: ReactNode
   action?: ReactNode
   children: ReactNode
 }
@@ -13,12 +14,13 @@ type FormScreenProps = SubmitProps & {
 /** Fields that scroll, over one button that stays above the keyboard. */
 export function FormScreen({
   title,
+  picture,
   action,
   children,
   ...submit
 }: FormScreenProps): ReactElement {
   return (
-    <Screen title={title} action={action} explainsOffline>
+    <Screen title={title} picture={picture} action={action} explainsOffline>
       <KeyboardScroll
         footer={
           <View className="border-t border-line bg-page px-4 py-3">

@@ -44,12 +44,11 @@ export function MeetingRow({ meeting }: MeetingRowProps): ReactElement {
             : joinFacts(describeWhen(meeting, now), t(`mode.${meeting.mode}`))
         }
       >
-        <View className="flex-row items-center gap-2.5">
-          {meeting.actions.includes("thank") ? (
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          {meeting.actions.includes("thank") && (
             <Tag surface="thanks" label={t("meetings.sendThanks")} />
-          ) : (
-            <StatusTag status={meeting.status} />
           )}
+          <StatusTag status={meeting.status} />
           {meeting.unread && (
             <View
               role="img"

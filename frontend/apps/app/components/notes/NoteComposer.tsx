@@ -13,17 +13,19 @@ import { PastDateField } from "@/components/form/PastDateField"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { FormScreen } from "@/components/layout/FormScreen"
+import { Avatar } from "@/components/people/Avatar"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { noteDraftKey, sendNote } from "@/lib/notes/api"
 import { t } from "@/lib/text"
 import { toCalendarDate } from "@/lib/time/calendar"
 import { useNow } from "@/lib/time/useNow"
+import { shortName, type Someone } from "@/lib/users/names"
 import { EndorseField } from "./EndorseField"
 import { NoteSent } from "./NoteSent"
 
 type NoteComposerProps = {
   target: { meeting_id: string } | { receiver_id: string } | Contact
-  name: string
+  person: Someone
   /** The member's skills. A contact has none yet, so theirs are typed. */
   skills?: string[]
   onSent?(): void
@@ -32,12 +34,13 @@ type NoteComposerProps = {
 
 export function NoteComposer({
   target,
-  name,
+  person,
   skills,
   onSent,
   onClose,
 }: NoteComposerProps): ReactElement {
   const [sent, setSent] = useState<Note>()
+  const name = shortName(person)
   const today = toCalendarDate(new Date(useNow()))
   const needsDate = !("meeting_id" in target)
   const [whom = ""] =
@@ -62,6 +65,7 @@ export function NoteComposer({
   return (
     <FormScreen
       title={t("composer.title", { name })}
+      picture={<Avatar person={person} />}
       form={form}
       submitLabel={t("composer.send")}
       footnote={t(skills ? "composer.points" : "composer.contactPoints", {

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { Button } from "@/components/base/Button"
 import { Notice } from "@/components/base/Notice"
 import { Problem } from "@/components/base/Problem"
+import { Avatar } from "@/components/people/Avatar"
 import { idOf } from "@/components/states/PagedList"
 import { ShortList } from "@/components/states/ShortList"
 import { useWrite } from "@/lib/api/write"
@@ -23,6 +24,7 @@ function WaitingNote({ note }: WaitingNoteProps): ReactElement {
     <View className="gap-2 px-4 pt-4">
       <Notice
         thanks
+        picture={<Avatar person={note.sender} />}
         title={t("claim.waiting", { name: fullName(note.sender) })}
         body={note.text}
       >
