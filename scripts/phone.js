@@ -1,6 +1,7 @@
 // The API on this machine's LAN address, and Expo's dev server pointed at it.
 import { spawn } from "node:child_process"
 import os from "node:os"
+import path from "node:path"
 import { APP_DIR, buildApp, EXPO_ENV } from "./lib/build-app.js"
 import { buildServer, SERVER_BUNDLE } from "./lib/build-server.js"
 import { install } from "./lib/install.js"
@@ -27,7 +28,8 @@ const children = [
     env: { LOG_LEVEL: "warn", ...process.env, HOST: host, PUBLIC_URL: url },
     stdio: ["ignore", "inherit", "inherit"],
   }),
-  spawn("npm", ["start", "--silent"], {
+  // Not through npm, whose shell would keep a signal from reaching Expo.
+  spawn(path.join(ROOT, "node_modules/.bin/expo"), ["start", "--dev-client"], {
     cwd: APP_DIR,
     env: {
       ...process.env,

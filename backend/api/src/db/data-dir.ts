@@ -2,12 +2,19 @@ import { tryLock } from "fs-native-extensions"
 import fs from "node:fs"
 import path from "node:path"
 import { OperatorError } from "../operator-error"
+import { textField } from "./failure"
 
 export class DataDirInUseError extends OperatorError {}
 
 function createPrivateFolder(folder: string): void {
-  fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
-  fs.chmodSync(folder, 0o700)
+  try {
+    fs.mkdirSync(folder, { recursive: true, mode: 0o700 })
+    fs.chmodSync(folder, 0o700)
+  } catch (error) {
+    throw new OperatorError(
+      `DATA_DIR must be a folder that this user owns or can create: ${textField(error, "message")}`
+    )
+  }
 }
 
 /** Takes the folder for this process. The system lets go of it after a crash too. */

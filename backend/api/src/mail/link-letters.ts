@@ -60,7 +60,7 @@ export async function writeLinkLetter(
       to: email,
       subject: "Sign in to Skilled People with your first address",
       paragraphs: [
-        "This address was added to an account, and only the address that you signed up with signs in. Please use that one.",
+        "This is a second address of your account. To sign in, use the one that you signed up with.",
         IGNORE,
       ],
     }

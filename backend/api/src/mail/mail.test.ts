@@ -61,7 +61,7 @@ describe("a meeting's mail", () => {
     for (const mail of [
       request,
       newTimes,
-      await api.mail.next(receiver.email, /declined/),
+      await api.mail.next(receiver.email, /cannot meet/),
     ]) {
       expect(linkIn(mail).href).toBe(linkTo(`meetings/${meeting.id}`))
       expect(calendarIn(mail)).toBeUndefined()
@@ -105,7 +105,7 @@ describe("a meeting's mail", () => {
       "LOCATION:Room 5",
     ])
     await pair.receiver.post(`${path}/cancel`)
-    await expectEntries(/Cancelled/, [
+    await expectEntries(/cancelled/, [
       "METHOD:CANCEL",
       "SEQUENCE:2",
       "STATUS:CANCELLED",
@@ -135,7 +135,7 @@ describe("a meeting's mail", () => {
     const meeting = await receiver.post("/meetings", requestTo(helper))
     await receiver.post(`/meetings/${meeting.id}/cancel`)
     expect(
-      calendarIn(await api.mail.next(helper.email, /Cancelled/))
+      calendarIn(await api.mail.next(helper.email, /cancelled/))
     ).toBeUndefined()
     expect(await subjectsTo(api, receiver.email)).toEqual([])
   })

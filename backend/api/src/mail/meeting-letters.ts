@@ -55,7 +55,7 @@ const WORDING: Record<
       ? `You accepted a meeting with ${other}`
       : `${other} accepted your request`,
     paragraphs: [
-      `You meet ${other} on ${agreedTime(meeting)}.`,
+      `You are meeting ${other} on ${agreedTime(meeting)}.`,
       how(meeting),
       "The attached file adds it to your calendar.",
     ],
@@ -65,7 +65,7 @@ const WORDING: Record<
   moved: (meeting, other) => ({
     subject: `New details for your meeting with ${other}`,
     paragraphs: [
-      `You meet ${other} on ${agreedTime(meeting)}.`,
+      `You are meeting ${other} on ${agreedTime(meeting)}.`,
       how(meeting),
       "The attached file updates your calendar.",
     ],
@@ -73,14 +73,14 @@ const WORDING: Record<
     calendar: "REQUEST",
   }),
   declined: (_, other) => ({
-    subject: `${other} declined your request`,
+    subject: `${other} cannot meet this time`,
     paragraphs: [
-      `${other} cannot meet this time. Someone else in your groups may be able to help.`,
+      `${other} declined your request. Someone else in your groups may be able to help.`,
     ],
     label: "Open the request",
   }),
   cancelled: (meeting, other) => ({
-    subject: `Cancelled: ${other} and you`,
+    subject: `Your meeting with ${other} is cancelled`,
     paragraphs: meeting.scheduled_at
       ? [
           `Your meeting on ${agreedTime(meeting)} is cancelled.`,

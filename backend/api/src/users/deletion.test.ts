@@ -159,7 +159,7 @@ test("live meetings are cancelled, the thread still opens, and the badge clears"
   }
   expect(await badgeOf(helper)).toBe(0)
   expect(
-    (await api.mail.next(helper.email, /Cancelled/)).subject
+    (await api.mail.next(helper.email, /cancelled/)).subject
   ).not.toContain("Lena")
 })
 

@@ -82,6 +82,10 @@ test("a start that cannot work says why in one line", async () => {
 
   fs.writeFileSync(path.join(installation.folder, ".env"), "TRUST_PROXY=maybe")
   expectRefusal(await start(), /^TRUST_PROXY/)
+  expectRefusal(
+    await start({ TRUST_PROXY: "false", DATABASE_URL: "", DATA_DIR: ".env" }),
+    /^DATA_DIR/
+  )
   fs.rmSync(path.join(installation.folder, ".env"))
 
   await installation.sql(

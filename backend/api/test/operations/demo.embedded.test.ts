@@ -18,7 +18,7 @@ test("the demo opens no stored data, sends no mail and leaves nothing behind", a
       SMTP_URL: smtp.url,
       MAIL_FROM,
     },
-    "demo"
+    ["demo"]
   )
 
   expect(demo.output.stdout).toContain("nothing is saved")
@@ -40,9 +40,9 @@ test.runIf(process.platform === "linux")(
     const besideIt = ({ port }) => fetch(`http://127.0.0.2:${port}/health`)
 
     await expect(
-      besideIt(await installation.start({}, "demo"))
+      besideIt(await installation.start({}, ["demo"]))
     ).rejects.toMatchObject({ cause: { code: "ECONNREFUSED" } })
-    const moved = await installation.start({ HOST: "127.0.0.2" }, "demo")
+    const moved = await installation.start({ HOST: "127.0.0.2" }, ["demo"])
     expect((await besideIt(moved)).status).toBe(200)
   }
 )

@@ -41,8 +41,8 @@ export async function createInstallation(settings = {}, bin = SERVER_BUNDLE) {
     return ended
   }
 
-  async function start(env = {}, command = "start") {
-    const server = launch([command], env)
+  async function start(env = {}, args = ["start"]) {
+    const server = launch(args, env)
     const findPort = () => server.output.stdout.match(/running at \S+:(\d+)/)
     await expect
       .poll(() => findPort() ?? server.child.exitCode, PATIENCE)

@@ -1,7 +1,9 @@
 import { once } from "node:events"
 import { request } from "node:http"
+import os from "node:os"
 import { json } from "node:stream/consumers"
 import { expect, test } from "vitest"
+import { ROOT } from "../../../../scripts/lib/shell.js"
 import { RESTART_CLOSE_CODE } from "../../src/events/hub"
 import { requestTo } from "../people"
 import { connect } from "../sockets"
@@ -39,6 +41,22 @@ test("SIGTERM closes sockets and finishes the request under way", async () => {
   expect(await json(response)).toMatchObject({ status: "requested" })
   expect(await ended).toMatchObject({ code: 0, stderr: "" })
   expect(await installation.rows("select from meetings")).toHaveLength(1)
+})
+
+test("SIGTERM to npm reaches the server that it runs", async () => {
+  const installation = await createInstallation({ HOME: os.homedir() }, "npm")
+  // It runs in the checkout, whose .env must not lead it to a developer's own data or mail.
+  const env = {
+    DATABASE_URL: installation.databaseUrl ?? "",
+    SMTP_URL: "",
+    PUBLIC_URL: "",
+    HOST: "",
+  }
+  const server = await installation.start(env, ["--prefix", ROOT, "run", "api"])
+
+  // Its output closes only once the server has gone too.
+  await server.stop("SIGTERM")
+  await expect(server.as().get("/health")).rejects.toThrow("fetch failed")
 })
 
 test("clients that never finish do not keep the server up", async () => {
