@@ -23,6 +23,9 @@ export function buildServer() {
       platform: "node",
       target: "node20",
       format: "esm",
+      // Node keeps the source in memory, at two bytes a character if any comment needs that.
+      minifyWhitespace: true,
+      lineLimit: 200,
       // The package's own dependencies: those with native or WebAssembly files.
       external: Object.keys(dependencies),
       // Bundled CommonJS libraries still require Node's built-in modules.

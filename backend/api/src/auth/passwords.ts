@@ -8,9 +8,11 @@ const COMMON_PASSWORDS = new Set(
   dictionary["passwords-common"].filter(word => word.length >= 8).slice(0, 3000)
 )
 
-const decoyHash = hash(newToken())
+// Of the argon2id costs that OWASP rates as equal, the one with the least memory in ASVS.
+const COST = { memoryCost: 12 * 1024, timeCost: 3 }
 
-/** The library's defaults are argon2id at OWASP's cost: 19 MiB, two passes. */
+const decoyHash = hash(newToken(), COST)
+
 export function hashNewPassword(password: string): Promise<string> {
   if (COMMON_PASSWORDS.has(password.toLowerCase())) {
     throw new ApiError(
@@ -21,7 +23,7 @@ export function hashNewPassword(password: string): Promise<string> {
       }
     )
   }
-  return hash(password)
+  return hash(password, COST)
 }
 
 /** Takes as long without a hash, so that timing does not tell who has an account. */
