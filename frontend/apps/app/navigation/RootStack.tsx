@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
-import { CrashGuard } from "@/components/layout/CrashGuard"
 import { AddAddressScreen } from "@/screens/AddAddressScreen"
 import { AddressLinkScreen } from "@/screens/AddressLinkScreen"
 import { ChangePasswordScreen } from "@/screens/ChangePasswordScreen"
@@ -30,6 +29,7 @@ import { ThankMemberScreen } from "@/screens/ThankMemberScreen"
 import { UserScreen } from "@/screens/UserScreen"
 import type { Stage } from "./linking"
 import type { Routes } from "./routes"
+import { Scene, STACKED } from "./Scene"
 import { Tabs } from "./Tabs"
 
 const Stack = createNativeStackNavigator<Routes>()
@@ -47,8 +47,8 @@ type RootStackProps = { stage: Stage }
 export function RootStack({ stage }: RootStackProps): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, contentStyle: COLUMN }}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={{ headerShown: false, contentStyle: COLUMN, ...STACKED }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
     >
       {stage === "signedOut" && (
         <>

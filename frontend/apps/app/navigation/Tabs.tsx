@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { Platform } from "react-native"
-import { CrashGuard } from "@/components/layout/CrashGuard"
 import { FeedScreen } from "@/screens/FeedScreen"
 import { MeetingsScreen } from "@/screens/MeetingsScreen"
 import { ProfileScreen } from "@/screens/ProfileScreen"
 import { SearchScreen } from "@/screens/SearchScreen"
 import type { TabRoutes } from "./routes"
+import { Scene } from "./Scene"
 import { TabBar } from "./TabBar"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -18,7 +18,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition }}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />

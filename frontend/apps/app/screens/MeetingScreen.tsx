@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { Caption } from "@/components/base/Words"
 import { MessageBox } from "@/components/chat/MessageBox"
 import { MessageList } from "@/components/chat/MessageList"
+import { useEarlyHistory } from "@/components/chat/useEarlyHistory"
 import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
 import { Screen } from "@/components/layout/Screen"
 import { MeetingBanner } from "@/components/meetings/MeetingBanner"
@@ -92,6 +93,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
 
 export function MeetingScreen({ route }: RouteProps<"Meeting">): ReactElement {
   const detail = useMeeting(route.params.id)
+  useEarlyHistory(route.params.id, detail.data?.thread_id)
   return (
     <Loaded detail={detail} title={t("thread.title")}>
       {meeting => <Thread meeting={meeting} fetchedAt={detail.dataUpdatedAt} />}

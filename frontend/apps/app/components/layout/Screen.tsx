@@ -5,13 +5,14 @@ import {
   useRoute,
 } from "@react-navigation/native"
 import { clsx } from "clsx"
-import { useEffect, type ReactElement, type ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button } from "@/components/base/Button"
 import { ChevronLeftIcon } from "@/components/base/icons"
 import { Words } from "@/components/base/Words"
 import { useFocusHome } from "@/lib/platform/focus"
+import { usePageTitle } from "@/lib/platform/title"
 import { isolate, t } from "@/lib/text"
 import { OfflineBanner } from "./OfflineBanner"
 
@@ -41,14 +42,12 @@ export function Screen({
   const inView = useIsFocused()
   const home = useFocusHome(inView)
   const { top, bottom } = useSafeAreaInsets()
-
-  useEffect(() => navigation.setOptions({ title }), [navigation, title])
+  usePageTitle(title, inView)
 
   return (
     <View
       ref={home}
-      // A browser would let the Tab key into the tabs behind this one.
-      className={clsx("flex-1 bg-page", !inView && "web:invisible")}
+      className="flex-1 bg-page"
       style={{ paddingTop: top, paddingBottom: inStack ? bottom : 0 }}
     >
       <View className="min-h-14 flex-row items-center border-b border-line px-1">

@@ -2,10 +2,7 @@ import { useEffect, useRef, type RefObject } from "react"
 
 function isShown(element: Element | null): element is HTMLElement {
   return (
-    element !== null &&
-    element !== document.body &&
-    element.getClientRects().length > 0 &&
-    getComputedStyle(element).visibility === "visible"
+    element !== null && element !== document.body && element.checkVisibility()
   )
 }
 

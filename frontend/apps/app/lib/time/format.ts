@@ -27,8 +27,14 @@ const STYLES = {
   momentOfYear: { ...DAY, year: "numeric", ...CLOCK },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
+let zone = { name: "", readAt: 0 }
+
+/** Asking the device is slow, so one answer serves all the times drawn within a second. */
 export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? "UTC"
+  if (Math.abs(Date.now() - zone.readAt) > 1000) {
+    zone = { name: getCalendars()[0].timeZone ?? "UTC", readAt: Date.now() }
+  }
+  return zone.name
 }
 
 // Building a formatter costs far more than using one.

@@ -1,0 +1,23 @@
+import { useIsFocused } from "@react-navigation/native"
+import type { PropsWithChildren, ReactElement } from "react"
+import { View } from "react-native"
+import { CrashGuard } from "@/components/layout/CrashGuard"
+
+/**
+ * Keeps the stack from setting `display: none` on covered screens. Their lists
+ * would find every row to be of no height, and draw them all.
+ */
+export const STACKED = { presentation: "transparentModal" } as const
+
+/** Out of view, a screen keeps its layout, but is not painted and takes no focus. */
+export function Scene({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View
+      className={
+        useIsFocused() ? "flex-1" : "flex-1 [content-visibility:hidden]"
+      }
+    >
+      <CrashGuard>{children}</CrashGuard>
+    </View>
+  )
+}
