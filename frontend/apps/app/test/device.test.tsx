@@ -76,7 +76,9 @@ test("a sign-in link opens in the app, also over a session that has ended", asyn
   await signInAs("Lena Brandt")
   const session = await SecureStore.getItemAsync("session")
   screen.unmount()
-  const headers = { Authorization: `Bearer ${JSON.parse(session!).token}` }
+  const headers = {
+    Authorization: `Bearer ${JSON.parse(String(session)).token}`,
+  }
   await axios.post("/auth/logout", {}, { baseURL, headers })
   await axios.post(
     "/auth/magic-link",
