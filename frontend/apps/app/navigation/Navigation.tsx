@@ -7,7 +7,6 @@ import { useAtomValue } from "jotai"
 import { useEffect, useState, type ReactElement } from "react"
 import { pendingPathAtom, setPendingPath } from "@/lib/links/pendingPath"
 import { usePalette } from "@/lib/palette"
-import { joinFacts, t } from "@/lib/text"
 import { FIRST_SCREEN, linkingFor, stateFromPath, type Stage } from "./linking"
 import { MemberServices } from "./MemberServices"
 import { RootStack } from "./RootStack"
@@ -41,9 +40,7 @@ export function Navigation({
         fromLaunch ? undefined : { routes: [{ name: FIRST_SCREEN[stage] }] }
       }
       onReady={() => setReady(true)}
-      documentTitle={{
-        formatter: options => joinFacts(options?.title, t("app.name")),
-      }}
+      documentTitle={{ enabled: false }}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: palette.page },
