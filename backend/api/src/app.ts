@@ -18,12 +18,13 @@ import { queryRoutes } from "./queries/routes"
 import { searchRoutes } from "./search/routes"
 import type { Services } from "./services"
 import { systemRoutes } from "./system/routes"
-import { userRoutes } from "./users/routes"
+import { profileRoutes, userRoutes } from "./users/routes"
 
 const FEATURES = [
   systemRoutes,
   authRoutes,
   userRoutes,
+  profileRoutes,
   deviceRoutes,
   searchRoutes,
   groupRoutes,

@@ -19,26 +19,31 @@ function idleFor(member, days) {
   )
 }
 
-describe.each(["/feed?limit=1", "/meetings?box=outgoing"])("GET %s", path => {
-  test("renews an idle session, and refuses a lapsed one", async () => {
-    const member = await memberWithItems()
-    for (const days of [89, 89]) {
-      await idleFor(member, days)
-      expect((await member.get(path)).items).toHaveLength(1)
-    }
-    await idleFor(member, 91)
-    expect(await member.outcome("GET", path)).toBe("401 unauthenticated")
-  })
+describe.each(["/feed?limit=1", "/meetings?box=outgoing", "/users/me"])(
+  "GET %s",
+  path => {
+    test("renews an idle session, and refuses a lapsed one", async () => {
+      const member = await memberWithItems()
+      const answer = await member.get(path)
+      expect(JSON.stringify(answer)).toContain(member.id)
+      for (const days of [89, 89]) {
+        await idleFor(member, days)
+        expect(await member.get(path)).toEqual(answer)
+      }
+      await idleFor(member, 91)
+      expect(await member.outcome("GET", path)).toBe("401 unauthenticated")
+    })
 
-  test("refuses a token that was signed out, deleted or never given", async () => {
-    const [signedOut, deleted] = [
-      await memberWithItems(),
-      await memberWithItems(),
-    ]
-    await signedOut.post("/auth/logout")
-    await deleted.delete("/me")
-    for (const caller of [signedOut, deleted, api.as("made-up")]) {
-      expect(await caller.outcome("GET", path)).toBe("401 unauthenticated")
-    }
-  })
-})
+    test("refuses a token that was signed out, deleted or never given", async () => {
+      const [signedOut, deleted] = [
+        await memberWithItems(),
+        await memberWithItems(),
+      ]
+      await signedOut.post("/auth/logout")
+      await deleted.delete("/me")
+      for (const caller of [signedOut, deleted, api.as("made-up")]) {
+        expect(await caller.outcome("GET", path)).toBe("401 unauthenticated")
+      }
+    })
+  }
+)

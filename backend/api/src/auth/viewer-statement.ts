@@ -11,7 +11,7 @@ export type ViewerStatement<Params, Row> = (
 ) => Promise<Row[]>
 
 /**
- * A read that looks up the session in the same round trip, for the busiest lists.
+ * A read that looks up the session in the same round trip, for the busiest reads.
  * It is joined to the row `viewer`, so without a session it has no rows to give.
  */
 export function viewerStatement<Params extends object, Row>(
@@ -27,7 +27,7 @@ export function viewerStatement<Params extends object, Row>(
     const values = { ...params, hash: hashText(token) }
     const rows = await select(db, values)
     if (rows.length > 0) return rows
-    // The list is empty, or the session is over, or it is idle and gets renewed here.
+    // There is nothing, or the session is over, or it is idle and gets renewed here.
     await authenticate(db, token)
     return select(db, values)
   }

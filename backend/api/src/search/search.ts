@@ -27,5 +27,5 @@ export async function searchMembers(
   const page = await readPage(params, mostPointsFirst, slice =>
     selectProfiles(db, { ...params, ...slice, viewerId })
   )
-  return mapPage(page, row => toProfile(viewerId, row))
+  return mapPage(page, toProfile)
 }

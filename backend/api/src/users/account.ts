@@ -4,9 +4,12 @@ import type { Connection } from "../db/database"
 import { statement } from "../db/statement"
 import { found } from "../http/api-error"
 import { countUnread } from "../meetings/unread"
-import { profileColumns, toProfile } from "./profiles"
+import { profileColumns, type ProfileRow, toProfile } from "./profiles"
 
-const selectMe = statement<{ id: string }, Omit<Me, "can_request" | "badge">>(
+const selectMe = statement<
+  { id: string },
+  ProfileRow & Omit<Me, "can_request" | "badge">
+>(
   p => sql`
     select ${profileColumns(p.id)}, email, email_notifications, name <> '' as profile_complete,
       array(select email from addresses where user_id = users.id order by confirmed_at, email) as addresses,
@@ -29,7 +32,7 @@ const callDeleteAccount = statement<{ id: string }>(
 )
 
 export async function readMe(db: Connection, id: string): Promise<Me> {
-  const me = toProfile(id, found(await selectMe(db, { id }), "account"))
+  const me = toProfile(found(await selectMe(db, { id }), "account"))
   return { ...me, badge: me.unread.incoming + me.unread.outgoing }
 }
 

@@ -3,20 +3,22 @@ import {
   type Profile,
   type ProfileInput,
 } from "@skilled-people/shared"
-import { type Placeholder, sql, type SQL } from "drizzle-orm"
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm"
+import { viewerStatement } from "../auth/viewer-statement"
 import type { Connection, Database } from "../db/database"
-import { type Slots, statement } from "../db/statement"
+import { statement } from "../db/statement"
 import { checked, found } from "../http/api-error"
 
-export type ProfileRow = Omit<Profile, "can_request">
+export type ProfileRow = Omit<Profile, "can_request"> & { is_own: boolean }
 
 /** The columns of a ProfileRow, from a row named `users`. */
 export function profileColumns(
-  viewerId: Placeholder,
+  viewerId: SQLWrapper,
   skillLimit = sql`all`
 ): SQL {
   return sql`
     users.id, users.name, users.headline, users.city, users.photo_url, users.time_zone, users.points,
+    users.id = ${viewerId} as is_own,
     array_to_json(array(
       select skill from (
         select tag, endorse_count from skills where user_id = users.id
@@ -30,27 +32,23 @@ export function profileColumns(
     )) as groups`
 }
 
-export function toProfile<Row extends ProfileRow>(
-  viewerId: string,
-  row: Row
-): Row & Profile {
-  const can_request =
-    row.id !== viewerId && row.groups.some(group => group.shared)
+export function toProfile<Row extends ProfileRow>(row: Row): Row & Profile {
+  const can_request = !row.is_own && row.groups.some(group => group.shared)
   return Object.assign(row, { can_request })
 }
 
-type Lookup = { viewerId: string; id: string }
-
-function visibleProfile(p: Slots<Lookup>): SQL {
-  return sql`users where id = ${p.id} and (name <> '' or id = ${p.viewerId})`
+function visibleProfile(viewerId: SQLWrapper, id: SQLWrapper): SQL {
+  return sql`users where id = ${id} and (name <> '' or id = ${viewerId})`
 }
 
-const selectProfile = statement<Lookup, ProfileRow>(
-  p => sql`select ${profileColumns(p.viewerId)} from ${visibleProfile(p)}`
+const selectProfile = viewerStatement<{ id: string | null }, ProfileRow>(
+  (viewerId, p) => sql`
+    select ${profileColumns(viewerId)}
+    from ${visibleProfile(viewerId, sql`coalesce(${p.id}, ${viewerId})`)}`
 )
 
-const selectPresence = statement<Lookup, object>(
-  p => sql`select from ${visibleProfile(p)}`
+const selectPresence = statement<{ viewerId: string; id: string }, object>(
+  p => sql`select from ${visibleProfile(p.viewerId, p.id)}`
 )
 
 const updateUser = statement<ProfileInput & { id: string }>(
@@ -71,15 +69,14 @@ const replaceSkills = statement<{ id: string; skills: string[] }>(
     on conflict (user_id, tag) do update set position = excluded.position`
 )
 
+/** `member` is an id, or "me". */
 export async function readProfile(
   db: Connection,
-  viewerId: string,
-  id: string
+  token: string,
+  member: string
 ): Promise<Profile> {
-  return toProfile(
-    viewerId,
-    found(await selectProfile(db, { viewerId, id }), "profile")
-  )
+  const id = member === "me" ? null : member
+  return toProfile(found(await selectProfile(db, token, { id }), "profile"))
 }
 
 export async function requireProfile(

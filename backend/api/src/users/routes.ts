@@ -7,7 +7,7 @@ import {
   tokenInputSchema,
 } from "@skilled-people/shared"
 import type { AnyElysia } from "elysia"
-import { signedIn } from "../auth/signed-in"
+import { signedIn, withToken } from "../auth/signed-in"
 import { ApiError } from "../http/api-error"
 import { clientIp } from "../http/read-request"
 import { nothing } from "../http/schemas"
@@ -16,6 +16,18 @@ import { deleteAccount, readMe, savePreferences } from "./account"
 import { askToAddAddress, confirmAddress } from "./addresses"
 import { readProfile, saveProfile } from "./profiles"
 import { userIdIn, userParams } from "./user-params"
+
+export function profileRoutes({ db }: Services): AnyElysia {
+  return withToken("Members").get(
+    "/users/:id",
+    ({ token, params }) => readProfile(db, token, params.id),
+    {
+      params: userParams,
+      response: profileSchema,
+      detail: { summary: "A member's profile" },
+    }
+  )
+}
 
 export function userRoutes({ db }: Services): AnyElysia {
   return signedIn(db, "Members")
@@ -65,16 +77,6 @@ export function userRoutes({ db }: Services): AnyElysia {
         body: tokenInputSchema,
         response: meSchema,
         detail: { summary: "Confirm a further address" },
-      }
-    )
-    .get(
-      "/users/:id",
-      ({ viewer, params }) =>
-        readProfile(db, viewer.id, userIdIn(params, viewer)),
-      {
-        params: userParams,
-        response: profileSchema,
-        detail: { summary: "A member's profile" },
       }
     )
     .put(
