@@ -9,23 +9,14 @@ const TESTS = [
   "e2e/**",
 ]
 
-/**
- * @param {string} files
- * @param {string[]} group
- * @returns {import("eslint").Linter.Config}
- */
-function forbidImports(files, group) {
-  const message = "The app and the API meet only in packages/shared."
-  return {
-    files: [files],
-    rules: {
-      "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
-    },
-  }
-}
-
-const API = ["**/backend/**", "@skilled-people/api"]
-const APP = ["**/frontend/**", "@skilled-people/app"]
+const BOUNDARIES = [
+  { target: "frontend", from: "backend" },
+  { target: "backend", from: "frontend" },
+  { target: "packages", from: ["backend", "frontend"] },
+].map(zone => ({
+  ...zone,
+  message: "The app and the API meet only in packages/shared.",
+}))
 
 export default defineConfig(
   globalIgnores([
@@ -49,6 +40,10 @@ export default defineConfig(
     rules: {
       "no-console": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: BOUNDARIES },
+      ],
       // TypeScript checks these, and knows about CommonJS defaults and platform twins.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
@@ -81,8 +76,5 @@ export default defineConfig(
   {
     files: TESTS,
     rules: { "@typescript-eslint/explicit-function-return-type": "off" },
-  },
-  forbidImports("frontend/**", API),
-  forbidImports("backend/**", APP),
-  forbidImports("packages/**", [...API, ...APP])
+  }
 )

@@ -2,7 +2,6 @@ import * as z from "zod"
 import { addressField, passwordField, tokenField } from "./fields"
 
 export const addressInputSchema = z.object({ email: addressField })
-export type AddressInput = z.infer<typeof addressInputSchema>
 
 export const signUpSchema = z.object({
   email: addressField,

@@ -42,7 +42,7 @@ export const passwordField = boundedText(LENGTHS.password, password =>
   password.normalize("NFC")
 )
 
-export const tagField = boundedText(LENGTHS.tag, cleanTag)
+const tagField = boundedText(LENGTHS.tag, cleanTag)
 
 /** Tags that are equal once cleaned count as one. */
 export const tagsField = z
