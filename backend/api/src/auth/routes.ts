@@ -14,6 +14,7 @@ import { signInWithLink } from "./link-sign-in"
 import { mailLink } from "./links"
 import { signInWithPassword } from "./password-sign-in"
 import { hashNewPassword } from "./passwords"
+import { replaceSession } from "./replace-session"
 import { endSession } from "./sessions"
 import { signedIn } from "./signed-in"
 
@@ -71,16 +72,22 @@ export function authRoutes(services: Services): AnyElysia {
     )
     .post(
       "/auth/magic/verify",
-      ({ ip, body }) => signInWithLink(services, ip, body),
+      async ({ ip, body, request }) =>
+        replaceSession(db, request, await signInWithLink(services, ip, body)),
       {
         body: verifyLinkSchema,
         response: sessionSchema,
         detail: { summary: "Exchange a link's token for a session" },
       }
     )
-    .post("/auth/login", ({ ip, body }) => signInWithPassword(db, ip, body), {
-      body: signInSchema,
-      response: sessionSchema,
-      detail: { summary: "Sign in with a password" },
-    })
+    .post(
+      "/auth/login",
+      async ({ ip, body, request }) =>
+        replaceSession(db, request, await signInWithPassword(db, ip, body)),
+      {
+        body: signInSchema,
+        response: sessionSchema,
+        detail: { summary: "Sign in with a password" },
+      }
+    )
 }

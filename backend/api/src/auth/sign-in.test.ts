@@ -219,6 +219,31 @@ describe("a session", () => {
     ]).toEqual(["200", "200", "401 unauthenticated"])
   })
 
+  test("ends when its device signs in again, and not when that fails", async () => {
+    const email = uniqueAddress()
+    const laptop = await signInByMail(api, email, PASSWORD)
+    const phone = await signInByMail(api, email)
+    await phone.call("POST", "/auth/login", {
+      email,
+      password: "a wrong guess",
+    })
+    expect(await phone.outcome("GET", "/me")).toBe("200")
+
+    const { token } = await phone.post("/auth/login", {
+      email,
+      password: PASSWORD,
+    })
+    const again = api.as(token)
+    await again.post("/auth/magic/verify", {
+      token: await askForLink(api, email),
+    })
+    expect(
+      await Promise.all(
+        [phone, again, laptop].map(one => one.outcome("GET", "/me"))
+      )
+    ).toEqual(["401 unauthenticated", "401 unauthenticated", "200"])
+  })
+
   test("ends at sign-out, and leaves the member's others", async () => {
     const phone = await addMember(api)
     const laptop = await addSession(api, phone)

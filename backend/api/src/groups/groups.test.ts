@@ -63,6 +63,9 @@ test("one mailbox admits one member by domain, and its aliases by code", async (
   const outcomes = await Promise.all(accounts.map(one => join(one, group)))
   expect(tally(outcomes)).toEqual({ 200: 1, "403 cannot_join": 5 })
   const refused = accounts[outcomes.indexOf("403 cannot_join")]
+  expect(
+    (await refused.get(`/groups?q=${group.email_domain}`)).items
+  ).toMatchObject([{ can_join: false }])
   expect(await join(refused, group, "OPEN")).toBe("200")
 })
 

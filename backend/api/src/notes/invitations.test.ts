@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest"
 import { atOnce, idsOf, times } from "../../test/answers"
 import { apiForFile } from "../../test/api"
-import { tokenIn } from "../../test/mailbox"
+import { subjectsTo, tokenIn } from "../../test/mailbox"
 import {
   addAddress,
   addMember,
@@ -153,10 +153,9 @@ describe("one note to a person in 30 days", () => {
   test("covers a further address, without telling the sender whose it is", async () => {
     const [sender, member] = await atOnce(2, () => addMember(api))
     await sender.post("/notes", pastNoteTo(member))
-    const note = await sender.post(
-      "/notes",
-      pastNoteTo(await addAddress(api, member))
-    )
+    const further = await addAddress(api, member)
+    const note = await sender.post("/notes", pastNoteTo(further))
+    expect(await subjectsTo(api, further)).toEqual([])
     expect(note.receiver.kind).toBe("invited")
     expect((await member.get("/invitations")).items).toEqual([])
     expect(await claim(member, note)).toBe("403 already_thanked")

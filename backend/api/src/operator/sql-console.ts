@@ -52,8 +52,12 @@ function describeResult({
     toLine(columns),
     widths.map(width => "-".repeat(width)).join("-+-"),
     ...cells.map(toLine),
-    `(${rows.length} ${rows.length === 1 ? "row" : "rows"})`,
+    `(${countRows(rows.length)})`,
   ].join("\n")
+}
+
+export function countRows(count: number): string {
+  return `${count} ${count === 1 ? "row" : "rows"}`
 }
 
 /** Members wrote these values, and a terminal would obey their control characters. */

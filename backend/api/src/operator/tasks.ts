@@ -1,7 +1,7 @@
 import { backUp } from "../backup/back-up"
 import { restore } from "../backup/restore"
 import type { Driver } from "../db/driver"
-import { runSql } from "./sql-console"
+import { countRows, runSql } from "./sql-console"
 
 /** `argument` is the script for `sql`, and an absolute path for the others. */
 export type Task = { name: "sql" | "backup" | "restore"; argument: string }
@@ -15,8 +15,8 @@ export async function runTask(
     case "sql":
       return runSql(db, argument)
     case "backup":
-      return `Wrote ${await backUp(db, argument)} rows to ${argument}`
+      return `Wrote ${countRows(await backUp(db, argument))} to ${argument}`
     case "restore":
-      return `Restored ${await restore(db, argument)} rows from ${argument}`
+      return `Restored ${countRows(await restore(db, argument))} from ${argument}`
   }
 }
