@@ -4,10 +4,10 @@ import { View } from "react-native"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf } from "@/components/states/PagedList"
 import { Pending } from "@/components/states/Pending"
-import { useLateRows } from "@/components/states/useLateRows"
 import { useList } from "@/lib/api/read"
 import { historyOptions } from "@/lib/chat/history"
 import { t } from "@/lib/text"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { MessageBubble } from "./MessageBubble"
 
 type MessageListProps = { threadId: string; otherName: string }
@@ -17,9 +17,9 @@ export function MessageList({
   otherName,
 }: MessageListProps): ReactElement {
   const { items, error, refresh, loadMore } = useList(historyOptions(threadId))
-  const rows = useLateRows(items)
+  const isScreenShown = useAfterPaint(true, false)
 
-  if (rows.length === 0) {
+  if (!isScreenShown || !items?.length) {
     return (
       <View className="flex-1 justify-end overflow-hidden">
         {items ? (
@@ -31,7 +31,7 @@ export function MessageList({
     )
   }
 
-  const messages = [...rows].reverse()
+  const messages = [...items].reverse()
   return (
     <FlashList
       role="region"
@@ -47,6 +47,8 @@ export function MessageList({
           otherName={otherName}
         />
       )}
+      // Each older page has every row drawn twice, so few are kept out of sight.
+      drawDistance={150}
       onStartReached={loadMore}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{

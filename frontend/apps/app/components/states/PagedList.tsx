@@ -4,8 +4,8 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import type { List } from "@/lib/api/read"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { Pending } from "./Pending"
-import { useLateRows } from "./useLateRows"
 
 export type ListProps<Item> = {
   list: List<Item>
@@ -31,7 +31,7 @@ export function PagedList<Item>({
   const [pulled, setPulled] = useState(false)
   const online = useOnline()
   const { items, error, hasMore } = list
-  const rows = useLateRows(items)
+  const isScreenShown = useAfterPaint(true, false)
   const scroller = useRef<FlashListRef<Item>>(null)
   useScrollToTop(scroller)
 
@@ -44,7 +44,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       ref={scroller}
-      data={rows}
+      data={isScreenShown ? items : undefined}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
         <View className="border-b border-line">{row(item)}</View>

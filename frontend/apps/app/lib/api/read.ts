@@ -11,7 +11,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useDeferredValue } from "react"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { get } from "./client"
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>
@@ -51,9 +51,9 @@ export function listOptions<Item>(
   })
 }
 
-/** One paint late, so that going back shows the screen before it starts to refresh. */
+/** Going back shows the screen before it starts to refresh. */
 function useInView(): boolean {
-  return useDeferredValue(useIsFocused())
+  return useAfterPaint(useIsFocused())
 }
 
 /** A paged list, refreshed whenever its screen comes into view. */
