@@ -47,8 +47,6 @@ export function MessageList({
           otherName={otherName}
         />
       )}
-      // Each older page has every row drawn twice, so few are kept out of sight.
-      drawDistance={150}
       onStartReached={loadMore}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{

@@ -14,7 +14,11 @@ export type ListProps<Item> = {
   empty: ReactNode
 }
 
-type PagedListProps<Item> = ListProps<Item> & { header?: ReactElement }
+type PagedListProps<Item> = ListProps<Item> & {
+  header?: ReactElement
+  /** Where rows differ, each is reused only for an item of its own type. */
+  typeOf?(item: NoInfer<Item>): string
+}
 
 export function idOf({ id }: { id: string }): string {
   return id
@@ -27,6 +31,7 @@ export function PagedList<Item>({
   row,
   empty,
   header,
+  typeOf,
 }: PagedListProps<Item>): ReactElement {
   const [pulled, setPulled] = useState(false)
   const online = useOnline()
@@ -46,6 +51,7 @@ export function PagedList<Item>({
       ref={scroller}
       data={isScreenShown ? items : undefined}
       keyExtractor={keyOf}
+      getItemType={typeOf}
       renderItem={({ item }) => (
         <View className="border-b border-line">{row(item)}</View>
       )}
