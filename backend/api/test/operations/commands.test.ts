@@ -40,6 +40,16 @@ test("the console fails alike with the server stopped and running", async () => 
   await server.as().get("/health")
 })
 
+test("the console says so when it made a new database", async () => {
+  const installation = await createInstallation({ DATABASE_URL: "" })
+  const ask = () => installation.run(["sql", "select 1"])
+
+  expect((await ask()).stderr).toContain(
+    `new database, in ${installation.dataDir}`
+  )
+  expect((await ask()).stderr).toBe("")
+})
+
 test("a running embedded server's backup restores under another running server", async () => {
   const source = await createInstallation({ DATABASE_URL: "" })
   const people = await doCoreJob(source, await source.start())
