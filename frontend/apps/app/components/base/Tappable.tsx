@@ -19,7 +19,8 @@ export function Tappable({
       disabled={disabled}
       onPress={() => onPress()}
       className={clsx(
-        "min-w-11",
+        // Otherwise a browser searches the page for a place for its caret, at every tap.
+        "min-w-11 web:select-none",
         disabled ? "opacity-40" : "active:opacity-60",
         className
       )}

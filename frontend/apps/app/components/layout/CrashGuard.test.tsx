@@ -19,7 +19,7 @@ test("a screen that crashes offers a retry, and keeps its draft", async () => {
             {() => (
               <NoteComposer
                 target={{ meeting_id: "a meeting" }}
-                name="Maya"
+                person={{ id: "", name: "Maya", photo_url: null }}
                 skills={skills as string[]}
                 onClose={() => {}}
               />
