@@ -112,13 +112,17 @@ test("Enter sends a message, which is spoken to the other person", async ({
   await expect(box).toBeFocused()
 })
 
-test("pressing the open tab refreshes it", async ({ pair: { lena, maya } }) => {
+test("pressing the open tab refreshes it, and new rows are read first", async ({
+  pair: { lena, maya },
+}) => {
   await maya.api("POST", "/queries", { title: "Who has sailed alone?" })
   await lena.open("")
   await lena.see("Who has sailed alone?")
   await maya.api("POST", "/queries", { title: "Who keeps bees?" })
   await lena.tap("Feed", "tab")
-  await lena.see("Who keeps bees?")
+  await expect(
+    lena.page.getByRole("button", { name: /is asking/ }).first()
+  ).toContainText("Who keeps bees?")
 })
 
 /** Text that is cut off at its own edge, or at the window's. */
