@@ -208,6 +208,21 @@ describe("a member whom the operator removed", () => {
     ).toEqual([{ member_count: 1 }])
   })
 
+  test("leaves with the accounts of their further mailboxes too", async () => {
+    const group = await addGroup(api)
+    const member = await addMember(api, { groups: [group] })
+    const work = await addAddress(api, member)
+    await addMember(api, { email: aliasOf(work), groups: [group] })
+    const colleague = await addMember(api, { groups: [group] })
+    await operate("remove_member", group, member.email)
+    expect(
+      await api.sql(
+        "select user_id from memberships where group_id = $1",
+        group.id
+      )
+    ).toEqual([{ user_id: colleague.id }])
+  })
+
   test("cannot rejoin from a new account with any of the same addresses", async () => {
     const { group, member, work } = await removed()
     const addedLater = await addAddress(api, member)
