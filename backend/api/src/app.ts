@@ -4,6 +4,7 @@ import { errorSchema } from "@skilled-people/shared"
 import { type AnyElysia, Elysia } from "elysia"
 import * as z from "zod"
 import { authRoutes } from "./auth/routes"
+import { checkTokenFirst, type Failure } from "./auth/signed-in"
 import { chatRoutes } from "./chat/routes"
 import { deviceRoutes } from "./devices/routes"
 import { feedRoutes } from "./feed/routes"
@@ -53,7 +54,11 @@ const DOCUMENTATION = {
 export function createApp(services: Services): AnyElysia {
   return (
     new Elysia({ adapter: node() })
-      .onError(({ error }) => answerError(explainError(error, services.logger)))
+      // Given the whole context, Elysia would parse headers and cookies on every route.
+      .onError(async ({ error, token }: Failure) => {
+        const first = await checkTokenFirst(services.db, { error, token })
+        return answerError(explainError(first, services.logger))
+      })
       // The JSON alone: the plugin's docs page loads from another host.
       .use(openapi({ provider: null, documentation: DOCUMENTATION }))
       .use(photoRoutes(services))

@@ -1,5 +1,11 @@
-import { Elysia, type ElysiaConfig, type SingletonBase } from "elysia"
+import {
+  Elysia,
+  type ElysiaConfig,
+  type SingletonBase,
+  ValidationError,
+} from "elysia"
 import type { Connection } from "../db/database"
+import { ApiError } from "../http/api-error"
 import {
   authenticate,
   bearerToken,
@@ -9,6 +15,7 @@ import {
 
 type WithViewer = Omit<SingletonBase, "derive"> & { derive: { viewer: Viewer } }
 type WithToken = Omit<SingletonBase, "derive"> & { derive: { token: string } }
+export type Failure = { error: unknown; token?: string }
 
 function documented(tag: string): ElysiaConfig<""> {
   return { detail: { tags: [tag], security: [{ bearer: [] }] } }
@@ -32,4 +39,19 @@ export function withToken(tag: string): Elysia<"", WithToken> {
   const router = new Elysia<"", WithToken>(documented(tag))
   router.derive(({ request }) => ({ token: tokenOf(request) }))
   return router
+}
+
+/** A `withToken` route refuses bad input before it looks at the token, but a dead token comes first. */
+export async function checkTokenFirst(
+  db: Connection,
+  { error, token }: Failure
+): Promise<unknown> {
+  const isBadInput =
+    error instanceof ValidationError ||
+    (error instanceof ApiError && error.body.code === "invalid")
+  if (!token || !isBadInput) return error
+  return authenticate(db, token).then(
+    () => error,
+    (refusal: unknown) => refusal
+  )
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest"
 import { apiForFile } from "../../test/api"
-import { addPair, QUERY, requestTo } from "../../test/people"
+import { addMember, addPair, QUERY, requestTo } from "../../test/people"
 
 const api = apiForFile()
 
@@ -45,5 +45,15 @@ describe.each(["/feed?limit=1", "/meetings?box=outgoing", "/users/me"])(
         expect(await caller.outcome("GET", path)).toBe("401 unauthenticated")
       }
     })
+  }
+)
+
+test.each(["/feed?cursor=x", "/feed?limit=0", "/meetings", "/users/nobody"])(
+  "GET %s refuses a dead token before its bad parameter",
+  async path => {
+    const member = await addMember(api)
+    expect(await member.outcome("GET", path)).toMatch(/^422 invalid/)
+    await member.post("/auth/logout")
+    expect(await member.outcome("GET", path)).toBe("401 unauthenticated")
   }
 )
