@@ -8,7 +8,7 @@ import { timesFormSchema } from "@/lib/meetings/forms"
 import { timesAhead } from "@/lib/meetings/stage"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
 import { t } from "@/lib/text"
-import { suggestTime } from "@/lib/time/calendar"
+import { suggestTime } from "@/lib/time/suggest"
 import { useNow } from "@/lib/time/useNow"
 import { shortName } from "@/lib/users/names"
 import type { RouteProps } from "@/navigation/routes"
@@ -19,7 +19,8 @@ function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
   const name = shortName(meeting.helper)
   const ahead = timesAhead(meeting, now)
   const form = useChangeForm(meeting.id, timesFormSchema, {
-    proposed_times: ahead.length > 0 ? ahead : [suggestTime([])],
+    proposed_times:
+      ahead.length > 0 ? ahead : [suggestTime([], meeting.other_time_zone)],
   })
   return (
     <FormScreen

@@ -12,7 +12,7 @@ import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { requestMeeting, useKeepMeeting } from "@/lib/meetings/api"
 import { requestFormSchema } from "@/lib/meetings/forms"
 import { t } from "@/lib/text"
-import { suggestTime } from "@/lib/time/calendar"
+import { suggestTime } from "@/lib/time/suggest"
 import { sharedGroupName, useProfile } from "@/lib/users/api"
 import { shortName } from "@/lib/users/names"
 import type { RouteProps, Routes } from "@/navigation/routes"
@@ -33,7 +33,7 @@ function RequestForm({
     schema: requestFormSchema,
     defaults: {
       mode: modeField.catch("online").parse(mode),
-      proposed_times: [suggestTime([])],
+      proposed_times: [suggestTime([], helper.time_zone)],
       place_or_link: "",
       message: topic ? t("request.afterOffer", { topic }) : "",
     },

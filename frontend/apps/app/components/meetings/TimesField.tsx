@@ -6,8 +6,8 @@ import { PlusIcon } from "@/components/base/icons"
 import { Labelled } from "@/components/form/Labelled"
 import { useField, type FieldProps } from "@/lib/forms/useField"
 import { t } from "@/lib/text"
-import { suggestTime } from "@/lib/time/calendar"
 import { deviceZoneName, type OtherClock } from "@/lib/time/format"
+import { suggestTime } from "@/lib/time/suggest"
 import { TimeInput } from "./TimeInput"
 
 type TimesFieldProps<Typed extends FieldValues, Valid> = FieldProps<
@@ -53,7 +53,9 @@ export function TimesField<Typed extends FieldValues, Valid>({
         <Button
           icon={PlusIcon}
           label={t("times.add")}
-          onPress={() => onChange([...times, suggestTime(times)])}
+          onPress={() =>
+            onChange([...times, suggestTime(times, other.timeZone)])
+          }
         />
       )}
     </Labelled>

@@ -1,6 +1,6 @@
 import type { Meeting } from "@skilled-people/shared"
 import { useState } from "react"
-import { suggestTime } from "@/lib/time/calendar"
+import { suggestTime } from "@/lib/time/suggest"
 
 export type Choice = {
   /** Null where none were proposed, and the helper names a time. */
@@ -12,7 +12,7 @@ export type Choice = {
 /** The time that the helper would accept. A lone option needs no tap. */
 export function useTimeChoice(meeting: Meeting, ahead: string[]): Choice {
   const [picked, pick] = useState<string>()
-  const [named, name] = useState(() => suggestTime([]))
+  const [named, name] = useState(() => suggestTime([], meeting.other_time_zone))
   if (meeting.proposed_times.length === 0) {
     return { options: null, time: named, choose: name }
   }

@@ -28,10 +28,3 @@ export function daysLater(date: Date, days: number): Date {
   later.setDate(later.getDate() + days)
   return later
 }
-
-/** A time to start from: a day after the latest one, or tomorrow at ten. */
-export function suggestTime(times: string[]): string {
-  const latest = Math.max(...times.map(Date.parse).filter(Boolean))
-  const base = latest > Date.now() ? latest : new Date().setHours(10, 0, 0, 0)
-  return daysLater(new Date(base), 1).toISOString()
-}

@@ -1,0 +1,37 @@
+import { isTimeZone } from "@skilled-people/shared"
+import { daysLater } from "./calendar"
+
+const WORKDAY = { firstHour: 9, lastHour: 17 }
+const USUAL_HOUR = 10
+/** The viewer's hours that may be suggested, the best first. */
+const HOURS = [USUAL_HOUR, 11, 9, 12, 13, 14, 15, 16, 17, 18, 8, 19, 20]
+
+/** Squared, so that two people bend a little before one bends a lot. */
+function strain(hour: number): number {
+  return Math.max(WORKDAY.firstHour - hour, hour - WORKDAY.lastHour, 0) ** 2
+}
+
+function tomorrowAt(hour: number): Date {
+  return new Date(daysLater(new Date(), 1).setHours(hour, 0, 0, 0))
+}
+
+function bestForBoth(timeZone: string): Date {
+  const theirClock = new Intl.DateTimeFormat("en", {
+    timeZone,
+    hour: "2-digit",
+    hourCycle: "h23",
+  })
+  const strains = HOURS.map(
+    hour =>
+      strain(hour) + strain(parseInt(theirClock.format(tomorrowAt(hour)), 10))
+  )
+  return tomorrowAt(HOURS[strains.indexOf(Math.min(...strains))] ?? USUAL_HOUR)
+}
+
+/** A time to start from: a day after the latest one, or tomorrow by day for both people. */
+export function suggestTime(times: string[], theirZone: string | null): string {
+  const latest = Math.max(...times.map(Date.parse).filter(Boolean))
+  if (latest > Date.now()) return daysLater(new Date(latest), 1).toISOString()
+  const known = theirZone !== null && isTimeZone(theirZone)
+  return (known ? bestForBoth(theirZone) : tomorrowAt(USUAL_HOUR)).toISOString()
+}
