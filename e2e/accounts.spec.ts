@@ -165,10 +165,11 @@ test("nothing of the last member shows or stays, even from a fetch that was unde
   await lena.tap("Meetings", "tab")
   await lena.see("No requests yet.")
   await lena.saved("incoming")
+  await expect.poll(lena.stored).toMatch(/box\W+outgoing/)
 
   await network.cut()
   await lena.tap("Outgoing", "tab")
-  await lena.see("This will load once you are back online.")
+  await lena.see("You have not asked anyone yet.")
   expect(await lena.stored()).not.toMatch(
     new RegExp(`${id}|${lena.email}|half an hour|confession`)
   )

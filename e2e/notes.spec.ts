@@ -20,6 +20,21 @@ test("a note's draft outlasts a restart and another tab's drafts", async ({
   await expect(lena.control("hiring", "checkbox")).toBeChecked()
 })
 
+test("Meetings opens on the meeting that waits, so thanking takes three taps", async ({
+  pair: { lena, justHeld },
+}) => {
+  await lena.api("POST", `/meetings/${await justHeld()}/read`, {})
+  await lena.open("")
+  await lena.saved("scheduled_at")
+  await lena.tap("Meetings", "tab")
+
+  await lena.tap(/Maya Okafor/)
+  await lena.tap("Mark done")
+  await lena.type("Your note", NOTE)
+  await lena.tap("Send thank-you note")
+  await lena.see("+10 points for Maya")
+})
+
 test("a meeting's date reads the same in Honolulu and Auckland", async ({
   newAccount,
   phoneFor,

@@ -5,31 +5,26 @@ import { Segments } from "@/components/base/Segments"
 import { Screen } from "@/components/layout/Screen"
 import { IntroList } from "@/components/meetings/IntroList"
 import { MeetingList } from "@/components/meetings/MeetingList"
+import { SEGMENTS, useOpeningSegment } from "@/lib/meetings/useOpeningSegment"
 import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "@/navigation/routes"
-
-const BOXES = ["incoming", "outgoing"] as const
-const SEGMENTS = [...BOXES, "introductions"] as const
 
 export function MeetingsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, "Meetings">): ReactElement {
   const { unread } = useMe()
-  const withNews = BOXES.find(box => unread[box] > 0)
-  const [first, setFirst] = useState<(typeof SEGMENTS)[number]>(
-    withNews ?? "incoming"
-  )
+  const openingSegment = useOpeningSegment()
+  const [first, setFirst] = useState(() => openingSegment("incoming"))
   const shown = SEGMENTS.find(name => name === route.params?.segment) ?? first
 
-  // Coming from another tab, it opens where the news is, or else where it was left.
   useEffect(
     () =>
       navigation.addListener("tabPress", () => {
-        if (!navigation.isFocused()) setFirst(withNews ?? shown)
+        if (!navigation.isFocused()) setFirst(openingSegment(shown))
       }),
-    [navigation, withNews, shown]
+    [navigation, openingSegment, shown]
   )
 
   return (

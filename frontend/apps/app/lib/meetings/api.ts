@@ -5,7 +5,7 @@ import type {
   MeetingParams,
   MeetingRequest,
 } from "@skilled-people/shared"
-import { useQueryClient } from "@tanstack/react-query"
+import { useQueryClient, type QueryClient } from "@tanstack/react-query"
 import { useEffect } from "react"
 import { post, route, send } from "@/lib/api/client"
 import { outdate } from "@/lib/api/outdate"
@@ -22,6 +22,24 @@ import { untilNextChange } from "./timing"
 
 export type MeetingBox = MeetingParams["box"]
 
+export const MEETING_BOXES = ["incoming", "outgoing"] as const
+
+export function boxOptions(
+  box: MeetingBox
+): ReturnType<typeof listOptions<Meeting>> {
+  return listOptions("meetings", "/meetings", { box })
+}
+
+/** Loads the boxes that are missing or out of date, so that Meetings knows which to open. */
+export function prefetchBoxes(client: QueryClient): void {
+  for (const box of MEETING_BOXES) {
+    void client.prefetchInfiniteQuery({
+      ...boxOptions(box),
+      staleTime: Infinity,
+    })
+  }
+}
+
 function meetingKey(id: string): string[] {
   return ["meeting", id]
 }
@@ -29,7 +47,7 @@ function meetingKey(id: string): string[] {
 export function useMeetings(box: MeetingBox): List<Meeting> {
   const client = useQueryClient()
   const list = useList({
-    ...listOptions<Meeting>("meetings", "/meetings", { box }),
+    ...boxOptions(box),
     refetchInterval: ({ state }) =>
       state.data ? untilNextChange(itemsOf(state.data)) : false,
   })

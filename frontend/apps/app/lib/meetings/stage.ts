@@ -55,6 +55,25 @@ export function stageOf(
   }
 }
 
+const VIEWERS_TURN: Stage[] = [
+  "answer",
+  "nameTime",
+  "staleForReceiver",
+  "markDone",
+  "thank",
+]
+
+export function waitsFor(
+  meeting: Meeting,
+  viewerId: string,
+  now: number
+): boolean {
+  const stage = stageOf(meeting, viewerId, now)
+  // It may have come due since the server named its actions.
+  if (stage === "upcoming") return Date.parse(meeting.scheduled_at ?? "") <= now
+  return VIEWERS_TURN.includes(stage)
+}
+
 export function isLive({ status }: Meeting): boolean {
   return status === "requested" || status === "accepted"
 }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query"
 import { useEffect, useEffectEvent } from "react"
 import { useOnline } from "@/lib/api/connection"
 import { outdate } from "@/lib/api/outdate"
+import { prefetchBoxes } from "@/lib/meetings/api"
 import { meOptions, useMe } from "@/lib/users/me"
 import { localPush, type PushEvent } from "./localPush"
 
@@ -35,6 +36,10 @@ export function useLiveUpdates(onEvent: (event: PushEvent) => void): void {
   const receive = useEffectEvent((event: PushEvent) => {
     void outdate(client, {
       predicate: ({ queryKey }) => OUTDATED[event.kind].includes(queryKey[0]),
+    }).then(() => {
+      // A chat would otherwise load both boxes for every line.
+      if (event.kind !== "message" && event.kind !== "read")
+        prefetchBoxes(client)
     })
     onEvent(event)
   })
