@@ -3,7 +3,7 @@ import { useFonts } from "expo-font"
 import * as SplashScreen from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import * as SystemUI from "expo-system-ui"
-import { useAtomValue } from "jotai"
+import { useAtom } from "jotai"
 import { useEffect, type ReactElement } from "react"
 import { View } from "react-native"
 import { SafeAreaProvider } from "react-native-safe-area-context"
@@ -22,13 +22,15 @@ void SplashScreen.preventAutoHideAsync()
 export function App(): ReactElement {
   const palette = useThemePalette()
   const [fontsLoaded, fontError] = useFonts(FONTS)
-  const signInState = useAtomValue(signInStateAtom)
+  const [signInState, setSignInState] = useAtom(signInStateAtom)
   const ready = signInState !== null && (fontsLoaded || fontError !== null)
   useConnectionWatch()
 
   useEffect(() => {
     void restorePendingPath().then(restoreSession)
-  }, [])
+    // Android may open the app again in the same process, which is a new launch.
+    return () => setSignInState(null)
+  }, [setSignInState])
 
   useEffect(() => {
     if (ready) SplashScreen.hide()

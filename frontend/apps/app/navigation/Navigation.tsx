@@ -3,6 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from "@react-navigation/native"
+import { clearInitialURL } from "expo-linking"
 import { useAtomValue } from "jotai"
 import { useEffect, useState, type ReactElement } from "react"
 import { pendingPathAtom, setPendingPath } from "@/lib/links/pendingPath"
@@ -22,6 +23,9 @@ export function Navigation({
   const [ready, setReady] = useState(false)
   const pendingPath = useAtomValue(pendingPathAtom)
   const palette = usePalette()
+
+  // Android keeps the last link for as long as the process lives, which may outlast the app's window.
+  useEffect(() => clearInitialURL, [])
 
   useEffect(() => {
     if (!ready || pendingPath === null) return

@@ -5,7 +5,7 @@ import {
   type LinkingOptions,
   type PathConfigMap,
 } from "@react-navigation/native"
-import { createURL } from "expo-linking"
+import { createURL, getLinkingURL } from "expo-linking"
 import { APP_SCHEME } from "@/lib/links/appScheme"
 import { setPendingPath } from "@/lib/links/pendingPath"
 import type { Routes } from "./routes"
@@ -86,7 +86,8 @@ export function linkingFor(
   spent: boolean
 ): LinkingOptions<Routes> {
   return {
-    ...(spent && { getInitialURL: () => null }),
+    // The default gives up after 150 ms, and misses a link that came while the app was starting.
+    getInitialURL: () => (spent ? null : getLinkingURL()),
     prefixes: [APP_SCHEME, createURL("")],
     config: { screens },
     getPathFromState: (state, config) =>

@@ -116,6 +116,14 @@ test("a new password's link opens in the running app, and the drafts stay", asyn
   )
 })
 
+test("a link that arrives while the app is starting is opened", async () => {
+  launch()
+  await signInAs("Lena Brandt")
+  launch()
+  await openLink("skilledpeople://settings")
+  await see("Signed in as lena@harbor.example")
+})
+
 test("the link that opened one session does not open the next", async () => {
   launch("skilledpeople://settings")
   await tap(/Lena Brandt/)

@@ -10,11 +10,10 @@ import {
   waitFor,
 } from "@testing-library/react-native"
 import axios from "axios"
+import { getLinkingURL } from "expo-linking"
 import { deleteItemAsync } from "expo-secure-store"
 import { Alert, Linking, Platform } from "react-native"
 import { App } from "@/App"
-import { signInStateAtom } from "@/lib/auth/state"
-import { store } from "@/lib/store"
 
 declare global {
   var demoServer: { origin: string; output(): string; stop(): Promise<void> }
@@ -35,14 +34,14 @@ beforeEach(async () => {
 /** Starts the app from cold, closing it first if it is open. */
 export function launch(link: string | null = null) {
   if (screen.isDetached !== true) screen.unmount()
-  store.set(signInStateAtom, null)
   onlineManager.setOnline(true)
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(link)
+  jest.mocked(getLinkingURL).mockReturnValue(link)
   render(<App />)
 }
 
 /** Taps a link while the app is running. */
 export function openLink(url: string) {
+  jest.mocked(getLinkingURL).mockReturnValue(url)
   const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1]
   return act(async () => listener?.({ url }))
 }

@@ -84,7 +84,14 @@ jest.mock("expo-localization", () => ({
 jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }))
-jest.mock("expo-linking", () => ({ createURL: () => "skilledpeople://" }))
+jest.mock("expo-linking", () => {
+  const getLinkingURL = jest.fn()
+  return {
+    createURL: () => "skilledpeople://",
+    getLinkingURL,
+    clearInitialURL: () => void getLinkingURL.mockReturnValue(null),
+  }
+})
 jest.mock("expo-haptics")
 jest.mock("expo-location")
 jest.mock("expo-image-picker")

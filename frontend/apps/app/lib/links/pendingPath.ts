@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
+import { getLinkingURL } from "expo-linking"
 import { atom } from "jotai"
 import { Linking } from "react-native"
 import { store } from "@/lib/store"
@@ -30,7 +31,7 @@ export function noteLink(url: string | null): void {
 Linking.addEventListener("url", ({ url }) => noteLink(url))
 
 export async function restorePendingPath(): Promise<void> {
-  void Linking.getInitialURL().then(noteLink)
+  noteLink(getLinkingURL())
   store.set(pendingPathAtom, await AsyncStorage.getItem(KEY).catch(() => null))
 }
 
