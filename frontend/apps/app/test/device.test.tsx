@@ -6,7 +6,10 @@ import * as ImagePicker from "expo-image-picker"
 import * as Location from "expo-location"
 import * as SecureStore from "expo-secure-store"
 import { Platform } from "react-native"
-import { checkNotifications } from "react-native-permissions"
+import {
+  checkNotifications,
+  requestNotifications,
+} from "react-native-permissions"
 import sharp from "sharp"
 import * as client from "@/lib/api/client"
 import {
@@ -225,6 +228,20 @@ test.each([
     post.mockRestore()
   }
 )
+
+test("a member who refused notifications is not asked again", async () => {
+  jest
+    .mocked(checkNotifications)
+    .mockResolvedValue({ status: "denied", settings: {} })
+  jest.mocked(requestNotifications).mockClear()
+  launch()
+  await signInAs("Lena Brandt")
+  await see(/thanked/)
+  launch()
+  await openSettings()
+  await see(/^Alerts are off/)
+  expect(requestNotifications).toHaveBeenCalledTimes(1)
+})
 
 test("signing out wipes the cache and the drafts", async () => {
   launch()

@@ -18,13 +18,19 @@ interface PushService {
 
 const DEVICE_KEY = "device-token"
 
+/** Once for each device: Android would show its prompt again after a refusal. */
+async function enrol(): Promise<string> {
+  await askForAlerts()
+  const token = newId()
+  await AsyncStorage.setItem(DEVICE_KEY, token)
+  return token
+}
+
 /** Needs no vendor: events come over the API's own socket while the app is open. */
 export const localPush: PushService = {
   async register(): Promise<void> {
-    await askForAlerts()
+    const token = (await AsyncStorage.getItem(DEVICE_KEY)) ?? (await enrol())
     if (!(await alertsAllowed())) return
-    const token = (await AsyncStorage.getItem(DEVICE_KEY)) ?? newId()
-    await AsyncStorage.setItem(DEVICE_KEY, token)
     await post("/devices", { token, platform: Platform.OS })
   },
 
