@@ -8,6 +8,8 @@ import { errorFromBody } from "./errors"
 const http = create({
   baseURL: API_ORIGIN,
   timeout: 10_000,
+  // Sessions travel as bearer tokens, and looking for a cookie delays every request.
+  withXSRFToken: false,
   // A Wi-Fi login page answers 200 with HTML, which must not pass for data.
   responseType: "json",
   transitional: { silentJSONParsing: false },
