@@ -10,7 +10,10 @@ const PAGE_COLOURS = { light: "rgb(255, 255, 255)", dark: "rgb(9, 9, 11)" }
 
 async function scan({ page }, label) {
   await page.mouse.move(0, 0)
-  await expect(page.getByRole("progressbar")).toHaveCount(0)
+  // A long list keeps a placeholder for its next page, out of sight.
+  for (const placeholder of await page.getByRole("progressbar").all()) {
+    await expect(placeholder).not.toBeInViewport()
+  }
   for (const [colorScheme, colour] of Object.entries(PAGE_COLOURS)) {
     await page.emulateMedia({ colorScheme })
     await expect(page.locator("body")).toHaveCSS("background-color", colour)

@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
+import fs from "node:fs"
 import path from "node:path"
 import { expect, onTestFinished } from "vitest"
 import { SERVER_BUNDLE } from "../../../../scripts/lib/build-server.js"
@@ -54,8 +55,13 @@ export async function createInstallation(settings = {}, bin = SERVER_BUNDLE) {
   }
 
   async function sql(script) {
+    const isNew =
+      !(settings.DATABASE_URL ?? databaseUrl) && !fs.existsSync(dataDir)
     const { code, stdout, stderr } = await run(["sql"], { input: script })
-    expect({ code, stderr }).toEqual({ code: 0, stderr: "" })
+    expect({ code, stderr }).toEqual({
+      code: 0,
+      stderr: isNew ? `This is a new database, in ${dataDir}.\n` : "",
+    })
     return stdout
   }
 
