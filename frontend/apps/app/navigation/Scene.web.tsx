@@ -1,5 +1,9 @@
 import { useIsFocused } from "@react-navigation/native"
-import type { PropsWithChildren, ReactElement } from "react"
+import {
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactElement,
+} from "react"
 import { View } from "react-native"
 import { CrashGuard } from "@/components/layout/CrashGuard"
 
@@ -11,12 +15,15 @@ export const STACKED = { presentation: "transparentModal" } as const
 
 /** Out of view, a screen keeps its layout, but is not painted and takes no focus. */
 export function Scene({ children }: PropsWithChildren): ReactElement {
+  const inView = useIsFocused()
+
+  // On every frame, Chromium would search the whole page for a caret left behind.
+  useLayoutEffect(() => {
+    if (inView) return () => getSelection()?.removeAllRanges()
+  }, [inView])
+
   return (
-    <View
-      className={
-        useIsFocused() ? "flex-1" : "flex-1 [content-visibility:hidden]"
-      }
-    >
+    <View className={inView ? "flex-1" : "flex-1 [content-visibility:hidden]"}>
       <CrashGuard>{children}</CrashGuard>
     </View>
   )
