@@ -1,6 +1,7 @@
 import { clsx } from "clsx"
 import type { ReactElement, Ref } from "react"
 import { TextInput, type TextInputProps } from "react-native"
+import { usePalette } from "@/lib/palette"
 
 export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>
@@ -15,7 +16,7 @@ export function Input({
   return (
     <TextInput
       aria-invalid={invalid}
-      placeholderTextColorClassName="accent-quiet-ink"
+      placeholderTextColor={usePalette()["quiet-ink"]}
       textAlignVertical={props.multiline ? "top" : "center"}
       className={clsx(
         "min-w-0 rounded-md border px-3.5 py-3 font-regular text-body text-ink",

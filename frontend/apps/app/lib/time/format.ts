@@ -90,6 +90,11 @@ export function formatAge(instant: string, now: number): string {
   return formatDay(instant, now)
 }
 
+/** Checking a zone builds a formatter, so one that has been drawn is not checked again. */
+function isKnownZone(timeZone: string): boolean {
+  return formatters.has(`moment ${timeZone}`) || isTimeZone(timeZone)
+}
+
 export type OtherClock = { name: string; timeZone: string | null }
 
 /** "18:00 for Lena", with the weekday if hers differs. Null if the clocks agree. */
@@ -97,7 +102,7 @@ export function formatForOther(
   instant: string,
   { name, timeZone }: OtherClock
 ): string | null {
-  if (!instant || !timeZone || !isTimeZone(timeZone)) return null
+  if (!instant || !timeZone || !isKnownZone(timeZone)) return null
   const agreesOn = (style: keyof typeof STYLES): boolean =>
     format(style, instant, timeZone) === format(style, instant)
   if (agreesOn("moment")) return null
