@@ -1,9 +1,13 @@
 import { Fragment, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { useAfterPaint } from "@/lib/afterPaint"
 import { t } from "@/lib/text"
 import type { ListProps } from "./PagedList"
 import { Pending } from "./Pending"
+
+/** Drawn with the screen. The rest follow it by a frame. */
+const FIRST_ROWS = 4
 
 /** A list that is one section of a screen, and grows by a button. */
 export function ShortList<Item>({
@@ -12,16 +16,18 @@ export function ShortList<Item>({
   row,
   empty,
 }: ListProps<Item>): ReactElement {
+  const isScreenShown = useAfterPaint(true, false)
   if (!list.items) {
     return <Pending error={list.error} retry={list.refresh} rows={1} />
   }
+  const drawn = isScreenShown ? list.items : list.items.slice(0, FIRST_ROWS)
   return (
     <View>
-      {list.items.map(item => (
+      {drawn.map(item => (
         <Fragment key={keyOf(item)}>{row(item)}</Fragment>
       ))}
       {list.items.length === 0 && empty}
-      {list.hasMore && (
+      {isScreenShown && list.hasMore && (
         <Button
           writes
           variant="plain"

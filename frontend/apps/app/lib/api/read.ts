@@ -11,7 +11,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useAfterPaint } from "@/lib/useAfterPaint"
+import { useAfterPaint } from "@/lib/afterPaint"
 import { get } from "./client"
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>
@@ -51,15 +51,17 @@ export function listOptions<Item>(
   })
 }
 
-/** Going back shows the screen before it starts to refresh. */
-function useInView(): boolean {
-  return useAfterPaint(useIsFocused())
+/** A screen shows what is cached before it starts to refresh. */
+function useInView(key: QueryKey): boolean {
+  const inView = useIsFocused()
+  const isCached = useQueryClient().getQueryData(key) !== undefined
+  return useAfterPaint(inView, inView && !isCached)
 }
 
 /** A paged list, refreshed whenever its screen comes into view. */
 export function useList<Item>(options: ListOptions<Item>): List<Item> {
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
-    { ...options, subscribed: useInView() }
+    { ...options, subscribed: useInView(options.queryKey) }
   )
 
   async function loadMore(): Promise<void> {
@@ -103,7 +105,7 @@ export function useDetail<Data extends object, Row>({
   const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey: key,
     queryFn: () => get<Data>(url),
-    subscribed: useInView(),
+    subscribed: useInView(key),
     refetchInterval: ({ state }) =>
       state.data && refetchAfter ? refetchAfter(state.data) : false,
   })

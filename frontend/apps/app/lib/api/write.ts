@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query"
+import { afterPaint } from "@/lib/afterPaint"
 
 export type Write<Input> = {
   run(input: Input): void
@@ -20,7 +21,7 @@ export function useWrite<Result, Input = void>(
   const client = useQueryClient()
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: Input) => send(input),
-    onSettled: () => void client.invalidateQueries(),
+    onSettled: () => void afterPaint(() => void client.invalidateQueries()),
   })
   return {
     run: input =>

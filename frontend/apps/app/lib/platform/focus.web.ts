@@ -1,4 +1,5 @@
 import { useEffect, useRef, type RefObject } from "react"
+import { afterPaint } from "@/lib/afterPaint"
 
 function isShown(element: Element | null): element is HTMLElement {
   return (
@@ -23,8 +24,8 @@ export function useFocusHome(
     const remember = (): void => void (last.current = document.activeElement)
     element.addEventListener("focusin", remember)
 
-    // By the next frame the navigator has shown this screen and hidden the last.
-    const frame = requestAnimationFrame(() => {
+    // By then the navigator has shown this screen and hidden the last.
+    const cancel = afterPaint(() => {
       if (isShown(document.activeElement)) return
       const heading = element.querySelector<HTMLElement>("[role=heading]")
       heading?.setAttribute("tabindex", "-1")
@@ -33,7 +34,7 @@ export function useFocusHome(
     })
     return () => {
       element.removeEventListener("focusin", remember)
-      cancelAnimationFrame(frame)
+      cancel()
     }
   }, [inView, step])
 
