@@ -7,7 +7,7 @@ import { Pending } from "@/components/states/Pending"
 import { useList } from "@/lib/api/read"
 import { historyOptions } from "@/lib/chat/history"
 import { t } from "@/lib/text"
-import { useAfterPaint } from "@/lib/afterPaint"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { MessageBubble } from "./MessageBubble"
 
 type MessageListProps = { threadId: string; otherName: string }

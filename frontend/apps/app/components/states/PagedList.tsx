@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import type { List } from "@/lib/api/read"
-import { useAfterPaint } from "@/lib/afterPaint"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { Pending } from "./Pending"
 
 export type ListProps<Item> = {

@@ -1,13 +1,13 @@
 import { Fragment, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
-import { useAfterPaint } from "@/lib/afterPaint"
 import { t } from "@/lib/text"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import type { ListProps } from "./PagedList"
 import { Pending } from "./Pending"
 
 /** Drawn with the screen. The rest follow it by a frame. */
-const FIRST_ROWS = 4
+const FIRST_ROWS = 6
 
 /** A list that is one section of a screen, and grows by a button. */
 export function ShortList<Item>({
@@ -27,7 +27,7 @@ export function ShortList<Item>({
         <Fragment key={keyOf(item)}>{row(item)}</Fragment>
       ))}
       {list.items.length === 0 && empty}
-      {isScreenShown && list.hasMore && (
+      {list.hasMore && drawn.length === list.items.length && (
         <Button
           writes
           variant="plain"

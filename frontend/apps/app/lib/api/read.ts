@@ -11,7 +11,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useAfterPaint } from "@/lib/afterPaint"
+import { useAfterPaint } from "@/lib/useAfterPaint"
 import { get } from "./client"
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>

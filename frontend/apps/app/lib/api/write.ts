@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query"
-import { afterPaint } from "@/lib/afterPaint"
+import { afterPaint } from "@/lib/platform/afterPaint"
 
 export type Write<Input> = {
   run(input: Input): void

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type RefObject } from "react"
-import { afterPaint } from "@/lib/afterPaint"
+import { afterPaint } from "./afterPaint"
 
 function isShown(element: Element | null): element is HTMLElement {
   return (

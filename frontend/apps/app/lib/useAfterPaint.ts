@@ -1,14 +1,5 @@
 import { useEffect, useState } from "react"
-
-/** Puts `work` behind the next frame, so that it does not hold up a tap's paint. Returns how to cancel it. */
-export function afterPaint(work: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined
-  const frame = requestAnimationFrame(() => (timer = setTimeout(work)))
-  return () => {
-    cancelAnimationFrame(frame)
-    clearTimeout(timer)
-  }
-}
+import { afterPaint } from "@/lib/platform/afterPaint"
 
 /**
  * Follows `value` one frame late.
