@@ -1,5 +1,6 @@
 import * as z from "zod"
 import { addressField, passwordField, tokenField } from "./fields"
+import { emptySchema, type Routes } from "./route"
 
 export const addressInputSchema = z.object({ email: addressField })
 
@@ -30,3 +31,34 @@ export type VerifyLinkInput = z.infer<typeof verifyLinkSchema>
 
 export const sessionSchema = z.object({ token: z.string() })
 export type Session = z.infer<typeof sessionSchema>
+
+export const AUTH_ROUTES = {
+  "POST /auth/logout": {
+    summary: "End this session",
+    response: emptySchema,
+  },
+  "POST /auth/signup": {
+    summary: "Mail a link that signs up, or sets a new password",
+    public: true,
+    body: signUpSchema,
+    response: emptySchema,
+  },
+  "POST /auth/magic-link": {
+    summary: "Mail a sign-in link",
+    public: true,
+    body: addressInputSchema,
+    response: emptySchema,
+  },
+  "POST /auth/magic/verify": {
+    summary: "Exchange a link's token for a session",
+    public: true,
+    body: verifyLinkSchema,
+    response: sessionSchema,
+  },
+  "POST /auth/login": {
+    summary: "Sign in with a password",
+    public: true,
+    body: signInSchema,
+    response: sessionSchema,
+  },
+} satisfies Routes

@@ -2,6 +2,8 @@ import * as z from "zod"
 import type { ErrorBody } from "./errors"
 import { idField, paragraphField } from "./fields"
 import { LENGTHS } from "./limits"
+import { pageParamsSchema, pageSchema } from "./pages"
+import { idParams, type Routes } from "./route"
 
 export const messageSchema = z.object({
   id: z.string(),
@@ -24,12 +26,12 @@ export type OutgoingFrame = z.infer<typeof outgoingFrameSchema>
 export type IncomingFrame =
   ({ type: "message" } & Message) | ({ type: "error"; id?: string } & ErrorBody)
 
-export type MemberEvent = {
-  type: "event"
-  kind: "request" | "meeting" | "message" | "read" | "note" | "offer" | "intro"
-  meeting_id?: string
-  query_id?: string
-}
-
-/** The close code for a socket whose session has ended. */
-export const SIGNED_OUT_CLOSE_CODE = 4401
+export const CHAT_ROUTES = {
+  "GET /threads/:id/messages": {
+    summary:
+      "A thread's messages, newest first, by the thread's id or its meeting's",
+    params: idParams,
+    query: pageParamsSchema,
+    response: pageSchema(messageSchema),
+  },
+} satisfies Routes

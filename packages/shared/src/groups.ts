@@ -1,7 +1,8 @@
 import * as z from "zod"
 import { lineField } from "./fields"
 import { LENGTHS } from "./limits"
-import { pageParamsSchema } from "./pages"
+import { pageParamsSchema, pageSchema } from "./pages"
+import { idParams, type Routes } from "./route"
 
 export const GROUP_KINDS = ["company", "school"] as const
 
@@ -27,3 +28,22 @@ export type GroupParams = z.output<typeof groupParamsSchema>
 export const joinGroupSchema = z.object({
   invite_code: lineField(LENGTHS.inviteCode).nullish(),
 })
+
+export const GROUP_ROUTES = {
+  "GET /groups": {
+    summary: "Groups, the member's own first",
+    query: groupParamsSchema,
+    response: pageSchema(groupSchema),
+  },
+  "POST /groups/:id/join": {
+    summary: "Join by address domain or invite code",
+    params: idParams,
+    body: joinGroupSchema,
+    response: groupSchema,
+  },
+  "POST /groups/:id/leave": {
+    summary: "Leave a group",
+    params: idParams,
+    response: groupSchema,
+  },
+} satisfies Routes

@@ -2,6 +2,8 @@ import * as z from "zod"
 import { idField, paragraphField } from "./fields"
 import { LENGTHS } from "./limits"
 import { MEETING_STATUSES } from "./meetings"
+import { pageParamsSchema, pageSchema } from "./pages"
+import type { Routes } from "./route"
 import { personSchema } from "./users"
 
 export const introSchema = z.object({
@@ -29,3 +31,16 @@ export const introInputSchema = z
     error: "Pick two different people.",
   })
 export type IntroInput = z.infer<typeof introInputSchema>
+
+export const INTRO_ROUTES = {
+  "POST /intros": {
+    summary: "Introduce two connections",
+    body: introInputSchema,
+    response: introSchema,
+  },
+  "GET /intros": {
+    summary: "Introductions that involve the member",
+    query: pageParamsSchema,
+    response: pageSchema(introSchema),
+  },
+} satisfies Routes

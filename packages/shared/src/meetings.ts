@@ -1,7 +1,8 @@
 import * as z from "zod"
 import { idField, instantField, lineField, paragraphField } from "./fields"
 import { LENGTHS, MAX_PROPOSED_TIMES } from "./limits"
-import { pageParamsSchema } from "./pages"
+import { pageParamsSchema, pageSchema } from "./pages"
+import { idParams, type Routes } from "./route"
 import { personSchema } from "./users"
 
 export const MEETING_MODES = ["online", "phone", "in_person"] as const
@@ -35,7 +36,9 @@ export const meetingSchema = z.object({
   unread: z.boolean(),
   other_time_zone: z.string().nullable(),
   created_at: z.string(),
-  /** What the viewer may do now. It changes as times pass, with no event. */
+  /** Whom the meeting waits for. It changes as times pass, with no event. */
+  turn: z.enum(["you", "them"]).nullable(),
+  /** What the viewer may do now, which changes with the turn. */
   actions: z.array(
     z.enum(["accept", "decline", "cancel", "done", "propose", "thank"])
   ),
@@ -100,3 +103,51 @@ export const meetingChangeSchema = z.object({
 export type MeetingChange = z.infer<typeof meetingChangeSchema>
 
 export const acceptSchema = z.object({ time: instantField })
+
+export const REQUEST_ROUTES = {
+  "POST /meetings": {
+    summary: "Request a meeting",
+    body: meetingRequestSchema,
+    response: meetingDetailSchema,
+  },
+} satisfies Routes
+
+const oneMeeting = { params: idParams, response: meetingDetailSchema }
+
+export const MEETING_ROUTES = {
+  "GET /meetings": {
+    summary: "Meetings, those that wait for the member first",
+    query: meetingParamsSchema,
+    response: pageSchema(meetingSchema),
+  },
+  "GET /meetings/:id": {
+    summary: "One meeting",
+    ...oneMeeting,
+  },
+  "PATCH /meetings/:id": {
+    summary: "Replace the times, or change the mode or place",
+    ...oneMeeting,
+    body: meetingChangeSchema,
+  },
+  "POST /meetings/:id/accept": {
+    summary: "Accept one of the proposed times",
+    ...oneMeeting,
+    body: acceptSchema,
+  },
+  "POST /meetings/:id/decline": {
+    summary: "Decline a request",
+    ...oneMeeting,
+  },
+  "POST /meetings/:id/cancel": {
+    summary: "Cancel a request or a meeting",
+    ...oneMeeting,
+  },
+  "POST /meetings/:id/done": {
+    summary: "Mark a meeting done, once its time has passed",
+    ...oneMeeting,
+  },
+  "POST /meetings/:id/read": {
+    summary: "Mark a meeting's news as seen",
+    ...oneMeeting,
+  },
+} satisfies Routes

@@ -8,7 +8,9 @@ import {
   tokenField,
 } from "./fields"
 import { LENGTHS, MAX_ENDORSEMENTS } from "./limits"
-import { pageParamsSchema } from "./pages"
+import { pageParamsSchema, pageSchema } from "./pages"
+import { userParams } from "./profiles"
+import { idParams, type Routes } from "./route"
 import { personSchema } from "./users"
 
 export const noteSchema = z.object({
@@ -90,3 +92,43 @@ export const claimSchema = z
     error: "Give either the invitation's token or the note's id.",
   })
 export type Claim = z.infer<typeof claimSchema>
+
+export const NOTE_ROUTES = {
+  "POST /notes": {
+    summary: "Thank for a meeting, for a past meeting, or a contact",
+    body: noteInputSchema,
+    response: noteSchema,
+  },
+  "GET /notes": {
+    summary: "The member's notes, hidden ones included",
+    query: noteParamsSchema,
+    response: pageSchema(noteSchema),
+  },
+  "GET /users/:id/notes": {
+    summary: "The notes on a profile",
+    params: userParams,
+    query: noteParamsSchema,
+    response: pageSchema(noteSchema),
+  },
+  "POST /notes/:id/hide": {
+    summary: "Hide a sent note from one's own profile, or show it again",
+    params: idParams,
+    body: hideNoteSchema,
+    response: noteSchema,
+  },
+  "GET /contacts": {
+    summary: "Contacts whom the member thanked before",
+    query: pageParamsSchema,
+    response: pageSchema(contactSchema),
+  },
+  "GET /invitations": {
+    summary: "Notes that wait for the member's addresses",
+    query: pageParamsSchema,
+    response: pageSchema(noteSchema),
+  },
+  "POST /invitations/claim": {
+    summary: "Claim a waiting note",
+    body: claimSchema,
+    response: noteSchema,
+  },
+} satisfies Routes

@@ -2,6 +2,8 @@ import * as z from "zod"
 import { idField, lineField, paragraphField, tagsField } from "./fields"
 import { LENGTHS, MAX_QUERY_TAGS } from "./limits"
 import { modeField } from "./meetings"
+import { pageParamsSchema, pageSchema } from "./pages"
+import { idParams, type Routes } from "./route"
 import { personSchema } from "./users"
 
 export const QUERY_STATUSES = ["open", "closed"] as const
@@ -50,3 +52,32 @@ export const offerInputSchema = z.object({
   message: paragraphField(LENGTHS.offerMessage).nullish(),
 })
 export type OfferInput = z.infer<typeof offerInputSchema>
+
+export const QUERY_ROUTES = {
+  "POST /queries": {
+    summary: "Ask the feed who can help",
+    body: queryInputSchema,
+    response: querySchema,
+  },
+  "GET /queries": {
+    summary: "The member's own queries",
+    query: pageParamsSchema,
+    response: pageSchema(querySchema),
+  },
+  "GET /queries/:id": {
+    summary: "A query and its offers",
+    params: idParams,
+    response: queryDetailSchema,
+  },
+  "POST /queries/:id/offers": {
+    summary: "Offer help",
+    params: idParams,
+    body: offerInputSchema,
+    response: offerSchema,
+  },
+  "POST /queries/:id/close": {
+    summary: "Close one's own query",
+    params: idParams,
+    response: querySchema,
+  },
+} satisfies Routes

@@ -31,6 +31,9 @@ export function meetingColumns(viewerId: SQLWrapper): SQL {
     ${iso(sql`scheduled_at`)} as scheduled_at, ${iso(sql`meetings.created_at`)} as created_at,
     case when ${helping} then ${isUnread("helper")} else ${isUnread("receiver")} end as unread,
     case when ${helping} then receiver.time_zone else helper.time_zone end as other_time_zone,
+    case when status = 'requested' then case when (${helping}) <> ${IS_STALE} then 'you' else 'them' end
+      when ${IS_DUE} or (status = 'done' and note_id is null and not ${helping} and helper.person->>'kind' = 'member')
+      then 'you' end as turn,
     ${helping} as helping, ${IS_STALE} as stale, ${IS_DUE} as due`
 }
 

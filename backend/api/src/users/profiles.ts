@@ -34,7 +34,18 @@ export function profileColumns(
 
 export function toProfile<Row extends ProfileRow>(row: Row): Row & Profile {
   const can_request = !row.is_own && row.groups.some(group => group.shared)
-  return Object.assign(row, { can_request })
+  const request_refusal = can_request
+    ? null
+    : row.is_own
+      ? {
+          code: "invalid",
+          message: "You cannot request a meeting with yourself.",
+        }
+      : {
+          code: "no_shared_group",
+          message: "You share no group with this person.",
+        }
+  return Object.assign(row, { can_request, request_refusal })
 }
 
 function visibleProfile(viewerId: SQLWrapper, id: SQLWrapper): SQL {

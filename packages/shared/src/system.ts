@@ -1,4 +1,5 @@
 import * as z from "zod"
+import type { Routes } from "./route"
 
 const samplePersonSchema = z.object({
   name: z.string(),
@@ -17,3 +18,16 @@ export const configSchema = z.object({
   sample_people: z.array(samplePersonSchema).optional(),
 })
 export type Config = z.infer<typeof configSchema>
+
+export const SYSTEM_ROUTES = {
+  "GET /health": {
+    summary: "Answers once the database does",
+    public: true,
+    response: z.object({ status: z.literal("ok") }),
+  },
+  "GET /config": {
+    summary: "What the app needs to know of this server",
+    public: true,
+    response: configSchema,
+  },
+} satisfies Routes
