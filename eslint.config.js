@@ -1,5 +1,6 @@
 import expo from "eslint-config-expo/flat.js"
 import { defineConfig, globalIgnores } from "eslint/config"
+import fs from "node:fs"
 import typescript from "typescript-eslint"
 
 const TESTS = [
@@ -17,6 +18,36 @@ const BOUNDARIES = [
   ...zone,
   message: "The app and the API meet only in packages/shared.",
 }))
+
+const API = "backend/api/src"
+const FEATURES = JSON.parse(
+  fs.readFileSync(
+    new URL(`${API}/features/order.json`, import.meta.url),
+    "utf8"
+  )
+)
+
+/** Each folder imports only those before it, so that no two import each other. */
+function layers(parent, names) {
+  return names.slice(0, -1).map((name, index) => ({
+    target: `${parent}/${name}`,
+    from: names.slice(index + 1).map(later => `${parent}/${later}`),
+    message: `${name} may import only what comes before it in: ${names.join(", ")}.`,
+  }))
+}
+
+const API_LAYERS = [
+  ...layers(API, [
+    "db",
+    "http",
+    "mail",
+    "events",
+    "features",
+    "operator",
+    "samples",
+  ]),
+  ...layers(`${API}/features`, FEATURES),
+]
 
 export default defineConfig(
   globalIgnores([
@@ -42,7 +73,10 @@ export default defineConfig(
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
-        { basePath: import.meta.dirname, zones: BOUNDARIES },
+        {
+          basePath: import.meta.dirname,
+          zones: [...BOUNDARIES, ...API_LAYERS],
+        },
       ],
       // TypeScript checks these, and knows about CommonJS defaults and platform twins.
       "import/namespace": "off",

@@ -2,6 +2,6 @@ import { defineConfig } from "drizzle-kit"
 
 export default defineConfig({
   dialect: "postgresql",
-  schema: "./src/db/schema",
+  schema: "./src/features/*/tables.ts",
   out: "./drizzle",
 })

@@ -1,73 +1,38 @@
-import { node } from "@elysia/node"
-import { openapi } from "@elysia/openapi"
-import { errorSchema } from "@skilled-people/shared"
-import { type AnyElysia, Elysia } from "elysia"
-import * as z from "zod"
-import { authRoutes } from "./auth/routes"
-import { checkTokenFirst, type Failure } from "./auth/signed-in"
-import { chatRoutes } from "./chat/routes"
-import { deviceRoutes } from "./devices/routes"
-import { feedRoutes } from "./feed/routes"
-import { groupRoutes } from "./groups/routes"
-import { answerError, explainError } from "./http/answer-error"
-import { readJson, readQueryString } from "./http/read-request"
-import { introRoutes } from "./intros/routes"
-import { meetingListRoutes, meetingRoutes } from "./meetings/routes"
-import { noteRoutes } from "./notes/routes"
-import { photoRoutes } from "./photos/routes"
-import { queryRoutes } from "./queries/routes"
-import { searchRoutes } from "./search/routes"
+import type { Server } from "node:http"
+import { attachSockets } from "./events/sockets"
+import { REFUSALS, ROUTERS } from "./features"
+import { authenticate } from "./features/auth/sessions"
+import { createThreads } from "./features/chat/threads"
+import { startHousekeeping } from "./features/housekeeping"
+import { startMailWorker } from "./features/notifications/mail-worker"
+import { type ExplainError, explainError } from "./http/answer-error"
+import { mountRouters } from "./http/mount"
+import { createRequestListener } from "./http/request-listener"
+import type { Job } from "./repeat"
 import type { Services } from "./services"
-import { systemRoutes } from "./system/routes"
-import { profileRoutes, userRoutes } from "./users/routes"
 
-const FEATURES = [
-  systemRoutes,
-  authRoutes,
-  userRoutes,
-  profileRoutes,
-  deviceRoutes,
-  searchRoutes,
-  groupRoutes,
-  meetingRoutes,
-  meetingListRoutes,
-  chatRoutes,
-  noteRoutes,
-  feedRoutes,
-  queryRoutes,
-  introRoutes,
-]
+/** Joins the features to the plumbing, and gives what must be stopped at the end. */
+export async function startApp(
+  httpServer: Server,
+  services: Services
+): Promise<Job[]> {
+  const explain: ExplainError = error =>
+    explainError(error, REFUSALS, services.logger)
+  const api = mountRouters(services, {
+    routers: ROUTERS,
+    authenticate,
+    explain,
+  })
+  httpServer.on("request", createRequestListener(api, services))
 
-const DOCUMENTATION = {
-  info: {
-    title: "Skilled People",
-    version: "1",
-    description: "Every answer other than 200 has the Error schema.",
-  },
-  components: {
-    schemas: { Error: z.toJSONSchema(errorSchema) as object },
-    securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
-  },
-} as const
-
-/** A hook holds for the routes after it, so the photo upload keeps its raw body. */
-export function createApp(services: Services): AnyElysia {
-  return (
-    new Elysia({ adapter: node() })
-      // Given the whole context, Elysia would parse headers and cookies on every route.
-      .onError(async ({ error, token }: Failure) => {
-        const first = await checkTokenFirst(services.db, { error, token })
-        return answerError(explainError(first, services.logger))
-      })
-      // The JSON alone: the plugin's docs page loads from another host.
-      .use(openapi({ provider: null, documentation: DOCUMENTATION }))
-      .use(photoRoutes(services))
-      .onParse(({ request }) => readJson(request))
-      // Never reached, but it gives bodies their media type in the OpenAPI document.
-      .guard({ parse: ["json"] })
-      .onTransform(context => {
-        context.query = readQueryString(context.request)
-      })
-      .use(FEATURES.map(routes => routes(services)))
-  )
+  const threads = createThreads(services.db, explain)
+  return [
+    await attachSockets(httpServer, services, {
+      authenticate,
+      explain,
+      threads,
+    }),
+    startMailWorker(services),
+    startHousekeeping(services),
+  ]
 }

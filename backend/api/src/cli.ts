@@ -22,19 +22,19 @@ async function run([command, argument, ...rest]: string[]): Promise<void> {
   if (command === "help" || command === "--help" || argument === "--help") {
     process.stdout.write(`${USAGE}\n`)
   } else if (command === "start" && !argument) {
-    const { start } = await import("./commands/start")
+    const { start } = await import("./operator/start")
     const isCheckout = env.npm_package_name === "skilled-people"
     await start(
       readSettings(env),
       isCheckout ? "npm run sql --" : "skilled-people sql"
     )
   } else if (command === "demo" && !argument) {
-    const { demo } = await import("./commands/demo")
+    const { demo } = await import("./samples/stand-in/demo")
     await demo(env)
   } else {
     if (rest.length > 0) throw new OperatorError(USAGE)
     const task = await readTask(command, argument)
-    const { operate } = await import("./commands/operate")
+    const { operate } = await import("./operator/operate")
     process.stdout.write(`${await operate(readSettings(env), task)}\n`)
   }
 }

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url"
 export const MIGRATIONS_DIR = fileURLToPath(
   new URL("../drizzle", import.meta.url)
 )
+export const SOURCE_DIR = fileURLToPath(new URL("../src", import.meta.url))
 export const WEB_APP_DIR = fileURLToPath(
   new URL("../../../frontend/apps/app/dist/web", import.meta.url)
 )

@@ -1,14 +1,10 @@
 import { once } from "node:events"
 import { createServer, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
-import { createApp } from "./app"
+import { startApp } from "./app"
 import { textField } from "./db/failure"
-import { startHousekeeping } from "./db/housekeeping"
 import { localUrl, type Settings } from "./env"
-import { attachSockets } from "./events/sockets"
-import { startMailWorker } from "./mail/worker"
 import { OperatorError } from "./operator-error"
-import { createRequestListener } from "./server/request-listener"
 import type { Services } from "./services"
 
 export type RunningServer = {
@@ -42,10 +38,7 @@ export async function startServer(given: Services): Promise<RunningServer> {
   }
 
   try {
-    const app = createApp(services)
-    httpServer.on("request", createRequestListener(app.fetch, services))
-    parts.push(await attachSockets(httpServer, services))
-    parts.push(startMailWorker(services), startHousekeeping(services))
+    parts.push(...(await startApp(httpServer, services)))
   } catch (error) {
     await stop()
     throw error

@@ -1,11 +1,15 @@
 import { expect, test } from "vitest"
+import { idsOf } from "./answers"
 import { apiForFile } from "./api"
 import {
   acceptedMeeting,
+  addAddress,
   addMember,
   addPair,
+  introOf,
   letTimePass,
   noteFor,
+  pastNoteTo,
   QUERY,
 } from "./people"
 import { addScene, CALLERS, callOf, readOperations, ROUTES } from "./routes"
@@ -52,6 +56,31 @@ test("what others can read holds no address, code, message or meeting", async ()
   await receiver.post(`/meetings/${meeting.id}/done`)
   await receiver.post("/notes", noteFor(meeting))
 
+  // Each private list gets a row that is the reader's business, or one that is not.
+  const introducer = await addMember(api, { groups: [group] })
+  await introducer.post(
+    "/intros",
+    introOf(receiver, helper, { message: "SECRET" })
+  )
+  const intro = await reader.post("/intros", introOf(helper, receiver))
+  await introducer.post(
+    "/notes",
+    pastNoteTo(await addAddress(api, helper), { invitee_name: "SECRET" })
+  )
+  const waiting = await introducer.post(
+    "/notes",
+    pastNoteTo(await addAddress(api, reader), { invitee_name: "SECRET" })
+  )
+  expect(idsOf((await reader.get("/intros")).items)).toEqual([intro.id])
+  expect(idsOf((await reader.get("/invitations")).items)).toEqual([waiting.id])
+  expect((await introducer.get("/contacts")).items).toHaveLength(2)
+  const meetings = await api.sql(
+    "select id, thread_id from meetings where $1 in (receiver_id, helper_id)",
+    helper.id
+  )
+  expect(meetings).toHaveLength(3)
+  const secrets = ["@", "SECRET", "argon2", ...meetings.flatMap(Object.values)]
+
   for (const path of [
     "/feed",
     "/search",
@@ -69,7 +98,7 @@ test("what others can read holds no address, code, message or meeting", async ()
     `/users/${receiver.id}/notes?box=sent`,
   ]) {
     expect(JSON.stringify(await reader.get(path)), path).not.toMatch(
-      new RegExp(`@|SECRET|argon2|${meeting.id}|${meeting.thread_id}`)
+      new RegExp(secrets.join("|"))
     )
   }
 })

@@ -1,3 +1,4 @@
+import { ROUTES as CONTRACT } from "@skilled-people/shared"
 import { expect, test } from "vitest"
 import { apiForFile } from "./api"
 import { readOperations, ROUTES } from "./routes"
@@ -8,6 +9,14 @@ test("openapi.json is what the server gives; run vitest with --update to renew i
   const document = await api.as().get("/openapi/json")
   await expect(`${JSON.stringify(document, null, 2)}\n`).toMatchFileSnapshot(
     "../openapi.json"
+  )
+})
+
+test("every route of the contract is served", async () => {
+  expect(Object.keys(await readOperations(api)).sort()).toEqual(
+    Object.keys(CONTRACT)
+      .map(name => name.replace(/:(\w+)/, "{$1}"))
+      .sort()
   )
 })
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { openSession } from "../src/auth/sessions"
+import { openSession } from "../src/features/auth/sessions"
 
 export const NOTE = "Thank you for taking the time to meet me."
 

@@ -17,7 +17,7 @@ import {
   uniqueAddress,
 } from "./people"
 import { PATIENCE } from "./sockets"
-import { findBrokenInvariants } from "../src/db/invariants"
+import { findBrokenInvariants } from "../src/features/invariants"
 
 const api = apiForFile()
 

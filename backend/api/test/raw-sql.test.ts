@@ -18,7 +18,7 @@ import {
   requestTo,
   uniqueAddress,
 } from "./people"
-import { findBrokenInvariants } from "../src/db/invariants"
+import { findBrokenInvariants } from "../src/features/invariants"
 
 // The operator works in SQL, so the database itself must hold the rules.
 const api = apiForFile()

@@ -1,6 +1,6 @@
 /**
- * Both drivers give the same values: `timestamptz` as Date, `integer` as number,
- * `json` parsed, arrays as arrays and `bytea` as Uint8Array.
+ * Both drivers give values as Drizzle types them: `timestamptz` as Date, `date` as text,
+ * `integer` as number, `json` parsed, arrays as arrays and `bytea` as Uint8Array.
  */
 export type Connection = {
   /** Runs one statement, prepared once per connection where the driver can. */

@@ -15,7 +15,8 @@ test("both databases read and write values alike", async () => {
   const [row] = await db.query(
     `select $1::text[] as tags, $2::timestamptz[] as times, $3::uuid[] as ids,
             $4::bytea as bytes, $5::boolean as flag, $6::int as nothing,
-            $7::timestamptz::text as exact, $8::jsonb as json, count(*) as count`,
+            $7::timestamptz::text as exact, $8::jsonb as json, count(*) as count,
+            date '2024-02-29' as day`,
     [tags, [instant], [], Buffer.from([0, 255]), true, null, instant, '{"a":1}']
   )
 
@@ -29,6 +30,7 @@ test("both databases read and write values alike", async () => {
     exact: "2030-05-06 07:08:09.123456+00",
     json: { a: 1 },
     count: 1,
+    day: "2024-02-29",
   })
 })
 

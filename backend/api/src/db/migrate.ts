@@ -3,6 +3,13 @@ import { OperatorError } from "../operator-error"
 import { MIGRATIONS_DIR } from "../paths"
 import type { Connection } from "./database"
 import { type ScriptConnection, selectRows } from "./driver"
+import {
+  applyRules,
+  CREATE_RULES_JOURNAL,
+  dropRules,
+  findAppliedRules,
+  readRules,
+} from "./rules"
 
 const OLDEST_POSTGRESQL = 15
 
@@ -14,34 +21,48 @@ const CREATE_JOURNAL = `
   )`
 
 /**
- * Applies what is missing, up to `schemaVersion` migrations in all. Drizzle's own
- * migrator takes no lock and accepts a database that is newer than the program.
+ * Applies what is missing, up to `schemaVersion` migrations in all, and then the rules
+ * if that is every migration. Drizzle's own migrator takes no lock and accepts a database
+ * that is newer than the program.
  */
 export async function migrate(
   tx: ScriptConnection,
-  schemaVersion = Infinity
+  schemaVersion = Infinity,
+  rules = readRules()
 ): Promise<void> {
   await tx.runScript(
     "select pg_advisory_xact_lock(hashtext('skilled-people migrations'))"
   )
   await refuseUnsuitableServer(tx)
 
+  await tx.runScript(`${CREATE_JOURNAL}; ${CREATE_RULES_JOURNAL}`)
+
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR })
   const applied = await readSchemaVersion(tx)
-  if (applied > migrations.length) {
+  const oldRules = await findAppliedRules(tx)
+  if (
+    applied > migrations.length ||
+    (oldRules && oldRules.revision > rules.revision)
+  ) {
     throw new OperatorError(
       "The database was written by a newer release. Upgrade this program; nothing was changed."
     )
   }
 
-  if (applied === 0) await tx.runScript(CREATE_JOURNAL)
-  for (const migration of migrations.slice(applied, schemaVersion)) {
+  const missing = migrations.slice(applied, schemaVersion)
+  if (missing.length === 0 && oldRules?.hash === rules.hash) return
+
+  // Migrations run without the rules, so that they do the same from whichever release.
+  if (oldRules) await dropRules(tx, oldRules)
+  for (const migration of missing) {
     for (const script of migration.sql) await tx.runScript(script)
     await tx.query(
       "insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)",
       [migration.hash, migration.folderMillis]
     )
   }
+  if (applied + missing.length === migrations.length)
+    await applyRules(tx, rules)
 }
 
 /** How many migrations the database has had. */

@@ -19,9 +19,10 @@ const TYPES = {
       typeof value === "string" ? value : JSON.stringify(value),
     parse: (text: string): unknown => JSON.parse(text),
   },
+  calendarDate: { to: 1082, from: [1082], serialize: String, parse: String },
   date: {
     to: 1184,
-    from: [1082, 1114, 1184],
+    from: [1114, 1184],
     serialize: (value: Date | string): string =>
       typeof value === "string" ? value : value.toISOString(),
     parse: (text: string): Date => new Date(text),

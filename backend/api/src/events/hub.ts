@@ -1,9 +1,9 @@
 import { type MemberEvent, SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import type { WebSocket } from "ws"
-import type { Viewer } from "../auth/sessions"
-import { findMessage } from "../chat/messages"
+import type { Viewer } from "../http/router"
 import type { Services } from "../services"
 import { send } from "./send"
+import type { Threads } from "./threads"
 
 /** A thread's socket, or without `threadId` the member's own events. */
 type Subscriber = { socket: WebSocket; viewer: Viewer; threadId?: string }
@@ -32,7 +32,10 @@ type Hub = {
 }
 
 /** Passes the database's announcements to this process's sockets. */
-export async function openHub({ db, logger }: Services): Promise<Hub> {
+export async function openHub(
+  { db, logger }: Services,
+  threads: Threads
+): Promise<Hub> {
   const byMember = new Map<string, Set<Subscriber>>()
   const deliveries = new Map<string, Promise<void>>()
 
@@ -58,7 +61,7 @@ export async function openHub({ db, logger }: Services): Promise<Hub> {
     readers: Subscriber[]
   ): void {
     const delivery = (deliveries.get(threadId) ?? Promise.resolve())
-      .then(() => findMessage(db, threadId, id))
+      .then(() => threads.findMessage(threadId, id))
       .then(message => {
         if (!message) return
         for (const { socket } of readers)

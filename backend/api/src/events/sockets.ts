@@ -6,16 +6,23 @@ import {
 import { type IncomingMessage, type Server, STATUS_CODES } from "node:http"
 import type { Duplex } from "node:stream"
 import { WebSocketServer } from "ws"
-import { authenticate, bearerToken } from "../auth/sessions"
-import { requireOwnThread } from "../chat/access"
-import { takeFrames } from "../chat/frames"
-import { explainError } from "../http/answer-error"
+import type { ExplainError } from "../http/answer-error"
 import { type ApiError, notFound, rateLimited } from "../http/api-error"
-import { refusalOf } from "../http/rule-errors"
+import { bearerToken } from "../http/read-request"
+import { isRefusal } from "../http/refusals"
+import type { Authenticate } from "../http/router"
 import type { Job } from "../repeat"
 import type { Services } from "../services"
 import { openHub, RESTART_CLOSE_CODE } from "./hub"
 import { dropDeadSockets } from "./heartbeat"
+import { takeFrames } from "./take-frames"
+import type { Threads } from "./threads"
+
+type Parts = {
+  authenticate: Authenticate
+  explain: ExplainError
+  threads: Threads
+}
 
 const MAX_FRAME_BYTES = 16 * 1024
 const MAX_SOCKETS_PER_SESSION = 50
@@ -23,10 +30,11 @@ const CLOSING_MS = 1000
 
 export async function attachSockets(
   httpServer: Server,
-  services: Services
+  services: Services,
+  { authenticate, explain, threads }: Parts
 ): Promise<Job> {
-  const { db, logger } = services
-  const hub = await openHub(services)
+  const { db } = services
+  const hub = await openHub(services, threads)
   const sockets = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_FRAME_BYTES,
@@ -47,7 +55,7 @@ export async function attachSockets(
     const viewer = await authenticate(db, token)
     const thread = searchParams?.get("thread") ?? undefined
     const threadId = idField.safeParse(thread).data
-    if (thread !== undefined) await requireOwnThread(db, viewer.id, threadId)
+    if (thread !== undefined) await threads.requireAccess(viewer.id, threadId)
     if (hub.countSockets(viewer) >= MAX_SOCKETS_PER_SESSION)
       throw rateLimited("The app is open in too many tabs.", 60)
 
@@ -56,11 +64,14 @@ export async function attachSockets(
       socket.on("error", () => {})
       heartbeat.watch(socket)
       hub.subscribe({ socket, viewer, threadId })
-      if (threadId) takeFrames(services, socket, viewer.id, threadId)
+      if (threadId)
+        takeFrames(socket, text =>
+          threads.answerFrame(viewer.id, threadId, text)
+        )
       // A sign-out between the first check and subscribing was announced to nobody.
       authenticate(db, token).catch((error: unknown) =>
         socket.close(
-          refusalOf(error) ? SIGNED_OUT_CLOSE_CODE : RESTART_CLOSE_CODE
+          isRefusal(error) ? SIGNED_OUT_CLOSE_CODE : RESTART_CLOSE_CODE
         )
       )
     })
@@ -69,7 +80,7 @@ export async function attachSockets(
   httpServer.on("upgrade", (request, stream, head) => {
     stream.on("error", () => stream.destroy())
     upgrade(request, stream, head).catch((error: unknown) =>
-      refuse(stream, explainError(error, logger))
+      refuse(stream, explain(error))
     )
   })
 

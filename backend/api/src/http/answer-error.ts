@@ -3,11 +3,17 @@ import { NotFoundError, ParseError, ValidationError } from "elysia"
 import type { Logger } from "pino"
 import { isUnavailable } from "../db/failure"
 import { ApiError, invalid, notFound } from "./api-error"
-import { refusalOf } from "./rule-errors"
+import { refusalOf, type Refusals } from "./refusals"
+
+export type ExplainError = (error: unknown) => ApiError
 
 /** A fault is logged and answered bare: its own message may quote a member's data. */
-export function explainError(error: unknown, logger: Logger): ApiError {
-  const refusal = refusalOf(error)
+export function explainError(
+  error: unknown,
+  refusals: Refusals,
+  logger: Logger
+): ApiError {
+  const refusal = refusalOf(error, refusals)
   if (refusal) return refusal
   if (error instanceof NotFoundError) return notFound("route")
   if (error instanceof ParseError) {

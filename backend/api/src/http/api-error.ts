@@ -17,6 +17,10 @@ export class ApiError extends Error {
   }
 }
 
+export function signedOut(): ApiError {
+  return new ApiError("unauthenticated", "Sign in to continue.")
+}
+
 export function notFound(what: string): ApiError {
   return new ApiError("not_found", `That ${what} does not exist.`)
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { notFound } from "./api-error"
-import { refusalOf } from "./rule-errors"
+import { isRefusal } from "./refusals"
 
 type Creation<Created, Made> = {
   create: (id: string) => Promise<Created>
@@ -20,7 +20,7 @@ export async function createOrFind<Created, Made>(
   try {
     return await create(clientId ?? randomUUID())
   } catch (error) {
-    const first = clientId && refusalOf(error) && (await find(clientId))
+    const first = clientId && isRefusal(error) && (await find(clientId))
     if (!first) throw error
     return first
   }

@@ -4,9 +4,18 @@ import {
   PAGE_SIZE,
   type PageParams,
 } from "@skilled-people/shared"
-import { sql, type SQL } from "drizzle-orm"
+import {
+  and,
+  desc,
+  getTableColumns,
+  getTableName,
+  sql,
+  type SQL,
+  type Subquery,
+} from "drizzle-orm"
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core"
 import * as z from "zod"
-import { constant, type Slots } from "../db/statement"
+import { select } from "../db/builder"
 import { ApiError } from "./api-error"
 
 /** A list's order. A cursor is the last row's key, so new rows never shift a page. */
@@ -71,17 +80,26 @@ export const newestFirst: Order<{ created_at: string; id: string }, TimeKey> = {
   keyOf: row => ({ at: row.created_at, id: row.id }),
 }
 
-/** The rows of a `newestFirst` slice. Callers join to it, after the limit. */
+type Dated = { created_at: PgColumn; id: PgColumn }
+
+export function byNewest({ created_at, id }: Dated): SQL[] {
+  return [desc(created_at), desc(id)]
+}
+
+/**
+ * Enough rows for any page after a `newestFirst` key, under the table's own name.
+ * The fixed limit shows the planner how few are read, so that it keeps one index plan.
+ */
 export function newestRows(
-  table: SQL,
-  condition: SQL,
-  slice: Slots<Slice<TimeKey>>
-): SQL {
-  // The fixed limit shows the planner how few rows are read, so it keeps one index plan.
-  return sql`(
-    select * from (
-      select * from ${table}
-      where ${condition} and (created_at, id) < (${slice.at}::timestamptz, ${slice.id}::uuid)
-      order by created_at desc, id desc limit ${constant(PAGE_SIZE.max + 1)}
-    ) newest order by created_at desc, id desc limit ${slice.limit})`
+  table: PgTable & Dated,
+  after: TimeKey,
+  condition?: SQL
+): Subquery {
+  const isOlder = sql`(${table.created_at}, ${table.id}) < (${after.at}::timestamptz, ${after.id}::uuid)`
+  return select(getTableColumns(table))
+    .from(table)
+    .where(and(condition, isOlder))
+    .orderBy(...byNewest(table))
+    .limit(PAGE_SIZE.max + 1)
+    .as(getTableName(table))
 }

@@ -19,3 +19,11 @@ export function readQueryString({ url }: Request): Record<string, string> {
 export function clientIp(request: Request): string {
   return request.headers.get("x-client-ip") ?? ""
 }
+
+export function bearerToken(header?: string | null): string | undefined {
+  return header?.match(/^Bearer +(\S+)$/i)?.[1]
+}
+
+export function tokenOf(request: Request): string | undefined {
+  return bearerToken(request.headers.get("authorization"))
+}

@@ -1,15 +1,8 @@
-import type { mailKind } from "../db/schema/mail"
-
-export type MailKind = (typeof mailKind.enumValues)[number]
-
-/** A row of the queue. `cause` is the id of its link, meeting, note or offer. */
-export type QueuedMail = {
-  id: string
-  kind: MailKind
-  user_id: string | null
+/** Why a mail is due. `cause` is the id of its link, meeting, note or offer. */
+export type Occasion = {
   cause: string
+  user_id: string | null
   calendar_sequence: number
-  attempts: number
 }
 
 /** Always plain text, so that a member's words cannot become markup. */

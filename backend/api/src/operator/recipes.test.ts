@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs"
 import { expect, test } from "vitest"
 import { readPoints, SAMPLE_SQL } from "../../test/sample-data"
 import { scratchDatabase } from "../../test/scratch"
-import { findBrokenInvariants } from "../db/invariants"
+import { findBrokenInvariants } from "../features/invariants"
 import { runSql } from "./sql-console"
 
 const page = readFileSync(

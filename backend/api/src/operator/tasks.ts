@@ -1,5 +1,5 @@
-import { backUp } from "../backup/back-up"
-import { restore } from "../backup/restore"
+import { backUp } from "./back-up"
+import { restore } from "./restore"
 import type { Driver } from "../db/driver"
 import { countRows, runSql } from "./sql-console"
 

@@ -3,11 +3,16 @@ import fs from "node:fs"
 import path from "node:path"
 import { brotliDecompressSync } from "node:zlib"
 import { describe, expect, onTestFinished, test } from "vitest"
-import { restore } from "../../src/backup/restore"
-import { findBrokenInvariants } from "../../src/db/invariants"
-import { connectDatabase, openDatabase } from "../../src/db/open"
+import { restore } from "../../src/operator/restore"
+import { findBrokenInvariants } from "../../src/features/invariants"
+import {
+  connectDatabase,
+  openDatabase,
+  openMemoryDatabase,
+} from "../../src/db/open"
+import { readCatalog } from "../catalog"
 import { readPoints } from "../sample-data"
-import { scratchFolder, scratchLocation } from "../scratch"
+import { scratchDatabase, scratchFolder, scratchLocation } from "../scratch"
 
 const releases = fs
   .readdirSync(import.meta.dirname, { withFileTypes: true })
@@ -35,6 +40,9 @@ describe.each(releases)("the data of release %s", release => {
     onTestFinished(db.close)
 
     await restore(db, path.join(folder, "backup.gz"))
+    expect(await readCatalog(db)).toEqual(
+      await readCatalog(await scratchDatabase())
+    )
     await expectSampleToLiveOn(db)
   })
 
@@ -46,7 +54,12 @@ describe.each(releases)("the data of release %s", release => {
     })
 
     const db = await openDatabase({ dataDir })
-    onTestFinished(db.close)
+    const fresh = await openMemoryDatabase()
+    onTestFinished(() => db.close().then(fresh.close))
+    expect(await readCatalog(db)).toEqual(await readCatalog(fresh))
+    // Their hashes show that no released migration was edited.
+    const journal = "select hash from drizzle.__drizzle_migrations order by id"
+    expect(await db.query(journal, [])).toEqual(await fresh.query(journal, []))
     await expectSampleToLiveOn(db)
   })
 })

@@ -1,0 +1,38 @@
+import { ACCOUNT_ROUTES } from "@skilled-people/shared"
+import { ApiError } from "../../http/api-error"
+import { clientIp } from "../../http/read-request"
+import type { Router } from "../../http/router"
+import { saveProfile } from "../profiles/save"
+import { userIdIn } from "../profiles/view"
+import { deleteAccount, readMe, savePreferences } from "./account"
+import { askToAddAddress, confirmAddress } from "./addresses"
+
+export const accountRouter: Router<typeof ACCOUNT_ROUTES> = {
+  tag: "Members",
+  handlers: {
+    "GET /me": ({ db }, { viewer }) => readMe(db, viewer.id),
+    "PATCH /me": async ({ db }, { viewer, body }) => {
+      await savePreferences(db, viewer.id, body)
+      return readMe(db, viewer.id)
+    },
+    "DELETE /me": async ({ db }, { viewer }) => {
+      await deleteAccount(db, viewer.id)
+      return {}
+    },
+    "POST /me/addresses": async ({ db }, { viewer, request, body }) => {
+      await askToAddAddress(db, viewer.id, clientIp(request), body.email)
+      return {}
+    },
+    "POST /me/addresses/confirm": async ({ db }, { viewer, body }) => {
+      await confirmAddress(db, viewer.id, body.token)
+      return readMe(db, viewer.id)
+    },
+    "PUT /users/:id": async ({ db }, { viewer, params, body }) => {
+      if (userIdIn(params, viewer) !== viewer.id) {
+        throw new ApiError("forbidden", "You can edit only your own profile.")
+      }
+      await saveProfile(db, viewer.id, body)
+      return readMe(db, viewer.id)
+    },
+  },
+}

@@ -1,0 +1,56 @@
+import ical, {
+  ICalAttendeeStatus,
+  ICalCalendarMethod,
+  ICalEventStatus,
+} from "ical-generator"
+import addressparser from "nodemailer/lib/addressparser"
+import type { Settings } from "../../env"
+import { displayName, type Letter } from "../../mail/letter"
+import type { MeetingFacts } from "./letter-facts"
+
+const LENGTH_MS = 30 * 60 * 1000
+
+/**
+ * Calendars match an update or a withdrawal by id, and keep the highest sequence.
+ * The reader is the only attendee: the other person's address stays private.
+ */
+export function calendarEntry(
+  { mailFrom, publicUrl }: Settings,
+  meeting: MeetingFacts,
+  method: "REQUEST" | "CANCEL",
+  sequence: number
+): Letter["calendar"] {
+  const start = meeting.scheduled_at
+  if (!start) return undefined
+
+  const [sender] = addressparser(mailFrom, { flatten: true })
+  const calendar = ical({
+    method: ICalCalendarMethod[method],
+    prodId: "//Skilled People//Meetings//EN",
+  })
+  calendar.createEvent({
+    id: meeting.id,
+    sequence,
+    start,
+    end: new Date(start.getTime() + LENGTH_MS),
+    summary: `${displayName(meeting.other_name)} and you`,
+    location: meeting.place_or_link,
+    url: `${publicUrl}/app/meetings/${meeting.id}`,
+    status:
+      method === "CANCEL"
+        ? ICalEventStatus.CANCELLED
+        : ICalEventStatus.CONFIRMED,
+    organizer: {
+      name: sender?.name || "Skilled People",
+      email: sender?.address ?? mailFrom,
+    },
+    attendees: [
+      {
+        email: meeting.email,
+        rsvp: false,
+        status: ICalAttendeeStatus.ACCEPTED,
+      },
+    ],
+  })
+  return { method, content: calendar.toString() }
+}

@@ -1,0 +1,91 @@
+import type { Claim, Note, Page, PageParams } from "@skilled-people/shared"
+import { and, eq, isNull, ne, sql } from "drizzle-orm"
+import { select, update } from "../../db/builder"
+import type { Connection } from "../../db/database"
+import { isAnyOf } from "../../db/expressions"
+import { prepare } from "../../db/prepare"
+import { ApiError, found } from "../../http/api-error"
+import { mapPage, newestFirst, readPage } from "../../http/paging"
+import { hashText, newToken } from "../../tokens"
+import { badLink } from "../auth/links"
+import { lockedUserId } from "../users/lookup"
+import { addresses } from "../users/tables"
+import { invitations, notes } from "./tables"
+import { findNote, selectNotes, toNote } from "./view"
+
+const selectWaiting = selectNotes(({ viewerId }) =>
+  and(
+    ne(notes.sender_id, viewerId),
+    sql`not repeats_thanks(${notes}, ${viewerId})`,
+    isAnyOf(
+      notes.id,
+      select({ note_id: invitations.note_id })
+        .from(invitations)
+        .innerJoin(addresses, eq(addresses.email, invitations.email))
+        .where(
+          and(eq(addresses.user_id, viewerId), isNull(invitations.claimed_by))
+        )
+    )
+  )
+)
+
+const selectByToken = prepare((p: { hash: string }) =>
+  select({ note_id: invitations.note_id })
+    .from(invitations)
+    .where(eq(invitations.token, p.hash))
+)
+
+const setToken = prepare((p: { noteId: string; hash: string }) =>
+  update(invitations)
+    .set({ token: p.hash })
+    .where(eq(invitations.note_id, p.noteId))
+)
+
+// Triggers demand the invited address, then award the points and add the skills.
+const setReceiver = prepare((p: { userId: string; id: string }) =>
+  update(notes)
+    .set({ receiver_id: lockedUserId(p.userId) })
+    .where(and(eq(notes.id, p.id), isNull(notes.receiver_id)))
+)
+
+export async function listWaitingNotes(
+  db: Connection,
+  viewerId: string,
+  params: PageParams
+): Promise<Page<Note>> {
+  return mapPage(
+    await readPage(params, newestFirst, slice =>
+      selectWaiting(db, { ...slice, viewerId, ownerId: viewerId })
+    ),
+    toNote
+  )
+}
+
+export async function mintInvitationToken(
+  db: Connection,
+  noteId: string
+): Promise<string> {
+  const token = newToken()
+  await setToken(db, { noteId, hash: hashText(token) })
+  return token
+}
+
+/** Claiming one's own note again returns it unchanged. */
+export async function claimNote(
+  db: Connection,
+  userId: string,
+  { token = "", note_id }: Claim
+): Promise<Note> {
+  const id =
+    note_id ?? (await selectByToken(db, { hash: hashText(token) }))[0]?.note_id
+  if (!id) throw badLink()
+
+  await setReceiver(db, { userId, id })
+  const note = found(await findNote(db, userId, id), "note")
+  if (note.receiver.id !== userId) {
+    throw token
+      ? badLink()
+      : new ApiError("forbidden", "This note thanks someone else.")
+  }
+  return note
+}

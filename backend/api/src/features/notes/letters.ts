@@ -1,0 +1,83 @@
+import { POINTS } from "@skilled-people/shared"
+import { and, eq, isNotNull, or, sql } from "drizzle-orm"
+import { alias } from "drizzle-orm/pg-core"
+import { select } from "../../db/builder"
+import { prepare } from "../../db/prepare"
+import { displayName, type Letter, type Occasion } from "../../mail/letter"
+import type { Services } from "../../services"
+import { ownerOf } from "../users/lookup"
+import { users } from "../users/tables"
+import { mintInvitationToken } from "./invitations"
+import { notes } from "./tables"
+
+const sender = alias(users, "sender")
+
+// An invitation may go to a member's further address; their mail setting holds there too,
+// and a note that they could not claim is not offered.
+const selectFacts = prepare((p: { id: string }) =>
+  select({
+    email: sql<string>`coalesce(${notes.invitee_email}, ${users.email})`,
+    sender_name: sender.name,
+    text: notes.text,
+    reader_id: users.id,
+  })
+    .from(notes)
+    .innerJoin(sender, eq(sender.id, notes.sender_id))
+    .leftJoin(
+      users,
+      eq(
+        users.id,
+        sql`coalesce(${notes.receiver_id}, ${ownerOf(notes.invitee_email)})`
+      )
+    )
+    .where(
+      and(
+        eq(notes.id, p.id),
+        sql`${users.email_notifications} is not false`,
+        or(
+          isNotNull(notes.receiver_id),
+          sql`not repeats_thanks(${notes}, ${users.id})`
+        )
+      )
+    )
+)
+
+export async function writeNoteLetter(
+  { db }: Services,
+  { cause }: Occasion,
+  kind: "note" | "invitation"
+): Promise<Letter | undefined> {
+  const [note] = await selectFacts(db, { id: cause })
+  if (!note) return undefined
+
+  const name = displayName(note.sender_name)
+  // Quoted line by line, so that the note cannot pass for our own words.
+  const opening = [
+    `${name} wrote you a thank-you note:`,
+    note.text.replace(/^/gm, "> "),
+  ]
+  const letter = {
+    to: note.email,
+    subject: `${name} thanked you`,
+    optional: note.reader_id !== null,
+  }
+
+  if (kind === "note") {
+    return {
+      ...letter,
+      paragraphs: [...opening, `It earned you ${POINTS.received} points.`],
+      link: { label: "See your notes", path: "notes" },
+    }
+  }
+  return {
+    ...letter,
+    paragraphs: [
+      ...opening,
+      `On Skilled People, people of one company or school help each other for free. Claim the note with this address to put it on your profile, with ${POINTS.received} points.`,
+    ],
+    link: {
+      label: "Claim your note",
+      path: `invitation?token=${await mintInvitationToken(db, cause)}`,
+    },
+  }
+}

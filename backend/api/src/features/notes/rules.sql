@@ -1,0 +1,156 @@
+create function check_new_note() returns trigger language plpgsql as $$
+declare
+  meeting meetings;
+begin
+  new.invitee_email := clean_address(new.invitee_email);
+
+  if new.meeting_id is null then
+    if new.receiver_id is not null then
+      perform refuse('note_needs_meeting', 'a note to a member needs a meeting');
+    end if;
+    perform lock_members(new.sender_id);
+    if exists (
+      select from addresses where user_id = new.sender_id and mailbox_of(email) = mailbox_of(new.invitee_email)) then
+      perform refuse('no_self_thank', 'nobody thanks themselves');
+    end if;
+  else
+    select * into meeting from meetings where id = new.meeting_id;
+    if not found then
+      perform refuse('note_needs_meeting', 'there is no such meeting');
+    end if;
+    new.receiver_id := coalesce(new.receiver_id, meeting.helper_id);
+    if (new.sender_id, new.receiver_id) <> (meeting.receiver_id, meeting.helper_id) then
+      perform refuse('receiver_thanks_helper', 'a note goes from the person helped to the helper');
+    end if;
+    if meeting.status <> 'done' then
+      perform refuse('thank_when_done', 'a meeting is thanked for once it is done');
+    end if;
+    perform lock_members(new.sender_id, new.receiver_id);
+  end if;
+
+  new.self_reported := new.meeting_id is null or meeting.source = 'past';
+  if new.self_reported and meeting.note_id is null then
+    perform refuse_within('one_past_note_a_month', (
+      select max(created_at) from notes
+      where sender_id = new.sender_id and self_reported and created_at > now() - interval '720 hours'
+        and (receiver_id = new.receiver_id
+          or mailbox_of(invitee_email) = mailbox_of(new.invitee_email)
+          or invitee_email in (select email from users where id = new.receiver_id))), '720 hours');
+    perform refuse_within('five_past_notes_a_day', (
+      select created_at from notes
+      where sender_id = new.sender_id and self_reported and created_at > now() - interval '24 hours'
+      order by created_at desc offset 4 limit 1), '24 hours');
+  end if;
+  return new;
+end $$;
+
+create trigger check_new_note before insert on notes
+for each row execute function check_new_note();
+
+create function deliver_note() returns trigger language plpgsql as $$
+begin
+  if new.receiver_id is null then
+    insert into invitations (note_id, email) values (new.id, new.invitee_email);
+    insert into mail_queue (kind, note_id) values ('invitation', new.id);
+  else
+    update meetings set note_id = new.id, helper_unread = true where id = new.meeting_id;
+    delete from mail_queue where meeting_id = new.meeting_id and kind = 'reminder';
+    insert into mail_queue (kind, user_id, note_id) values ('note', new.receiver_id, new.id);
+  end if;
+  perform announce('note', array[new.sender_id,
+    coalesce(new.receiver_id, (select user_id from addresses where email = new.invitee_email))], new.meeting_id);
+  return null;
+end $$;
+
+create trigger deliver_note after insert on notes
+for each row execute function deliver_note();
+
+-- The one change of people that a note allows: its invitee claims it.
+create function check_note_change() returns trigger language plpgsql as $$
+begin
+  if (new.sender_id, new.meeting_id) is distinct from (old.sender_id, old.meeting_id)
+    or (old.receiver_id is not null and new.receiver_id is distinct from old.receiver_id) then
+    perform refuse('note_is_fixed', 'a note''s people and meeting cannot change; delete it instead');
+  end if;
+  if old.receiver_id is null and new.receiver_id is not null then
+    perform lock_users(new.receiver_id);
+    if new.receiver_id = new.sender_id then
+      perform refuse('no_self_thank', 'nobody thanks themselves');
+    end if;
+    if not exists (select from addresses where email = old.invitee_email and user_id = new.receiver_id) then
+      perform refuse('claim_needs_address', 'the invited address is not confirmed on this account');
+    end if;
+  end if;
+  return new;
+end $$;
+
+create trigger check_note_change before update of sender_id, receiver_id, meeting_id on notes
+for each row execute function check_note_change();
+
+-- Whether the member holds another such note from this sender, written within 30 days of it.
+create function repeats_thanks(note notes, member uuid) returns boolean language sql stable
+return exists (
+  select from notes held
+  where held.sender_id = note.sender_id and held.receiver_id = member and held.self_reported and held.id <> note.id
+    and held.created_at > note.created_at - interval '720 hours'
+    and held.created_at < note.created_at + interval '720 hours');
+
+-- Refusing the note as it is sent would tell its sender whose address that is.
+create function check_repeated_claim() returns trigger language plpgsql as $$
+begin
+  perform from users where id = new.receiver_id and deleted_at is null;
+  if found and repeats_thanks(new, new.receiver_id) then
+    perform refuse('one_claim_a_month', 'this member holds a note that the sender wrote within 30 days of this one');
+  end if;
+  return new;
+end $$;
+
+create trigger check_repeated_claim before update of receiver_id on notes
+for each row when (old.receiver_id is null and new.receiver_id is not null)
+execute function check_repeated_claim();
+
+create function close_invitation() returns trigger language plpgsql as $$
+begin
+  update invitations set claimed_by = new.receiver_id where note_id = new.id;
+  delete from mail_queue where note_id = new.id and kind = 'invitation';
+  perform announce('note', array[new.sender_id, new.receiver_id], null);
+  return null;
+end $$;
+
+create trigger close_invitation after update of receiver_id on notes
+for each row when (old.receiver_id is null and new.receiver_id is not null)
+execute function close_invitation();
+
+-- A past meeting exists only for its note.
+create function release_meeting() returns trigger language plpgsql as $$
+begin
+  delete from meetings where id = old.meeting_id and source = 'past';
+  update meetings set note_id = null where id = old.meeting_id;
+  return null;
+end $$;
+
+create trigger release_meeting after delete on notes
+for each row when (old.meeting_id is not null) execute function release_meeting();
+
+create trigger canonical_tag before insert or update of tag on endorsements
+for each row execute function canonical_tag();
+
+create function check_endorsement() returns trigger language plpgsql as $$
+declare
+  note notes;
+begin
+  select * into note from notes where id = new.note_id for no key update;
+  perform lock_users(note.receiver_id);
+  if (select count(*) from endorsements
+      where note_id = new.note_id and (note_id, tag) is distinct from (old.note_id, old.tag)) >= 3 then
+    perform refuse('three_endorsements', 'a note endorses at most three skills');
+  end if;
+  if note.receiver_id is not null
+    and not exists (select from skills where user_id = note.receiver_id and tag = new.tag) then
+    perform refuse('endorse_own_skills', 'an endorsement names one of the receiver''s skills');
+  end if;
+  return new;
+end $$;
+
+create trigger check_endorsement before insert or update on endorsements
+for each row execute function check_endorsement();

@@ -1,0 +1,13 @@
+import { NOTIFICATION_ROUTES } from "@skilled-people/shared"
+import type { Router } from "../../http/router"
+import { registerDevice } from "./devices"
+
+export const notificationRouter: Router<typeof NOTIFICATION_ROUTES> = {
+  tag: "Members",
+  handlers: {
+    "POST /devices": async ({ db }, { viewer, body }) => {
+      await registerDevice(db, { ...body, sessionId: viewer.sessionId })
+      return {}
+    },
+  },
+}

@@ -1,0 +1,79 @@
+import sharp from "sharp"
+import { expect, test } from "vitest"
+import { apiForFile } from "../../../test/api"
+import { addMember, addPair, requestTo } from "../../../test/people"
+import { blankPicture } from "../../../test/routes"
+
+const api = apiForFile()
+
+const MB = 1024 * 1024
+const small = () => blankPicture().png().toBuffer()
+const padded = async bytes =>
+  Buffer.concat([await blankPicture().jpeg().toBuffer()], bytes)
+
+test("a photo is made small and upright, loses its metadata, and shows with the person", async () => {
+  const { receiver, helper } = await addPair(api)
+  const redLeft = await blankPicture(1200, 1200)
+    .extend({ left: 1200, background: "red" })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Copyright: "Taken at home" } })
+    .jpeg()
+    .toBuffer()
+  const { photo_url } = await helper.put("/me/photo", redLeft)
+
+  const { headers, body } = await api.as().call("GET", photo_url)
+  expect(headers.get("content-type")).toBe("image/jpeg")
+  const { width, exif } = await sharp(body).metadata()
+  expect(width).toBeLessThanOrEqual(512)
+  expect(exif).toBeUndefined()
+  const [topRightRed] = await sharp(body)
+    .extract({ left: width - 1, top: 0, width: 1, height: 1 })
+    .raw()
+    .toBuffer()
+  expect(topRightRed).toBeGreaterThan(200)
+  expect(photo_url).toMatch(/\/[\w-]{22,}$/)
+  expect(photo_url).not.toContain(helper.id)
+  expect(
+    (await receiver.post("/meetings", requestTo(helper))).helper.photo_url
+  ).toBe(photo_url)
+})
+
+test("a replaced or removed photo is no longer served", async () => {
+  const member = await addMember(api)
+  const first = await member.put(
+    "/me/photo",
+    await blankPicture().webp().toBuffer()
+  )
+  const second = await member.put("/me/photo", await padded(10 * MB))
+  expect(await api.as().outcome("GET", first.photo_url)).toBe("404 not_found")
+  expect((await member.delete("/me/photo")).photo_url).toBeNull()
+  expect(await api.as().outcome("GET", second.photo_url)).toBe("404 not_found")
+})
+
+test.each([
+  ["nothing", () => "", "422 invalid photo"],
+  ["text", () => "not a picture", "422 invalid photo"],
+  [
+    "an SVG",
+    () => '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>',
+    "422 invalid photo",
+  ],
+  [
+    "half a picture",
+    async () =>
+      (await blankPicture(600, 600).jpeg().toBuffer()).subarray(0, 900),
+    "422 invalid photo",
+  ],
+  ["over 10 MB", () => padded(10 * MB + 1), "413 too_large"],
+  [
+    "over 50 megapixels",
+    () => blankPicture(7072, 7072).jpeg({ optimiseCoding: false }).toBuffer(),
+    "413 too_large photo",
+  ],
+])("%s is refused, and the old photo stays", async (_, upload, outcome) => {
+  const member = await addMember(api)
+  const { photo_url } = await member.put("/me/photo", await small())
+  expect(await member.outcome("PUT", "/me/photo", await upload())).toBe(outcome)
+  expect((await member.get("/me")).photo_url).toBe(photo_url)
+  expect(await api.as().outcome("GET", photo_url)).toBe("200")
+})
