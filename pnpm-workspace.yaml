@@ -19,10 +19,6 @@ ignoredBuiltDependencies:
   - unrs-resolver
 
 patchedDependencies:
-  # After a connection reset, postgres.js leaves statements waiting for ever or hands
-  # them another's answer; under load, a BEGIN can miss its reservation.
-  # backend/api/src/db/*.postgres.test.ts show when a release no longer needs this.
-  postgres@3.4.13: patches/postgres.patch
   # FlashList leaves its rows in the order of their reuse, which the Tab key and screen
   # readers follow. e2e/accessibility.spec.ts shows when a release no longer needs this.
   "@shopify/flash-list@2.0.2": patches/flash-list.patch

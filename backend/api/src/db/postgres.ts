@@ -1,7 +1,6 @@
 import postgres from "postgres"
 import type { Connection } from "./database"
 import type { Driver, ScriptConnection, ScriptResult } from "./driver"
-import { isUnavailable } from "./failure"
 
 type Client = Pick<postgres.Sql, "unsafe">
 type RawResult = postgres.RowList<(Buffer | null)[][]>
@@ -69,41 +68,17 @@ function queryOn(client: Client): Connection["query"] {
   }
 }
 
-/**
- * When a connection drops, `begin` rejects but its callback runs on. Any later
- * statement, the closing ROLLBACK included, would crash the process on the missing
- * socket or land on the connection's next user. So after a loss nothing more is sent.
- */
 async function runTransaction<Result>(
   sql: postgres.Sql,
   work: (tx: ScriptConnection) => Promise<Result>
 ): Promise<Result> {
-  let loss: unknown
-
-  function noteLoss(error: unknown): never {
-    if (isUnavailable(error)) loss = error
-    throw error
-  }
-
-  function send<Rows>(statement: () => Promise<Rows>): Promise<Rows> {
-    return loss ? Promise.reject(loss) : statement().catch(noteLoss)
-  }
-
-  const { result } = await sql
-    .begin(async client => {
-      const query = queryOn(client)
-      try {
-        return {
-          result: await work({
-            query: (text, params) => send(() => query(text, params)),
-            runScript: script => send(() => runScript(client, script)),
-          }),
-        }
-      } finally {
-        if (loss) await new Promise(() => {})
-      }
-    })
-    .catch(noteLoss)
+  // Wrapped, since `begin` takes an array for a list of queries.
+  const { result } = await sql.begin(async client => ({
+    result: await work({
+      query: queryOn(client),
+      runScript: script => runScript(client, script),
+    }),
+  }))
   return result
 }
 
