@@ -86,20 +86,27 @@ export function byNewest({ created_at, id }: Dated): SQL[] {
   return [desc(created_at), desc(id)]
 }
 
-/**
- * Enough rows for any page after a `newestFirst` key, under the table's own name.
- * The fixed limit shows the planner how few are read, so that it keeps one index plan.
- */
+/** The rows of a `newestFirst` slice, under the table's own name. */
 export function newestRows(
   table: PgTable & Dated,
-  after: TimeKey,
+  slice: Slice<TimeKey>,
   condition?: SQL
 ): Subquery {
-  const isOlder = sql`(${table.created_at}, ${table.id}) < (${after.at}::timestamptz, ${after.id}::uuid)`
-  return select(getTableColumns(table))
-    .from(table)
-    .where(and(condition, isOlder))
-    .orderBy(...byNewest(table))
-    .limit(PAGE_SIZE.max + 1)
-    .as(getTableName(table))
+  const newest = (
+    source: PgTable | Subquery,
+    limit: number,
+    where?: SQL
+  ): Subquery =>
+    select(getTableColumns(table))
+      .from(source)
+      .where(where)
+      .orderBy(...byNewest(table))
+      .limit(limit)
+      .as(getTableName(table))
+  const isOlder = sql`(${table.created_at}, ${table.id}) < (${slice.at}::timestamptz, ${slice.id}::uuid)`
+  // The fixed limit shows the planner how few rows are read, so it keeps one index plan.
+  return newest(
+    newest(table, PAGE_SIZE.max + 1, and(condition, isOlder)),
+    slice.limit
+  )
 }

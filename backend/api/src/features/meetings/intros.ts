@@ -49,7 +49,6 @@ const selectIntros = prepare((p: Slice<TimeKey> & { viewerId: string }) => {
   return select(introFields(p.viewerId))
     .from(newestRows(intros, p, involved))
     .orderBy(...byNewest(intros))
-    .limit(p.limit)
 })
 
 const selectOwnIntro = prepare((p: { viewerId: string; id: string }) =>

@@ -9,7 +9,6 @@ import {
   pgEnum,
   pgTable,
   text,
-  unique,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core"

@@ -67,7 +67,6 @@ export function selectNotes(
     select(noteFields(p.viewerId))
       .from(newestRows(notes, p, condition(p)))
       .orderBy(...byNewest(notes))
-      .limit(p.limit)
   )
 }
 

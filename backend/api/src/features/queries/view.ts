@@ -44,7 +44,6 @@ const selectOwn = prepare((p: Slice<TimeKey> & { viewerId: string }) =>
   select(QUERY_FIELDS)
     .from(newestRows(queries, p, eq(queries.author_id, p.viewerId)))
     .orderBy(...byNewest(queries))
-    .limit(p.limit)
 )
 
 const selectQuery = prepare((p: { id: string }) =>
