@@ -19,6 +19,18 @@ export function listTables(connection: Connection): Promise<Table[]> {
   )
 }
 
+export async function hasTable(
+  connection: Connection,
+  schema: string,
+  name: string
+): Promise<boolean> {
+  const rows = await connection.query(
+    "select from pg_tables where schemaname = $1 and tablename = $2",
+    [schema, name]
+  )
+  return rows.length > 0
+}
+
 export function quoteName(name: string): string {
   return `"${name.replaceAll('"', '""')}"`
 }

@@ -1,15 +1,10 @@
 import { readMigrationFiles } from "drizzle-orm/migrator"
 import { OperatorError } from "../operator-error"
 import { MIGRATIONS_DIR } from "../paths"
+import { hasTable } from "./catalog"
 import type { Connection } from "./database"
 import { type ScriptConnection, selectRows } from "./driver"
-import {
-  applyRules,
-  CREATE_RULES_JOURNAL,
-  dropRules,
-  findAppliedRules,
-  readRules,
-} from "./rules"
+import { applyRules, dropRules, findAppliedRules, readRules } from "./rules"
 
 const OLDEST_POSTGRESQL = 15
 
@@ -35,8 +30,6 @@ export async function migrate(
   )
   await refuseUnsuitableServer(tx)
 
-  await tx.runScript(`${CREATE_JOURNAL}; ${CREATE_RULES_JOURNAL}`)
-
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR })
   const applied = await readSchemaVersion(tx)
   const oldRules = await findAppliedRules(tx)
@@ -52,6 +45,7 @@ export async function migrate(
   const missing = migrations.slice(applied, schemaVersion)
   if (missing.length === 0 && oldRules?.hash === rules.hash) return
 
+  if (applied === 0) await tx.runScript(CREATE_JOURNAL)
   // Migrations run without the rules, so that they do the same from whichever release.
   if (oldRules) await dropRules(tx, oldRules)
   for (const migration of missing) {
@@ -67,11 +61,7 @@ export async function migrate(
 
 /** How many migrations the database has had. */
 export async function readSchemaVersion(tx: Connection): Promise<number> {
-  const journals = await tx.query(
-    "select from pg_tables where schemaname = 'drizzle' and tablename = '__drizzle_migrations'",
-    []
-  )
-  if (journals.length === 0) return 0
+  if (!(await hasTable(tx, "drizzle", "__drizzle_migrations"))) return 0
   return (await tx.query("select from drizzle.__drizzle_migrations", [])).length
 }
 

@@ -36,7 +36,8 @@ export function connectPostgres(url: string): Driver {
     backoff: () => 0.05,
     onnotice: () => {},
     connection: {
-      application_name: "skilled-people",
+      application_name:
+        new URL(url).searchParams.get("application_name") ?? "skilled-people",
       TimeZone: "UTC",
       DateStyle: "ISO",
       // Compiling a plan takes far longer than any of our statements.

@@ -53,7 +53,10 @@ test("unchanged rules are left alone", async () => {
   const db = await scratchDatabase()
   const readIds = () => db.query("select oid from pg_trigger order by oid", [])
   const before = await readIds()
-  await db.transaction(migrate)
+  await db.transaction(async tx => {
+    await tx.runScript("set transaction read only")
+    await migrate(tx)
+  })
   expect(await readIds()).toEqual(before)
 })
 

@@ -6,6 +6,7 @@ import { existsSync, readFileSync } from "node:fs"
 import path from "node:path"
 import { SOURCE_DIR } from "../paths"
 import { hashText } from "../tokens"
+import { hasTable } from "./catalog"
 import type { Connection } from "./database"
 import { type ScriptConnection, selectRows } from "./driver"
 import stamp from "./rules-revision.json"
@@ -16,7 +17,7 @@ export type Rules = Version & { script: string }
 type AppliedRules = Version & { drops: string[] }
 
 // Outside `public`, so that backups leave it out.
-export const CREATE_RULES_JOURNAL = `
+const CREATE_JOURNAL = `
   create table if not exists drizzle.rules (
     revision integer not null, hash text not null, drops text[] not null
   )`
@@ -36,6 +37,7 @@ export function readRules(): Rules {
 export async function findAppliedRules(
   tx: Connection
 ): Promise<AppliedRules | undefined> {
+  if (!(await hasTable(tx, "drizzle", "rules"))) return undefined
   const [applied] = await selectRows<AppliedRules>(
     tx,
     "select * from drizzle.rules"
@@ -48,6 +50,7 @@ export async function applyRules(
   tx: ScriptConnection,
   rules: Rules
 ): Promise<void> {
+  await tx.runScript(CREATE_JOURNAL)
   const others = new Set(await listDrops(tx))
   await tx.runScript(rules.script)
   const drops = (await listDrops(tx)).filter(drop => !others.has(drop))

@@ -51,7 +51,7 @@ export async function attachSockets(
       URL.parse(request.url ?? "", "http://host") ?? {}
     if (pathname !== "/ws") throw notFound("route")
 
-    const token = tokenOf(request)
+    const token = socketToken(request)
     const viewer = await authenticate(db, token)
     const thread = searchParams?.get("thread") ?? undefined
     const threadId = idField.safeParse(thread).data
@@ -99,7 +99,7 @@ export async function attachSockets(
 }
 
 /** Browsers cannot set headers on a socket, so the token may be a subprotocol. Never the URL. */
-function tokenOf({ headers }: IncomingMessage): string | undefined {
+function socketToken({ headers }: IncomingMessage): string | undefined {
   const [scheme, token] =
     headers["sec-websocket-protocol"]?.split(/\s*,\s*/) ?? []
   return scheme === "bearer" ? token : bearerToken(headers.authorization)

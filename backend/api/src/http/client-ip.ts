@@ -3,6 +3,10 @@ import proxyAddress from "proxy-addr"
 
 const HEADER = "x-client-ip"
 
+export function clientIp(request: Request): string {
+  return request.headers.get(HEADER) ?? ""
+}
+
 /** Tells the routes who is calling, whatever the caller put in that header. */
 export function stampClientIp(
   request: IncomingMessage,

@@ -15,11 +15,6 @@ export function readQueryString({ url }: Request): Record<string, string> {
   return Object.fromEntries(pairs.filter(([, value]) => value))
 }
 
-/** The HTTP server sets this header itself, over whatever the client sent. */
-export function clientIp(request: Request): string {
-  return request.headers.get("x-client-ip") ?? ""
-}
-
 export function bearerToken(header?: string | null): string | undefined {
   return header?.match(/^Bearer +(\S+)$/i)?.[1]
 }

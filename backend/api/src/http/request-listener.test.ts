@@ -118,6 +118,13 @@ test("answers are not to be stored or sniffed, and / leads to the app", async ()
   expect(await send("*", { method: "OPTIONS" })).toMatchObject({ status: 400 })
 })
 
+test("another site may show a photo", async () => {
+  const send = await serveEcho()
+  expect((await send("/photos/key")).headers).not.toHaveProperty(
+    "cross-origin-resource-policy"
+  )
+})
+
 describe("the web app", () => {
   const SCRIPT = `index-${"0a".repeat(16)}.js`
 

@@ -28,6 +28,9 @@ export function withSecurityHeaders(
         frameAncestors: "'none'",
       },
     },
+    // A client of the API may show a photo on a page of its own.
+    crossOriginResourcePolicy: false,
+    xFrameOptions: { action: "deny" },
     // The operator's other hosts are not ours to bind.
     strictTransportSecurity: publicUrl.startsWith("https:") && {
       includeSubDomains: false,

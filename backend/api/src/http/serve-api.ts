@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from "@skilled-people/shared"
+import { MAX_PHOTO_BYTES, ROUTES } from "@skilled-people/shared"
 import type { IncomingMessage, ServerResponse } from "node:http"
 import { NodeRequest, sendNodeResponse } from "srvx/node"
 import { sendError } from "./send-error"
@@ -14,6 +14,10 @@ const PHOTO_LIMIT = {
   message: `Choose a photo of at most ${MAX_PHOTO_BYTES / 1024 ** 2} MB.`,
 }
 
+const UPLOADS = Object.entries(ROUTES).flatMap(([name, route]) =>
+  "upload" in route ? [name] : []
+)
+
 export async function serveApi(
   api: FetchHandler,
   path: string,
@@ -23,8 +27,9 @@ export async function serveApi(
   // A route's own header, such as a photo's, replaces this one.
   res.setHeader("cache-control", "no-store")
 
-  const limit =
-    req.method === "PUT" && path === "/me/photo" ? PHOTO_LIMIT : JSON_LIMIT
+  const limit = UPLOADS.includes(`${req.method} ${path}`)
+    ? PHOTO_LIMIT
+    : JSON_LIMIT
   let request: Request = new NodeRequest({ req, res })
   let size = Number(req.headers["content-length"] ?? 0)
 

@@ -1,6 +1,6 @@
 import { ACCOUNT_ROUTES } from "@skilled-people/shared"
 import { ApiError } from "../../http/api-error"
-import { clientIp } from "../../http/read-request"
+import { clientIp } from "../../http/client-ip"
 import type { Router } from "../../http/router"
 import { saveProfile } from "../profiles/save"
 import { userIdIn } from "../profiles/view"

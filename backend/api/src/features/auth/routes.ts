@@ -1,6 +1,7 @@
 import { AUTH_ROUTES, type Session } from "@skilled-people/shared"
 import type { Connection } from "../../db/database"
-import { clientIp, tokenOf } from "../../http/read-request"
+import { clientIp } from "../../http/client-ip"
+import { tokenOf } from "../../http/read-request"
 import type { Router } from "../../http/router"
 import { countAttempt } from "../limits/attempts"
 import { AUTH_CALLS } from "./limits"

@@ -14,6 +14,7 @@ const helperIsMember = select({ member: isNull(users.deleted_at) })
  * Whom a meeting waits for. The helper answers a request, until its times have passed and
  * the receiver proposes new ones. Either marks it done, and then the receiver says thanks,
  * which the helper is not told to wait for.
+ * A list looks for "you" only among OPEN_FOR_HELPER and OPEN_FOR_RECEIVER.
  */
 export function turnOf(helping: SQL<boolean> | boolean): SQL<Meeting["turn"]> {
   return sql`case ${meetings.status}

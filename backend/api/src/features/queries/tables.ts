@@ -4,6 +4,7 @@ import { index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../../db/columns"
 import { users } from "../users/tables"
 
+// Meetings use it too, and come later in the order of features.
 export const meetingMode = pgEnum("meeting_mode", MEETING_MODES)
 export const queryStatus = pgEnum("query_status", QUERY_STATUSES)
 

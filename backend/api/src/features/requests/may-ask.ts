@@ -15,8 +15,9 @@ export function explainRule(
   rule: string | null
 ): Pick<Profile, "can_request" | "request_refusal"> {
   if (!rule) return { can_request: true, request_refusal: null }
-  const refusal = REQUEST_REFUSALS[rule]
-  if (!refusal) throw new Error(`The rule ${rule} has no wording.`)
-  const [code, message] = refusal
+  const [code, message] = REQUEST_REFUSALS[rule] ?? [
+    "forbidden",
+    "You cannot ask this person for a meeting.",
+  ]
   return { can_request: false, request_refusal: { code, message } }
 }

@@ -49,7 +49,10 @@ begin
 
   refusal := request_refusal(new.receiver_id, new.helper_id, new.source);
   if refusal is not null then
-    perform refuse(refusal, 'this meeting would break the rule ' || refusal);
+    perform refuse(refusal, case
+      when refusal = 'shared_group' then 'a direct request needs a shared group'
+      when refusal in ('two_people', 'no_self_thank') then 'a meeting needs two different people'
+      else refusal end);
   end if;
   perform check_meeting_source(new);
   if (new.source = 'past' and new.status <> 'done') or (new.source <> 'past' and new.status <> 'requested') then
