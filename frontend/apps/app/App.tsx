@@ -10,11 +10,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 import { PlatformProviders } from "@/components/layout/PlatformProviders"
 import { Toast } from "@/components/layout/Toast"
 import { useConnectionWatch } from "@/lib/api/connection"
-import { restoreSession } from "@/lib/auth/session"
-import { signInStateAtom } from "@/lib/auth/state"
 import { restorePendingPath } from "@/lib/links/pendingPath"
 import { PaletteContext, useThemePalette } from "@/lib/palette"
 import { FONTS } from "@/lib/platform/fonts"
+import { restoreSession } from "@/lib/session/lifecycle"
+import { signInStateAtom } from "@/lib/session/state"
 import { SessionRoot } from "@/navigation/SessionRoot"
 
 void SplashScreen.preventAutoHideAsync()
@@ -46,7 +46,10 @@ export function App(): ReactElement {
         <PlatformProviders>
           <View role="main" className="flex-1 bg-page">
             {ready && (
-              <SessionRoot key={signInState.session?.shelf} {...signInState} />
+              <SessionRoot
+                key={signInState.session?.storageId}
+                {...signInState}
+              />
             )}
             <Toast />
           </View>

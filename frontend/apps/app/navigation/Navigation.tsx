@@ -8,12 +8,17 @@ import { useAtomValue } from "jotai"
 import { useEffect, useState, type ReactElement } from "react"
 import { pendingPathAtom, setPendingPath } from "@/lib/links/pendingPath"
 import { usePalette } from "@/lib/palette"
-import { FIRST_SCREEN, linkingFor, stateFromPath, type Stage } from "./linking"
+import {
+  FIRST_SCREEN,
+  linkingFor,
+  stateFromPath,
+  type AuthStage,
+} from "./linking"
 import { MemberServices } from "./MemberServices"
 import { RootStack } from "./RootStack"
 import type { Routes } from "./routes"
 
-type NavigationProps = { stage: Stage; fromLaunch: boolean }
+type NavigationProps = { stage: AuthStage; fromLaunch: boolean }
 
 export function Navigation({
   stage,

@@ -21,15 +21,15 @@ import { ProposeTimesScreen } from "@/screens/ProposeTimesScreen"
 import { QueryScreen } from "@/screens/QueryScreen"
 import { RequestMeetingScreen } from "@/screens/RequestMeetingScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
-import { SignInScreen } from "@/screens/SignInScreen"
 import { SignInLinkScreen } from "@/screens/SignInLinkScreen"
+import { SignInScreen } from "@/screens/SignInScreen"
 import { SignUpScreen } from "@/screens/SignUpScreen"
 import { ThankContactScreen } from "@/screens/ThankContactScreen"
 import { ThankMemberScreen } from "@/screens/ThankMemberScreen"
 import { UserScreen } from "@/screens/UserScreen"
-import type { Stage } from "./linking"
+import type { AuthStage } from "./linking"
 import type { Routes } from "./routes"
-import { Scene, STACKED } from "./Scene"
+import { ScreenFrame, STACK_OPTIONS } from "./ScreenFrame"
 import { Tabs } from "./Tabs"
 
 const Stack = createNativeStackNavigator<Routes>()
@@ -42,13 +42,17 @@ function byParams({ params }: { params?: object }): string {
   return JSON.stringify(params ?? {})
 }
 
-type RootStackProps = { stage: Stage }
+type RootStackProps = { stage: AuthStage }
 
 export function RootStack({ stage }: RootStackProps): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, contentStyle: COLUMN, ...STACKED }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: COLUMN,
+        ...STACK_OPTIONS,
+      }}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
     >
       {stage === "signedOut" && (
         <>

@@ -3,16 +3,16 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { ConfirmDialog } from "@/components/layout/ConfirmDialog"
 import { OfflineBanner } from "@/components/layout/OfflineBanner"
-import { QuestionDialog } from "@/components/layout/QuestionDialog"
-import { Pending } from "@/components/states/Pending"
+import { LoadingState } from "@/components/states/LoadingState"
 import { useOnline } from "@/lib/api/connection"
-import { createQueryClient } from "@/lib/api/queryClient"
 import { signOut } from "@/lib/auth/api"
-import type { SavedSession } from "@/lib/auth/state"
-import { feedOptions } from "@/lib/feed/api"
-import { cacheOptionsFor } from "@/lib/storage/cache"
-import { t } from "@/lib/text"
+import { cacheOptionsFor } from "@/lib/cache/persist"
+import { createQueryClient } from "@/lib/cache/queryClient"
+import { feedOptions } from "@/lib/feed/query"
+import { t } from "@/lib/i18n"
+import type { SavedSession } from "@/lib/session/state"
 import { MeContext, meOptions } from "@/lib/users/me"
 import { Navigation } from "./Navigation"
 
@@ -27,7 +27,7 @@ function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
     return (
       <View className="flex-1 justify-center">
         <OfflineBanner withHint />
-        <Pending error={error} retry={refetch} />
+        <LoadingState error={error} retry={refetch} />
         {stuck && (
           <Button
             variant="plain"
@@ -75,7 +75,7 @@ export function SessionRoot({
       ) : (
         <Navigation stage="signedOut" fromLaunch={fromLaunch} />
       )}
-      <QuestionDialog />
+      <ConfirmDialog />
     </PersistQueryClientProvider>
   )
 }

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import { useQueryClient } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import {
   CalendarIcon,
@@ -10,9 +11,8 @@ import {
   UserIcon,
 } from "@/components/base/icons"
 import { Tappable } from "@/components/base/Tappable"
-import { Words } from "@/components/base/Words"
+import { t } from "@/lib/i18n"
 import { arrowKeyProps } from "@/lib/platform/keys"
-import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "./routes"
 
@@ -67,20 +67,20 @@ export function TabBar({
               <Icon icon={ICONS[name]} tone={tone} size={22} />
               {count > 0 && (
                 <View className="absolute -top-1.5 left-3.5 min-w-4 items-center rounded-full bg-danger px-1">
-                  <Words
+                  <AppText
                     variant="tab"
                     tone="main-ink"
                     maxFontSizeMultiplier={1.3}
                     className="web:text-[11px]/[16px] web:whitespace-nowrap"
                   >
                     {count}
-                  </Words>
+                  </AppText>
                 </View>
               )}
             </View>
-            <Words variant="tab" tone={tone} maxFontSizeMultiplier={1.6}>
+            <AppText variant="tab" tone={tone} maxFontSizeMultiplier={1.6}>
               {label}
-            </Words>
+            </AppText>
           </Tappable>
         )
       })}

@@ -6,7 +6,7 @@ import { MeetingsScreen } from "@/screens/MeetingsScreen"
 import { ProfileScreen } from "@/screens/ProfileScreen"
 import { SearchScreen } from "@/screens/SearchScreen"
 import type { TabRoutes } from "./routes"
-import { Scene } from "./Scene"
+import { ScreenFrame } from "./ScreenFrame"
 import { TabBar } from "./TabBar"
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -18,7 +18,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />

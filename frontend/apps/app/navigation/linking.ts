@@ -10,7 +10,7 @@ import { APP_SCHEME } from "@/lib/links/appScheme"
 import { setPendingPath } from "@/lib/links/pendingPath"
 import type { Routes } from "./routes"
 
-export type Stage = "signedOut" | "setup" | "member"
+export type AuthStage = "signedOut" | "setup" | "member"
 
 export const FIRST_SCREEN = {
   signedOut: "SignIn",
@@ -68,7 +68,10 @@ type LinkState = ReturnType<typeof getStateFromPath<Routes>>
  * The linked screen, over the stage's first so that Back leads somewhere.
  * Null if it has to wait for sign-in and profile setup.
  */
-export function stateFromPath(path: string, stage: Stage): LinkState | null {
+export function stateFromPath(
+  path: string,
+  stage: AuthStage
+): LinkState | null {
   const state = getStateFromPath<Routes>(path, {
     screens,
     initialRouteName: FIRST_SCREEN[stage],
@@ -82,7 +85,7 @@ export function stateFromPath(path: string, stage: Stage): LinkState | null {
 
 /** `spent` means that the current link was opened by an earlier session. */
 export function linkingFor(
-  stage: Stage,
+  stage: AuthStage,
   spent: boolean
 ): LinkingOptions<Routes> {
   return {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { addressInputSchema } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { Words } from "@/components/base/Words"
+import { AppText } from "@/components/base/AppText"
+import { FormScreen } from "@/components/form/FormScreen"
 import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { requestMail } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import type { RouteProps } from "@/navigation/routes"
 
 export function AddAddressScreen({
@@ -27,7 +27,7 @@ export function AddAddressScreen({
       form={form}
       submitLabel={t("form.sendLink")}
     >
-      <Words>{t("address.why")}</Words>
+      <AppText>{t("address.why")}</AppText>
       <TextField
         {...ADDRESS_INPUT}
         control={form.control}

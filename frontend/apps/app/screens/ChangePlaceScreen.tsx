@@ -1,13 +1,13 @@
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { FormScreen } from "@/components/layout/FormScreen"
+import { FormScreen } from "@/components/form/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
 import { PlaceField } from "@/components/meetings/PlaceField"
-import { Loaded } from "@/components/states/Loaded"
-import { useMeeting } from "@/lib/meetings/api"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { t } from "@/lib/i18n"
 import { placeFormSchema } from "@/lib/meetings/forms"
+import { useMeeting } from "@/lib/meetings/query"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
-import { t } from "@/lib/text"
 import type { RouteProps } from "@/navigation/routes"
 
 type PlaceFormProps = { meeting: Meeting }
@@ -33,11 +33,11 @@ export function ChangePlaceScreen({
   route,
 }: RouteProps<"ChangePlace">): ReactElement {
   return (
-    <Loaded
+    <DetailLoader
       detail={useMeeting(route.params.id)}
       title={t("thread.changePlace")}
     >
       {meeting => <PlaceForm meeting={meeting} />}
-    </Loaded>
+    </DetailLoader>
   )
 }

@@ -2,20 +2,20 @@ import { useNavigation } from "@react-navigation/native"
 import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
 import * as z from "zod"
+import { AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { MailIcon } from "@/components/base/icons"
 import { Notice } from "@/components/base/Notice"
-import { Problem } from "@/components/base/Problem"
-import { Words } from "@/components/base/Words"
+import { FormScreen } from "@/components/form/FormScreen"
 import { TextField, VERBATIM } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { useWrite } from "@/lib/api/write"
 import { requestMail, useServerConfig } from "@/lib/auth/api"
-import { awaitedMailAtom, currentSession } from "@/lib/auth/state"
 import { showToast } from "@/lib/feedback/toast"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { t } from "@/lib/i18n"
 import { pastedLinkField } from "@/lib/links/mailLink"
-import { t } from "@/lib/text"
+import { awaitedMailAtom, currentSession } from "@/lib/session/state"
 
 export function CheckMailScreen(): ReactElement {
   const navigation = useNavigation()
@@ -39,11 +39,11 @@ export function CheckMailScreen(): ReactElement {
       form={form}
       submitLabel={t("checkMail.open")}
     >
-      <Words>
+      <AppText>
         {mail
           ? t("checkMail.sentTo", { email: mail.email })
           : t("checkMail.sent")}
-      </Words>
+      </AppText>
       {config?.sends_mail === false && (
         <Notice
           title={t("checkMail.noMail")}
@@ -67,7 +67,7 @@ export function CheckMailScreen(): ReactElement {
           onPress={() => resend.run(mail)}
         />
       )}
-      <Problem message={resend.error?.message} />
+      <ErrorMessage message={resend.error?.message} />
     </FormScreen>
   )
 }

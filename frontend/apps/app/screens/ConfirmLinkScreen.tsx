@@ -4,9 +4,9 @@ import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { TextField, VERBATIM } from "@/components/form/TextField"
 import { useSignInByLink } from "@/lib/auth/api"
-import { awaitedMailAtom } from "@/lib/auth/state"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { awaitedMailAtom } from "@/lib/session/state"
 import type { RouteProps } from "@/navigation/routes"
 
 const passwordSchema = signInSchema.pick({ password: true })

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import { ProfileForm } from "@/components/people/ProfileForm"
-import { t } from "@/lib/text"
+import { ProfileForm } from "@/components/profile/ProfileForm"
+import { t } from "@/lib/i18n"
 
 export function EditProfileScreen(): ReactElement {
   return <ProfileForm title={t("profile.edit")} />

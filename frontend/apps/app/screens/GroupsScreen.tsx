@@ -1,18 +1,18 @@
 import type { Group } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
+import { Heading, AppText } from "@/components/base/AppText"
 import { Notice } from "@/components/base/Notice"
-import { Heading, Words } from "@/components/base/Words"
 import { SearchInput } from "@/components/form/SearchInput"
 import { GroupRow } from "@/components/groups/GroupRow"
 import { KeyboardScroll } from "@/components/layout/KeyboardScroll"
 import { Screen } from "@/components/layout/Screen"
+import { InlineList } from "@/components/states/InlineList"
 import { idOf } from "@/components/states/PagedList"
-import { ShortList } from "@/components/states/ShortList"
-import type { List } from "@/lib/api/read"
 import { useServerConfig } from "@/lib/auth/api"
-import { useGroups } from "@/lib/groups/api"
-import { t } from "@/lib/text"
+import type { List } from "@/lib/cache/read"
+import { useGroups } from "@/lib/groups/query"
+import { t } from "@/lib/i18n"
 
 type GroupSectionProps = {
   title: string
@@ -35,11 +35,13 @@ function GroupSection({
         </Heading>
         {search}
       </View>
-      <ShortList
+      <InlineList
         list={groups}
         keyOf={idOf}
         row={group => <GroupRow group={group} />}
-        empty={<Words className="border-b border-line p-4">{emptyText}</Words>}
+        empty={
+          <AppText className="border-b border-line p-4">{emptyText}</AppText>
+        }
       />
     </>
   )

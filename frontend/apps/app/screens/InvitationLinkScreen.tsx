@@ -4,9 +4,9 @@ import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { Button } from "@/components/base/Button"
 import { hasCode } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
-import { claimNote } from "@/lib/notes/api"
+import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
-import { t } from "@/lib/text"
+import { claimNote } from "@/lib/notes/query"
 import type { RouteProps } from "@/navigation/routes"
 
 export function InvitationLinkScreen({

@@ -2,26 +2,26 @@ import { useNavigation } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { Caption } from "@/components/base/Words"
+import { Caption } from "@/components/base/AppText"
 import { MessageBox } from "@/components/chat/MessageBox"
 import { MessageList } from "@/components/chat/MessageList"
-import { useEarlyHistory } from "@/components/chat/useEarlyHistory"
 import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
 import { Screen } from "@/components/layout/Screen"
 import { MeetingBanner } from "@/components/meetings/MeetingBanner"
 import { MeetingOptions } from "@/components/meetings/MeetingOptions"
 import { Avatar } from "@/components/people/Avatar"
-import { Loaded } from "@/components/states/Loaded"
+import { DetailLoader } from "@/components/states/DetailLoader"
 import { useWrite } from "@/lib/api/write"
+import { useEarlyHistory } from "@/lib/chat/useEarlyHistory"
+import { t } from "@/lib/i18n"
 import {
-  moveMeeting,
-  useKeepMeeting,
+  sendMeetingAction,
+  useCacheMeeting,
   useMeeting,
-  type Move,
-} from "@/lib/meetings/api"
+  type ActionRequest,
+} from "@/lib/meetings/query"
 import { otherPerson } from "@/lib/meetings/stage"
 import { useMarkRead } from "@/lib/meetings/useMarkRead"
-import { t } from "@/lib/text"
 import { useNow } from "@/lib/time/useNow"
 import { useMe } from "@/lib/users/me"
 import { fullName, shortName } from "@/lib/users/names"
@@ -31,7 +31,7 @@ type ThreadProps = { meeting: MeetingDetail; fetchedAt: number }
 
 function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   const navigation = useNavigation()
-  const keepMeeting = useKeepMeeting()
+  const cacheMeeting = useCacheMeeting()
   const now = Math.max(useNow(), fetchedAt)
   const other = otherPerson(meeting, useMe().id)
   const chat = { threadId: meeting.thread_id, otherName: shortName(other) }
@@ -45,12 +45,15 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
     })
   }
 
-  const move = useWrite((step: Move) => moveMeeting(meeting.id, step), {
-    onDone(result): void {
-      keepMeeting(result)
-      if (result.actions.includes("thank")) openComposer()
-    },
-  })
+  const write = useWrite(
+    (step: ActionRequest) => sendMeetingAction(meeting.id, step),
+    {
+      onDone(result): void {
+        cacheMeeting(result)
+        if (result.actions.includes("thank")) openComposer()
+      },
+    }
+  )
 
   return (
     <Screen
@@ -60,7 +63,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
         <MeetingOptions
           meeting={meeting}
           other={other}
-          onCancel={() => move.run({ action: "cancel" })}
+          onCancel={() => write.run({ action: "cancel" })}
         />
       }
     >
@@ -68,7 +71,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
         <MeetingBanner
           meeting={meeting}
           now={now}
-          move={move}
+          write={write}
           onThank={openComposer}
         />
         {meeting.source !== "past" && (
@@ -95,8 +98,8 @@ export function MeetingScreen({ route }: RouteProps<"Meeting">): ReactElement {
   const detail = useMeeting(route.params.id)
   useEarlyHistory(route.params.id, detail.data?.thread_id)
   return (
-    <Loaded detail={detail} title={t("thread.title")}>
+    <DetailLoader detail={detail} title={t("thread.title")}>
       {meeting => <Thread meeting={meeting} fetchedAt={detail.dataUpdatedAt} />}
-    </Loaded>
+    </DetailLoader>
   )
 }

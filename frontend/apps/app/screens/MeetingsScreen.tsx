@@ -1,12 +1,12 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import { useEffect, useState, type ReactElement } from "react"
 import { View } from "react-native"
-import { Segments } from "@/components/base/Segments"
+import { SegmentedControl } from "@/components/base/SegmentedControl"
+import { IntroList } from "@/components/intros/IntroList"
 import { Screen } from "@/components/layout/Screen"
-import { IntroList } from "@/components/meetings/IntroList"
 import { MeetingList } from "@/components/meetings/MeetingList"
+import { t } from "@/lib/i18n"
 import { SEGMENTS, useOpeningSegment } from "@/lib/meetings/useOpeningSegment"
-import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "@/navigation/routes"
 
@@ -30,7 +30,7 @@ export function MeetingsScreen({
   return (
     <Screen title={t("tab.Meetings")}>
       <View className="border-b border-line p-4">
-        <Segments
+        <SegmentedControl
           kind="tab"
           label={t("meetings.segments")}
           segments={SEGMENTS.map(value => ({

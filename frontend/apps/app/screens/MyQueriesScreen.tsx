@@ -5,8 +5,8 @@ import { NewQueryButton } from "@/components/queries/NewQueryButton"
 import { QueryCard } from "@/components/queries/QueryCard"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
-import { useOwnQueries } from "@/lib/queries/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { useOwnQueries } from "@/lib/queries/query"
 
 export function MyQueriesScreen(): ReactElement {
   return (

@@ -5,14 +5,14 @@ import {
   queryInputSchema,
 } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { Labelled } from "@/components/form/Labelled"
+import { FormScreen } from "@/components/form/FormScreen"
+import { LabelledField } from "@/components/form/LabelledField"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { postQuery } from "@/lib/queries/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { postQuery } from "@/lib/queries/query"
 
 export function NewQueryScreen(): ReactElement {
   const navigation = useNavigation()
@@ -50,9 +50,9 @@ export function NewQueryScreen(): ReactElement {
         label={t("profile.skills")}
         max={MAX_QUERY_TAGS}
       />
-      <Labelled label={t("request.mode")}>
+      <LabelledField label={t("request.mode")}>
         <ModeField optional control={control} name="mode" />
-      </Labelled>
+      </LabelledField>
     </FormScreen>
   )
 }

@@ -4,9 +4,9 @@ import { useCallback, type ReactElement } from "react"
 import { Button } from "@/components/base/Button"
 import { SettingsIcon } from "@/components/base/icons"
 import { Screen } from "@/components/layout/Screen"
-import { OwnActions } from "@/components/people/OwnActions"
-import { ProfileView } from "@/components/people/ProfileView"
-import { t } from "@/lib/text"
+import { OwnActions } from "@/components/profile/OwnActions"
+import { ProfileView } from "@/components/profile/ProfileView"
+import { t } from "@/lib/i18n"
 import { meOptions, useMe } from "@/lib/users/me"
 
 export function ProfileScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { Button } from "@/components/base/Button"
-import { ProfileForm } from "@/components/people/ProfileForm"
+import { ProfileForm } from "@/components/profile/ProfileForm"
 import { askToSignOut } from "@/lib/auth/askToSignOut"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 export function ProfileSetupScreen(): ReactElement {
   return (

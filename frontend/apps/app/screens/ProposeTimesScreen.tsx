@@ -1,13 +1,13 @@
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { FormScreen } from "@/components/layout/FormScreen"
+import { FormScreen } from "@/components/form/FormScreen"
 import { TimesField } from "@/components/meetings/TimesField"
-import { Loaded } from "@/components/states/Loaded"
-import { useMeeting } from "@/lib/meetings/api"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { t } from "@/lib/i18n"
 import { timesFormSchema } from "@/lib/meetings/forms"
+import { useMeeting } from "@/lib/meetings/query"
 import { timesAhead } from "@/lib/meetings/stage"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
-import { t } from "@/lib/text"
 import { suggestTime } from "@/lib/time/suggest"
 import { useNow } from "@/lib/time/useNow"
 import { shortName } from "@/lib/users/names"
@@ -44,8 +44,8 @@ export function ProposeTimesScreen({
   const detail = useMeeting(route.params.id)
   const now = Math.max(useNow(), detail.dataUpdatedAt)
   return (
-    <Loaded detail={detail} title={t("thread.proposeTimes")}>
+    <DetailLoader detail={detail} title={t("thread.proposeTimes")}>
       {meeting => <TimesForm meeting={meeting} now={now} />}
-    </Loaded>
+    </DetailLoader>
   )
 }

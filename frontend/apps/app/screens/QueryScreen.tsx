@@ -1,20 +1,20 @@
 import type { QueryDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { Heading, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
-import { Problem } from "@/components/base/Problem"
-import { Heading, Words } from "@/components/base/Words"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { KeyboardScroll } from "@/components/layout/KeyboardScroll"
 import { Screen } from "@/components/layout/Screen"
 import { OfferForm } from "@/components/queries/OfferForm"
 import { OfferRow } from "@/components/queries/OfferRow"
 import { QuerySummary } from "@/components/queries/QuerySummary"
-import { Loaded } from "@/components/states/Loaded"
-import { Pending } from "@/components/states/Pending"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { LoadingState } from "@/components/states/LoadingState"
 import { useWrite } from "@/lib/api/write"
-import { ask } from "@/lib/feedback/question"
-import { closeQuery, useHelpQuery } from "@/lib/queries/api"
-import { t } from "@/lib/text"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { t } from "@/lib/i18n"
+import { closeQuery, useHelpQuery } from "@/lib/queries/query"
 import { useMe } from "@/lib/users/me"
 import { shortName } from "@/lib/users/names"
 import type { RouteProps } from "@/navigation/routes"
@@ -29,7 +29,7 @@ function Offers({ query }: OffersProps): ReactElement {
   const offered = query.offers.some(offer => offer.user.id === me.id)
 
   function askToClose(): void {
-    ask({
+    askToConfirm({
       title: t("query.closeTitle"),
       body: t("query.closeBody"),
       yes: t("query.close"),
@@ -48,7 +48,7 @@ function Offers({ query }: OffersProps): ReactElement {
         <OfferRow key={offer.id} offer={offer} query={query} />
       ))}
       {query.offers.length === 0 && (
-        <Words tone="quiet-ink">{t("query.noOffers")}</Words>
+        <AppText tone="quiet-ink">{t("query.noOffers")}</AppText>
       )}
       {open && own && (
         <Button
@@ -59,7 +59,7 @@ function Offers({ query }: OffersProps): ReactElement {
           onPress={askToClose}
         />
       )}
-      <Problem message={close.error?.message} />
+      <ErrorMessage message={close.error?.message} />
     </View>
   )
 }
@@ -67,7 +67,7 @@ function Offers({ query }: OffersProps): ReactElement {
 export function QueryScreen({ route }: RouteProps<"Query">): ReactElement {
   const detail = useHelpQuery(route.params.id)
   return (
-    <Loaded detail={detail} title={t("query.title")}>
+    <DetailLoader detail={detail} title={t("query.title")}>
       {query => (
         <Screen title={t("query.title")}>
           <KeyboardScroll>
@@ -75,13 +75,17 @@ export function QueryScreen({ route }: RouteProps<"Query">): ReactElement {
               <QuerySummary full query={query} />
             </View>
             {detail.isPlaceholderData ? (
-              <Pending rows={1} error={detail.error} retry={detail.refetch} />
+              <LoadingState
+                rows={1}
+                error={detail.error}
+                retry={detail.refetch}
+              />
             ) : (
               <Offers query={query} />
             )}
           </KeyboardScroll>
         </Screen>
       )}
-    </Loaded>
+    </DetailLoader>
   )
 }

@@ -1,20 +1,20 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 import { LENGTHS, modeField, type Profile } from "@skilled-people/shared"
 import type { ReactElement } from "react"
+import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
 import { PlaceField } from "@/components/meetings/PlaceField"
 import { TimesField } from "@/components/meetings/TimesField"
 import { PersonLine } from "@/components/people/PersonLine"
-import { Loaded } from "@/components/states/Loaded"
+import { DetailLoader } from "@/components/states/DetailLoader"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { requestMeeting, useKeepMeeting } from "@/lib/meetings/api"
+import { t } from "@/lib/i18n"
 import { requestFormSchema } from "@/lib/meetings/forms"
-import { t } from "@/lib/text"
+import { requestMeeting, useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
-import { sharedGroupName, useProfile } from "@/lib/users/api"
 import { shortName } from "@/lib/users/names"
+import { sharedGroupName, useProfile } from "@/lib/users/query"
 import type { RouteProps, Routes } from "@/navigation/routes"
 
 type RequestFormProps = Routes["RequestMeeting"] & { helper: Profile }
@@ -26,7 +26,7 @@ function RequestForm({
   topic,
 }: RequestFormProps): ReactElement {
   const navigation = useNavigation()
-  const keepMeeting = useKeepMeeting()
+  const cacheMeeting = useCacheMeeting()
   const name = shortName(helper)
   const group = sharedGroupName(helper)
   const form = useSchemaForm({
@@ -46,7 +46,7 @@ function RequestForm({
         offer_id: offerId,
       }),
     onDone(meeting): void {
-      keepMeeting(meeting)
+      cacheMeeting(meeting)
       navigation.dispatch(StackActions.replace("Meeting", { id: meeting.id }))
     },
   })
@@ -92,8 +92,8 @@ export function RequestMeetingScreen({
   route: { params },
 }: RouteProps<"RequestMeeting">): ReactElement {
   return (
-    <Loaded detail={useProfile(params.userId)} title={t("request.title")}>
+    <DetailLoader detail={useProfile(params.userId)} title={t("request.title")}>
       {helper => <RequestForm {...params} helper={helper} />}
-    </Loaded>
+    </DetailLoader>
   )
 }

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from "react"
 import { SearchIcon } from "@/components/base/icons"
 import { KeyboardFrame } from "@/components/layout/KeyboardFrame"
 import { Screen } from "@/components/layout/Screen"
-import { SearchBar } from "@/components/people/SearchBar"
-import { SearchResult } from "@/components/people/SearchResult"
+import { SearchBar } from "@/components/search/SearchBar"
+import { SearchResult } from "@/components/search/SearchResult"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
-import { t } from "@/lib/text"
-import { useSearch } from "@/lib/users/api"
+import { t } from "@/lib/i18n"
+import { useSearch } from "@/lib/users/query"
 
 export function SearchScreen(): ReactElement {
   const [filters, setFilters] = useState({

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { Linking, ScrollView, View } from "react-native"
+import { Caption, Heading, AppText } from "@/components/base/AppText"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import {
   BellIcon,
   KeyRoundIcon,
@@ -11,18 +13,16 @@ import {
 } from "@/components/base/icons"
 import { MenuRow } from "@/components/base/MenuRow"
 import { Notice } from "@/components/base/Notice"
-import { Problem } from "@/components/base/Problem"
 import { SwitchRow } from "@/components/base/SwitchRow"
-import { Caption, Heading, Words } from "@/components/base/Words"
 import { Screen } from "@/components/layout/Screen"
 import { useOnline } from "@/lib/api/connection"
 import { useWrite } from "@/lib/api/write"
 import { deleteAccount, useServerConfig } from "@/lib/auth/api"
 import { askToSignOut } from "@/lib/auth/askToSignOut"
-import { ask } from "@/lib/feedback/question"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { t } from "@/lib/i18n"
 import { alertsAllowed } from "@/lib/platform/alerts"
-import { t } from "@/lib/text"
-import { savePreferences, useKeepMe, useMe } from "@/lib/users/me"
+import { savePreferences, useCacheMe, useMe } from "@/lib/users/me"
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation()
@@ -37,11 +37,11 @@ export function SettingsScreen(): ReactElement {
   const remove = useWrite(deleteAccount)
   const setMail = useWrite(
     (on: boolean) => savePreferences({ email_notifications: on }),
-    { onDone: useKeepMe() }
+    { onDone: useCacheMe() }
   )
 
   function askToDelete(): void {
-    ask({
+    askToConfirm({
       title: t("settings.deleteTitle"),
       body: t("settings.deleteBody"),
       yes: t("settings.deleteYes"),
@@ -76,7 +76,7 @@ export function SettingsScreen(): ReactElement {
           <Heading tone="quiet-ink" className="pb-2">
             {t("settings.account")}
           </Heading>
-          <Words>{t("settings.signedInAs", { email: me.email })}</Words>
+          <AppText>{t("settings.signedInAs", { email: me.email })}</AppText>
           {me.addresses
             .filter(email => email !== me.email)
             .map(email => (
@@ -112,7 +112,7 @@ export function SettingsScreen(): ReactElement {
             disabled={!online || remove.busy}
             onPress={askToDelete}
           />
-          <Problem message={remove.error?.message} />
+          <ErrorMessage message={remove.error?.message} />
           {isDemo && <Notice title={t("demo.title")} />}
         </View>
       </ScrollView>

@@ -5,10 +5,10 @@ import type { ReactElement } from "react"
 import { Image, View } from "react-native"
 import { OpenInApp } from "@/components/auth/OpenInApp"
 import { SamplePeople } from "@/components/auth/SamplePeople"
+import { Heading, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Notice } from "@/components/base/Notice"
-import { Problem } from "@/components/base/Problem"
-import { Heading, Words } from "@/components/base/Words"
 import { SubmitButton } from "@/components/form/SubmitButton"
 import { ADDRESS_INPUT, TextField, VERBATIM } from "@/components/form/TextField"
 import { KeyboardScroll } from "@/components/layout/KeyboardScroll"
@@ -17,8 +17,8 @@ import { hasCode } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
 import { requestMail, signIn, useServerConfig } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { t } from "@/lib/i18n"
 import { pendingPathAtom } from "@/lib/links/pendingPath"
-import { t } from "@/lib/text"
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation()
@@ -61,7 +61,7 @@ export function SignInScreen(): ReactElement {
             />
             <View className="flex-1">
               <Heading variant="title">{t("app.name")}</Heading>
-              <Words tone="quiet-ink">{t("app.tagline")}</Words>
+              <AppText tone="quiet-ink">{t("app.tagline")}</AppText>
             </View>
           </View>
           {pendingPath !== null && (
@@ -113,7 +113,7 @@ export function SignInScreen(): ReactElement {
               busy={mail.busy}
               onPress={mailSignInLink}
             />
-            <Problem message={mail.error?.message} />
+            <ErrorMessage message={mail.error?.message} />
             <View className="flex-row flex-wrap justify-around">
               <Button
                 variant="plain"

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
 import { contactSchema, type Contact } from "@skilled-people/shared"
 import { useRef, type ReactElement } from "react"
+import { Heading, AppText } from "@/components/base/AppText"
 import { Tappable } from "@/components/base/Tappable"
-import { Heading, Words } from "@/components/base/Words"
+import { FormScreen } from "@/components/form/FormScreen"
 import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { PersonLine } from "@/components/people/PersonLine"
-import { ShortList } from "@/components/states/ShortList"
+import { InlineList } from "@/components/states/InlineList"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { CONTACT_DRAFT, noteDraftKey, useContacts } from "@/lib/notes/api"
-import { moveDraft, writeDraft } from "@/lib/storage/drafts"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { CONTACT_DRAFT, noteDraftKey, useContacts } from "@/lib/notes/query"
+import { moveDraft, writeDraft } from "@/lib/session/drafts"
 
 export function ThankContactScreen(): ReactElement {
   const navigation = useNavigation()
@@ -44,7 +44,7 @@ export function ThankContactScreen(): ReactElement {
       worksOffline
       submitLabel={t("contact.write")}
     >
-      <Words>{t("contact.why")}</Words>
+      <AppText>{t("contact.why")}</AppText>
       <TextField
         control={form.control}
         name="invitee_name"
@@ -62,7 +62,7 @@ export function ThankContactScreen(): ReactElement {
       {Boolean(contacts.items?.length) && (
         <>
           <Heading>{t("contact.before")}</Heading>
-          <ShortList
+          <InlineList
             list={contacts}
             keyOf={contact => contact.invitee_email}
             row={contact => (

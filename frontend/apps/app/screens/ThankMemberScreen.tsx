@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { NoteComposer } from "@/components/notes/NoteComposer"
-import { Loaded } from "@/components/states/Loaded"
-import { t } from "@/lib/text"
-import { useProfile } from "@/lib/users/api"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { t } from "@/lib/i18n"
+import { useProfile } from "@/lib/users/query"
 import type { RouteProps } from "@/navigation/routes"
 
 export function ThankMemberScreen({
@@ -12,7 +12,7 @@ export function ThankMemberScreen({
   const navigation = useNavigation()
   const { userId, meetingId } = route.params
   return (
-    <Loaded detail={useProfile(userId)} title={t("sent.title")}>
+    <DetailLoader detail={useProfile(userId)} title={t("sent.title")}>
       {helper => (
         <NoteComposer
           target={
@@ -23,6 +23,6 @@ export function ThankMemberScreen({
           onClose={navigation.goBack}
         />
       )}
-    </Loaded>
+    </DetailLoader>
   )
 }

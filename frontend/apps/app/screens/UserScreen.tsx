@@ -1,14 +1,14 @@
 import { usePrefetchInfiniteQuery } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { Screen } from "@/components/layout/Screen"
-import { OwnActions } from "@/components/people/OwnActions"
-import { ProfileActions } from "@/components/people/ProfileActions"
-import { ProfileView } from "@/components/people/ProfileView"
-import { Loaded } from "@/components/states/Loaded"
-import { profileNotesOptions } from "@/lib/notes/api"
-import { t } from "@/lib/text"
-import { useProfile } from "@/lib/users/api"
+import { OwnActions } from "@/components/profile/OwnActions"
+import { ProfileActions } from "@/components/profile/ProfileActions"
+import { ProfileView } from "@/components/profile/ProfileView"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { t } from "@/lib/i18n"
+import { profileNotesOptions } from "@/lib/notes/query"
 import { useMe } from "@/lib/users/me"
+import { useProfile } from "@/lib/users/query"
 import type { RouteProps } from "@/navigation/routes"
 
 export function UserScreen({ route }: RouteProps<"User">): ReactElement {
@@ -16,7 +16,7 @@ export function UserScreen({ route }: RouteProps<"User">): ReactElement {
   // Asked for beside the profile, and not after.
   usePrefetchInfiniteQuery(profileNotesOptions(route.params.id, "received"))
   return (
-    <Loaded detail={useProfile(route.params.id)} title={t("tab.Profile")}>
+    <DetailLoader detail={useProfile(route.params.id)} title={t("tab.Profile")}>
       {profile => (
         <Screen title={profile.name}>
           <ProfileView
@@ -31,6 +31,6 @@ export function UserScreen({ route }: RouteProps<"User">): ReactElement {
           />
         </Screen>
       )}
-    </Loaded>
+    </DetailLoader>
   )
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
-import { Problem } from "@/components/base/Problem"
-import { Words } from "@/components/base/Words"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { KeyboardScroll } from "@/components/layout/KeyboardScroll"
 import { Screen } from "@/components/layout/Screen"
 import { hasCode } from "@/lib/api/errors"
 import type { Submission } from "@/lib/forms/useSchemaForm"
+import { t } from "@/lib/i18n"
 import type { LinkKind } from "@/lib/links/mailLink"
 import { IS_PHONE_BROWSER } from "@/lib/platform/browser"
-import { t } from "@/lib/text"
 import { OpenInApp } from "./OpenInApp"
 
 type MailLinkScreenProps = {
@@ -33,12 +33,12 @@ export function MailLinkScreen({
     <Screen title={t(`linkTitle.${kind}`)}>
       <KeyboardScroll>
         <View className="gap-4 p-4">
-          <Words>{t(`linkBody.${kind}`)}</Words>
+          <AppText>{t(`linkBody.${kind}`)}</AppText>
           {!dead && (
             <OpenInApp path={`${kind}?token=${encodeURIComponent(token)}`} />
           )}
           {!dead && children}
-          <Problem message={form.error?.message} />
+          <ErrorMessage message={form.error?.message} />
           <Button
             writes={!dead}
             variant={IS_PHONE_BROWSER && !dead ? "outline" : "filled"}

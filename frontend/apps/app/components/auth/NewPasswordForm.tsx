@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { LENGTHS, signUpSchema } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { Words } from "@/components/base/Words"
+import { AppText } from "@/components/base/AppText"
+import { FormScreen } from "@/components/form/FormScreen"
 import { ADDRESS_INPUT, TextField, VERBATIM } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { requestMail } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 type NewPasswordFormProps = {
   purpose: "signUp" | "forgot" | "change"
@@ -33,7 +33,7 @@ export function NewPasswordForm({
       form={form}
       submitLabel={t(isNew ? "passwordTitle.signUp" : "form.sendLink")}
     >
-      <Words>{t(`passwordBody.${purpose}`)}</Words>
+      <AppText>{t(`passwordBody.${purpose}`)}</AppText>
       <TextField
         {...ADDRESS_INPUT}
         control={form.control}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { Linking } from "react-native"
 import { Button } from "@/components/base/Button"
+import { t } from "@/lib/i18n"
 import { APP_SCHEME } from "@/lib/links/appScheme"
 import { IS_PHONE_BROWSER } from "@/lib/platform/browser"
-import { t } from "@/lib/text"
 
 type OpenInAppProps = { path: string }
 

@@ -1,14 +1,14 @@
 import type { SamplePerson } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Notice } from "@/components/base/Notice"
-import { Problem } from "@/components/base/Problem"
 import { Tappable } from "@/components/base/Tappable"
 import { PersonLine } from "@/components/people/PersonLine"
 import { useOnline } from "@/lib/api/connection"
 import { useWrite } from "@/lib/api/write"
 import { signIn } from "@/lib/auth/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 type SamplePeopleProps = { people: SamplePerson[] }
 
@@ -32,7 +32,7 @@ export function SamplePeople({ people }: SamplePeopleProps): ReactElement {
           </Tappable>
         ))}
       </View>
-      <Problem message={enter.error?.message} />
+      <ErrorMessage message={enter.error?.message} />
     </Notice>
   )
 }

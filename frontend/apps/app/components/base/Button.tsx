@@ -4,9 +4,9 @@ import type { ReactElement } from "react"
 import { ActivityIndicator } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import { usePalette } from "@/lib/palette"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { Tappable } from "./Tappable"
-import { Words } from "./Words"
 
 const VARIANTS = {
   filled: { box: "bg-main web:hover:bg-main/90", tone: "main-ink" },
@@ -70,9 +70,9 @@ export function Button({
         icon && <Icon icon={icon} tone={tone} size={iconOnly ? 22 : 18} />
       )}
       {!iconOnly && (
-        <Words variant="button" tone={tone} className="shrink text-center">
+        <AppText variant="button" tone={tone} className="shrink text-center">
           {label}
-        </Words>
+        </AppText>
       )}
     </Tappable>
   )

@@ -1,10 +1,10 @@
 import { clsx } from "clsx"
 import type { LucideIcon } from "lucide-react-native"
 import type { ComponentProps, ReactElement } from "react"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { SURFACES, type Surface } from "./Tag"
 import { Tappable } from "./Tappable"
-import { Words } from "./Words"
 
 type ChipProps = ComponentProps<typeof Tappable> & {
   label: string
@@ -33,13 +33,13 @@ export function Chip({
       {...props}
     >
       {before && <Icon icon={before} tone={tone} size={14} />}
-      <Words
+      <AppText
         variant="label"
         tone={faint ? "quiet-ink" : tone}
         className="shrink"
       >
         {label}
-      </Words>
+      </AppText>
       {after && <Icon icon={after} tone={tone} size={14} />}
     </Tappable>
   )

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from "react"
 import { Linking } from "react-native"
 import { showToast } from "@/lib/feedback/toast"
+import { t } from "@/lib/i18n"
 import { splitLinks } from "@/lib/links/splitLinks"
-import { t } from "@/lib/text"
-import { Words } from "./Words"
+import { AppText } from "./AppText"
 
 type LinkedTextProps = Pick<
-  ComponentProps<typeof Words>,
+  ComponentProps<typeof AppText>,
   "tone" | "className" | "numberOfLines"
 > & {
   text: string
@@ -15,10 +15,10 @@ type LinkedTextProps = Pick<
 /** Someone's own words, with web and phone links made tappable. */
 export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
   return (
-    <Words selectable {...props}>
+    <AppText selectable {...props}>
       {splitLinks(text).map(({ text: piece, url }, index) =>
         url ? (
-          <Words
+          <AppText
             key={index}
             role="link"
             tone={props.tone}
@@ -31,11 +31,11 @@ export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
             }}
           >
             {piece}
-          </Words>
+          </AppText>
         ) : (
           piece
         )
       )}
-    </Words>
+    </AppText>
   )
 }

@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { ChevronRightIcon } from "./icons"
 import { Tappable } from "./Tappable"
-import { Words } from "./Words"
 
 export type MenuItem = {
   label: string
@@ -31,9 +31,9 @@ export function MenuRow({
       className="min-h-12 flex-row items-center gap-3 py-2"
     >
       <Icon icon={icon} tone={tone} size={20} />
-      <Words tone={tone} className="flex-1">
+      <AppText tone={tone} className="flex-1">
         {label}
-      </Words>
+      </AppText>
       {!acts && <Icon icon={ChevronRightIcon} tone="quiet-ink" />}
     </Tappable>
   )

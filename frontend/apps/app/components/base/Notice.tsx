@@ -1,9 +1,9 @@
 import { clsx } from "clsx"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
+import { AppText } from "./AppText"
 import { Icon } from "./Icon"
 import { HeartIcon } from "./icons"
-import { Words } from "./Words"
 
 type NoticeProps = {
   title: string
@@ -32,13 +32,13 @@ export function Notice({
         (thanks && <Icon icon={HeartIcon} tone="thanks-ink" size={20} />)}
       <View className="flex-1 gap-3">
         <View className="gap-0.5">
-          <Words variant="strong" tone={thanks ? "thanks-ink" : "ink"}>
+          <AppText variant="strong" tone={thanks ? "thanks-ink" : "ink"}>
             {title}
-          </Words>
+          </AppText>
           {body !== undefined && (
-            <Words selectable tone={thanks ? "thanks-ink" : "quiet-ink"}>
+            <AppText selectable tone={thanks ? "thanks-ink" : "quiet-ink"}>
               {body}
-            </Words>
+            </AppText>
           )}
         </View>
         {children}

@@ -3,9 +3,9 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import type { Write } from "@/lib/api/write"
-import { Problem } from "./Problem"
+import { AppText } from "./AppText"
+import { ErrorMessage } from "./ErrorMessage"
 import { Tappable } from "./Tappable"
-import { Words } from "./Words"
 
 type SwitchRowProps = { label: string; on: boolean; write: Write<boolean> }
 
@@ -22,7 +22,7 @@ export function SwitchRow({ label, on, write }: SwitchRowProps): ReactElement {
         onPress={() => !write.busy && write.run(!on)}
         className="min-h-11 flex-row items-center gap-3"
       >
-        <Words className="flex-1">{label}</Words>
+        <AppText className="flex-1">{label}</AppText>
         <View
           className={clsx(
             "h-7 w-12 justify-center rounded-full border px-1",
@@ -37,7 +37,7 @@ export function SwitchRow({ label, on, write }: SwitchRowProps): ReactElement {
           />
         </View>
       </Tappable>
-      <Problem message={write.error?.message} />
+      <ErrorMessage message={write.error?.message} />
     </View>
   )
 }

@@ -2,9 +2,9 @@ import { clsx } from "clsx"
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { isolate } from "@/lib/text"
+import { isolateBidi } from "@/lib/i18n"
+import { Caption, AppText } from "./AppText"
 import { Icon } from "./Icon"
-import { Caption, Words } from "./Words"
 
 export const SURFACES = {
   quiet: { box: "bg-quiet", tone: "ink" },
@@ -36,10 +36,10 @@ export function Tag({
       )}
     >
       {icon && <Icon icon={icon} tone={tone} size={13} />}
-      <Words variant="tag" tone={tone} className="shrink">
-        {isolate(label)}
+      <AppText variant="tag" tone={tone} className="shrink">
+        {isolateBidi(label)}
         {count > 0 && <Caption>{` ${count.toLocaleString()}`}</Caption>}
-      </Words>
+      </AppText>
     </View>
   )
 }

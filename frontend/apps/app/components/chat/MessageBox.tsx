@@ -1,16 +1,16 @@
 import { isBlank } from "@skilled-people/shared"
 import { useRef, type ReactElement } from "react"
 import { View, type TextInput } from "react-native"
+import { Caption } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { ArrowUpIcon } from "@/components/base/icons"
-import { Problem } from "@/components/base/Problem"
-import { Caption } from "@/components/base/Words"
 import { Input } from "@/components/form/Input"
 import { useChat } from "@/lib/chat/useChat"
 import { useMessageDraft } from "@/lib/chat/useMessageDraft"
+import { t } from "@/lib/i18n"
 import { announce } from "@/lib/platform/announce"
 import { enterKeyProps } from "@/lib/platform/keys"
-import { t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 
 type MessageBoxProps = { threadId: string; otherName: string }
@@ -39,7 +39,7 @@ export function MessageBox({
           {t("chat.reconnecting")}
         </Caption>
       )}
-      <Problem message={draft.error?.message} />
+      <ErrorMessage message={draft.error?.message} />
       <View className="flex-row items-end gap-2">
         <Input
           ref={box}

@@ -2,11 +2,11 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { EmptyState } from "@/components/states/EmptyState"
+import { LoadingState } from "@/components/states/LoadingState"
 import { idOf } from "@/components/states/PagedList"
-import { Pending } from "@/components/states/Pending"
-import { useList } from "@/lib/api/read"
+import { useList } from "@/lib/cache/read"
 import { historyOptions } from "@/lib/chat/history"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { useAfterPaint } from "@/lib/useAfterPaint"
 import { MessageBubble } from "./MessageBubble"
 
@@ -25,7 +25,7 @@ export function MessageList({
         {items ? (
           items.length === 0 && <EmptyState text={t("chat.empty")} />
         ) : (
-          <Pending rows={2} error={error} retry={refresh} />
+          <LoadingState rows={2} error={error} retry={refresh} />
         )}
       </View>
     )

@@ -3,7 +3,7 @@ import type { FieldValues } from "react-hook-form"
 import { View } from "react-native"
 import { useField, type FieldProps } from "@/lib/forms/useField"
 import { DatePicker } from "./DatePicker"
-import { Labelled } from "./Labelled"
+import { LabelledField } from "./LabelledField"
 
 type PastDateFieldProps<Typed extends FieldValues, Valid> = FieldProps<
   Typed,
@@ -20,10 +20,10 @@ export function PastDateField<Typed extends FieldValues, Valid>({
 }: PastDateFieldProps<Typed, Valid>): ReactElement {
   const { value, error, onChange } = useField<string, Typed, Valid>(field)
   return (
-    <Labelled revealsError {...{ label, hint, error }}>
+    <LabelledField revealsError {...{ label, hint, error }}>
       <View className="rounded-md border border-line px-3.5">
         <DatePicker kind="pastDate" {...{ label, value, onChange }} />
       </View>
-    </Labelled>
+    </LabelledField>
   )
 }

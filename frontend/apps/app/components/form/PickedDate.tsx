@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { CalendarIcon } from "@/components/base/icons"
-import { Words } from "@/components/base/Words"
 import { formatCalendarDate, formatMoment } from "@/lib/time/format"
 import type { PickerProps } from "./pickerProps"
 
@@ -15,7 +15,7 @@ export function PickedDate(props: PickerProps): ReactElement {
   return (
     <View className="min-h-12 flex-row items-center gap-2.5 py-2">
       <Icon icon={CalendarIcon} tone="quiet-ink" />
-      <Words className="shrink">{formatPicked(props)}</Words>
+      <AppText className="shrink">{formatPicked(props)}</AppText>
     </View>
   )
 }

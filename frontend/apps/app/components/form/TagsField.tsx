@@ -6,9 +6,9 @@ import { Button } from "@/components/base/Button"
 import { Chip } from "@/components/base/Chip"
 import { XIcon } from "@/components/base/icons"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { Input } from "./Input"
-import { Labelled } from "./Labelled"
+import { LabelledField } from "./LabelledField"
 import { VERBATIM } from "./TextField"
 
 type TagsFieldProps<Typed extends FieldValues, Valid> = FieldProps<
@@ -42,7 +42,7 @@ export function TagsField<Typed extends FieldValues, Valid>({
   }
 
   return (
-    <Labelled
+    <LabelledField
       label={label}
       aside={t("form.countOf", { used: value.length, max })}
       hint={t("form.tagsHint")}
@@ -82,6 +82,6 @@ export function TagsField<Typed extends FieldValues, Valid>({
         />
         <Button label={t("form.add")} onPress={() => update(value, "")} />
       </View>
-    </Labelled>
+    </LabelledField>
   )
 }

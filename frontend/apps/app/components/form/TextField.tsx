@@ -2,9 +2,9 @@ import { countCharacters, type Length } from "@skilled-people/shared"
 import { useId, type ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { Input, type InputProps } from "./Input"
-import { Labelled } from "./Labelled"
+import { LabelledField } from "./LabelledField"
 
 type TextFieldProps<Typed extends FieldValues, Valid> = FieldProps<
   Typed,
@@ -43,7 +43,7 @@ export function TextField<Typed extends FieldValues, Valid>({
     })
 
   return (
-    <Labelled {...{ label, hint, error, noteId }} aside={counter}>
+    <LabelledField {...{ label, hint, error, noteId }} aside={counter}>
       <Input
         ref={register}
         aria-label={label}
@@ -55,6 +55,6 @@ export function TextField<Typed extends FieldValues, Valid>({
         className={paragraph && "max-h-72 min-h-28"}
         {...input}
       />
-    </Labelled>
+    </LabelledField>
   )
 }

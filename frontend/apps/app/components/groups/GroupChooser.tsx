@@ -1,13 +1,13 @@
 import type { Group } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { ScrollView } from "react-native"
+import { Caption } from "@/components/base/AppText"
 import { MenuRow } from "@/components/base/MenuRow"
-import { Caption } from "@/components/base/Words"
 import { SearchInput } from "@/components/form/SearchInput"
+import { InlineList } from "@/components/states/InlineList"
 import { idOf } from "@/components/states/PagedList"
-import { ShortList } from "@/components/states/ShortList"
-import { useGroups } from "@/lib/groups/api"
-import { t } from "@/lib/text"
+import { useGroups } from "@/lib/groups/query"
+import { t } from "@/lib/i18n"
 import { GROUP_ICONS } from "./groupIcons"
 
 type GroupChooserProps = { onChoose(group: Group): void }
@@ -25,7 +25,7 @@ export function GroupChooser({ onChoose }: GroupChooserProps): ReactElement {
         />
       )}
       <ScrollView className="max-h-56" keyboardShouldPersistTaps="handled">
-        <ShortList
+        <InlineList
           list={groups}
           keyOf={idOf}
           row={group => (

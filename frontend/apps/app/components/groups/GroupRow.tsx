@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native"
 import type { Group } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
+import { Caption, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Icon } from "@/components/base/Icon"
-import { Problem } from "@/components/base/Problem"
-import { Caption, Words } from "@/components/base/Words"
 import { useWrite } from "@/lib/api/write"
-import { ask } from "@/lib/feedback/question"
-import { joinGroup, leaveGroup } from "@/lib/groups/api"
-import { isolate, joinFacts, t } from "@/lib/text"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { joinGroup, leaveGroup } from "@/lib/groups/query"
+import { isolateBidi, joinFacts, t } from "@/lib/i18n"
 import { GROUP_ICONS } from "./groupIcons"
 import { InviteCodeForm } from "./InviteCodeForm"
 
@@ -36,7 +36,7 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
   const locked = !joined && !can_join
 
   function askToLeave(): void {
-    ask({
+    askToConfirm({
       title: t("groups.leaveTitle", { name }),
       body: t("groups.leaveBody"),
       yes: t("groups.leaveYes"),
@@ -52,7 +52,7 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
           <Icon icon={GROUP_ICONS[group.kind]} />
         </View>
         <View className="grow basis-[7rem]">
-          <Words variant="strong">{isolate(name)}</Words>
+          <AppText variant="strong">{isolateBidi(name)}</AppText>
           <Caption>{describe(group)}</Caption>
         </View>
         {!locked && (
@@ -89,7 +89,7 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
           )}
         </View>
       )}
-      <Problem message={toggle.error?.message} />
+      <ErrorMessage message={toggle.error?.message} />
     </View>
   )
 }

@@ -4,8 +4,8 @@ import * as z from "zod"
 import { SubmitButton } from "@/components/form/SubmitButton"
 import { TextField, VERBATIM } from "@/components/form/TextField"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { joinGroup } from "@/lib/groups/api"
-import { t } from "@/lib/text"
+import { joinGroup } from "@/lib/groups/query"
+import { t } from "@/lib/i18n"
 
 // An empty code would use up one of the member's tries.
 const codeSchema = z.object({

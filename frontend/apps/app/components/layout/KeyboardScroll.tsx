@@ -5,7 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { Revealing } from "./Revealing"
+import { ErrorScrollArea } from "./ErrorScrollArea"
 
 export type KeyboardScrollProps = { children: ReactNode; footer?: ReactNode }
 
@@ -33,7 +33,7 @@ export function KeyboardScroll({
         keyboardDismissMode="interactive"
         style={{ flex: 1 }}
       >
-        <Revealing scroll={scroll}>{children}</Revealing>
+        <ErrorScrollArea scroll={scroll}>{children}</ErrorScrollArea>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: bottom }}

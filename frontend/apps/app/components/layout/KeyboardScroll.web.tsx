@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from "react"
 import { ScrollView } from "react-native"
+import { ErrorScrollArea } from "./ErrorScrollArea"
 import type { KeyboardScrollProps } from "./KeyboardScroll"
-import { Revealing } from "./Revealing"
 
 export function KeyboardScroll({
   children,
@@ -11,7 +11,7 @@ export function KeyboardScroll({
   return (
     <>
       <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
-        <Revealing scroll={scroll}>{children}</Revealing>
+        <ErrorScrollArea scroll={scroll}>{children}</ErrorScrollArea>
       </ScrollView>
       {footer}
     </>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { Caption, AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { WifiOffIcon } from "@/components/base/icons"
-import { Caption, Words } from "@/components/base/Words"
 import { useOnline } from "@/lib/api/connection"
 import { useAnnounceChange } from "@/lib/feedback/useAnnounceChange"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 type OfflineBannerProps = { withHint: boolean; inView?: boolean }
 
@@ -20,7 +20,7 @@ export function OfflineBanner({
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 bg-quiet px-4 py-2">
       <Icon icon={WifiOffIcon} size={14} />
-      <Words variant="tag">{t("state.offline")}</Words>
+      <AppText variant="tag">{t("state.offline")}</AppText>
       {withHint && <Caption>{t("state.reconnect")}</Caption>}
     </View>
   )

@@ -8,12 +8,12 @@ import { clsx } from "clsx"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { ChevronLeftIcon } from "@/components/base/icons"
-import { Words } from "@/components/base/Words"
+import { isolateBidi, t } from "@/lib/i18n"
 import { useFocusHome } from "@/lib/platform/focus"
 import { usePageTitle } from "@/lib/platform/title"
-import { isolate, t } from "@/lib/text"
 import { OfflineBanner } from "./OfflineBanner"
 
 export type ScreenProps = {
@@ -61,15 +61,15 @@ export function Screen({
           />
         )}
         {picture && <View className="pr-3">{picture}</View>}
-        <Words
+        <AppText
           variant="header"
           role="heading"
           aria-level={1}
           numberOfLines={2}
           className={clsx("flex-1 pr-3", !hasBack && "pl-3")}
         >
-          {isolate(title)}
-        </Words>
+          {isolateBidi(title)}
+        </AppText>
         {action}
       </View>
       <OfflineBanner inView={inView} withHint={!explainsOffline} />

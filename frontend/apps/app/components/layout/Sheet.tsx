@@ -13,8 +13,8 @@ import {
 } from "react"
 import { BackHandler, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { t } from "@/lib/i18n"
 import { usePalette } from "@/lib/palette"
-import { t } from "@/lib/text"
 
 export type SheetProps = { label: string; onClose(): void; children: ReactNode }
 

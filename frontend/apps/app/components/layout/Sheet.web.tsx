@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { Modal, Pressable, View } from "react-native"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import type { SheetProps } from "./Sheet"
 
 /** Rises from the bottom of a narrow window, and sits in the middle of a wide one. */

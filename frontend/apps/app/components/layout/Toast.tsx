@@ -2,7 +2,7 @@ import { useAtom } from "jotai"
 import { useEffect, type ReactElement } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { Words } from "@/components/base/Words"
+import { AppText } from "@/components/base/AppText"
 import { toastAtom } from "@/lib/feedback/toast"
 
 const SHOWN_FOR_MS = 4000
@@ -26,9 +26,9 @@ export function Toast(): ReactElement | null {
       style={{ top, pointerEvents: "none" }}
     >
       <View className="max-w-full rounded-md bg-main px-3.5 py-2.5">
-        <Words variant="label" tone="main-ink">
+        <AppText variant="label" tone="main-ink">
           {toast.text}
-        </Words>
+        </AppText>
       </View>
     </View>
   )

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
-import { Problem } from "@/components/base/Problem"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import type { Write } from "@/lib/api/write"
-import { ask } from "@/lib/feedback/question"
-import type { Move } from "@/lib/meetings/api"
-import { t } from "@/lib/text"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { t } from "@/lib/i18n"
+import type { ActionRequest } from "@/lib/meetings/query"
 
 type AnswerRequestProps = {
   otherName: string
   canAccept: boolean
   time: string | undefined
-  move: Write<Move>
+  write: Write<ActionRequest>
   onMissingTime(): void
 }
 
@@ -20,30 +20,32 @@ export function AnswerRequest({
   otherName,
   canAccept,
   time,
-  move,
+  write,
   onMissingTime,
 }: AnswerRequestProps): ReactElement {
   const [triedWithout, setTriedWithout] = useState(false)
 
   function accept(): void {
     setTriedWithout(!time)
-    if (time) move.run({ action: "accept", time })
+    if (time) write.run({ action: "accept", time })
     else onMissingTime()
   }
 
   function askToDecline(): void {
-    ask({
+    askToConfirm({
       title: t("thread.declineTitle"),
       body: t("thread.declineBody", { name: otherName }),
       yes: t("thread.declineYes"),
       no: t("thread.notNow"),
-      onYes: () => move.run({ action: "decline" }),
+      onYes: () => write.run({ action: "decline" }),
     })
   }
 
   return (
     <View className="gap-2 px-4">
-      <Problem message={triedWithout && !time ? t("thread.pickTime") : null} />
+      <ErrorMessage
+        message={triedWithout && !time ? t("thread.pickTime") : null}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           writes
@@ -57,7 +59,7 @@ export function AnswerRequest({
             className="grow-[12]"
             variant="filled"
             label={t("thread.accept")}
-            busy={move.busy}
+            busy={write.busy}
             onPress={accept}
           />
         )}

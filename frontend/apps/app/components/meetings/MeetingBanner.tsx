@@ -3,15 +3,15 @@ import type { MeetingDetail } from "@skilled-people/shared"
 import { clsx } from "clsx"
 import { useRef, type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
-import { Problem } from "@/components/base/Problem"
-import { Caption, Heading } from "@/components/base/Words"
+import { Caption, Heading } from "@/components/base/AppText"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { useKeyboardShown } from "@/components/layout/useKeyboardShown"
 import type { Write } from "@/lib/api/write"
 import { useAnnounceChange } from "@/lib/feedback/useAnnounceChange"
-import type { Move } from "@/lib/meetings/api"
+import { joinFacts, t } from "@/lib/i18n"
+import type { ActionRequest } from "@/lib/meetings/query"
 import { isLive, otherPerson, stageOf, timesAhead } from "@/lib/meetings/stage"
 import { useFocusHome } from "@/lib/platform/focus"
-import { joinFacts, t } from "@/lib/text"
 import { useMe } from "@/lib/users/me"
 import { shortName } from "@/lib/users/names"
 import { AnswerRequest } from "./AnswerRequest"
@@ -24,7 +24,7 @@ import { useTimeChoice } from "./useTimeChoice"
 type MeetingBannerProps = {
   meeting: MeetingDetail
   now: number
-  move: Write<Move>
+  write: Write<ActionRequest>
   onThank(): void
 }
 
@@ -32,7 +32,7 @@ type MeetingBannerProps = {
 export function MeetingBanner({
   meeting,
   now,
-  move,
+  write,
   onThank,
 }: MeetingBannerProps): ReactElement {
   const me = useMe()
@@ -93,12 +93,12 @@ export function MeetingBanner({
           otherName={name}
           canAccept={canAccept}
           time={choice.time}
-          move={move}
+          write={write}
           onMissingTime={() => facts.current?.scrollToEnd()}
         />
       )}
-      <NextStep {...{ meeting, stage, move, onThank }} />
-      <Problem message={move.error?.message} className="px-4" />
+      <NextStep {...{ meeting, stage, write, onThank }} />
+      <ErrorMessage message={write.error?.message} className="px-4" />
     </View>
   )
 }

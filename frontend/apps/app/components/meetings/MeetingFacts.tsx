@@ -1,15 +1,15 @@
 import type { MeetingDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { Caption } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { CalendarIcon, HandshakeIcon } from "@/components/base/icons"
 import { LinkedText } from "@/components/base/LinkedText"
-import { Caption } from "@/components/base/Words"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import type { OtherClock } from "@/lib/time/format"
 import { fullName } from "@/lib/users/names"
 import { MODE_ICONS } from "./modes"
-import { TimeLine } from "./TimeLine"
+import { TimeLabel } from "./TimeLabel"
 
 /** A call's link can run to hundreds of characters, and is tapped, not read. */
 const BARE_LINK = /^https?:\S+$/i
@@ -42,7 +42,7 @@ export function MeetingFacts({
       {times.map(time => (
         <View key={time} className="flex-row items-center gap-2.5">
           <Icon icon={CalendarIcon} tone="quiet-ink" />
-          <TimeLine time={time} other={other} />
+          <TimeLabel time={time} other={other} />
         </View>
       ))}
       {place_or_link ? (

@@ -4,8 +4,8 @@ import { Button } from "@/components/base/Button"
 import { CalendarIcon } from "@/components/base/icons"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
-import { useMeetings, type MeetingBox } from "@/lib/meetings/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { useMeetings, type MeetingBox } from "@/lib/meetings/query"
 import { MeetingRow } from "./MeetingRow"
 
 type MeetingListProps = { box: MeetingBox }

@@ -13,9 +13,9 @@ import {
 import { MenuRow, type MenuItem } from "@/components/base/MenuRow"
 import { Sheet } from "@/components/layout/Sheet"
 import { useOnline } from "@/lib/api/connection"
-import { ask } from "@/lib/feedback/question"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { t } from "@/lib/i18n"
 import { isLive } from "@/lib/meetings/stage"
-import { t } from "@/lib/text"
 import { shortName } from "@/lib/users/names"
 
 type MeetingOptionsProps = { meeting: Meeting; other: Person; onCancel(): void }
@@ -54,7 +54,7 @@ export function MeetingOptions({
       danger: true,
       disabled: !online,
       onPress: () =>
-        ask({
+        askToConfirm({
           title: t("thread.cancelTitle"),
           body: t("thread.cancelBody", { name: shortName(other) }),
           yes: t("thread.cancel"),

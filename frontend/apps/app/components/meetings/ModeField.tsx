@@ -1,9 +1,9 @@
 import type { MeetingMode } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
-import { Segments } from "@/components/base/Segments"
+import { SegmentedControl } from "@/components/base/SegmentedControl"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { MODE_SEGMENTS } from "./modes"
 
 // Without icons, so that four fit across a small phone.
@@ -25,7 +25,7 @@ export function ModeField<Typed extends FieldValues, Valid>({
 }: ModeFieldProps<Typed, Valid>): ReactElement {
   const { value, onChange } = useField<MeetingMode | null, Typed, Valid>(field)
   return (
-    <Segments
+    <SegmentedControl
       kind="radio"
       label={t("request.mode")}
       segments={optional ? WITH_ANY : MODE_SEGMENTS}

@@ -3,14 +3,14 @@ import type { Meeting } from "@skilled-people/shared"
 import type { ComponentProps, ReactElement } from "react"
 import { Button } from "@/components/base/Button"
 import type { Write } from "@/lib/api/write"
-import type { Move } from "@/lib/meetings/api"
+import { t } from "@/lib/i18n"
+import type { ActionRequest } from "@/lib/meetings/query"
 import type { stageOf } from "@/lib/meetings/stage"
-import { t } from "@/lib/text"
 
 type NextStepProps = {
   meeting: Meeting
   stage: ReturnType<typeof stageOf>
-  move: Write<Move>
+  write: Write<ActionRequest>
   onThank(): void
 }
 
@@ -18,7 +18,7 @@ type NextStepProps = {
 export function NextStep({
   meeting: { id, mode, note_id, place_or_link },
   stage,
-  move,
+  write,
   onThank,
 }: NextStepProps): ReactElement | null {
   const navigation = useNavigation()
@@ -42,8 +42,8 @@ export function NextStep({
         variant: "filled",
         label: t("thread.markDone"),
         writes: true,
-        busy: move.busy,
-        onPress: () => move.run({ action: "done" }),
+        busy: write.busy,
+        onPress: () => write.run({ action: "done" }),
       }
     }
     if (stage === "thank") {

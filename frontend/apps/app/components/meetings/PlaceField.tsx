@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useWatch, type FieldValues, type Path } from "react-hook-form"
 import { TextField, VERBATIM } from "@/components/form/TextField"
 import type { FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 const KEYBOARDS = {
   online: { ...VERBATIM, inputMode: "url" },

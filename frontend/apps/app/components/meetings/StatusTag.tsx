@@ -1,7 +1,7 @@
 import type { MeetingStatus } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { Tag } from "@/components/base/Tag"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 type StatusTagProps = { status: MeetingStatus }
 

@@ -4,11 +4,11 @@ import { View } from "react-native"
 import { Icon } from "@/components/base/Icon"
 import { CircleCheckIcon, CircleIcon } from "@/components/base/icons"
 import { Tappable } from "@/components/base/Tappable"
+import { t } from "@/lib/i18n"
 import { arrowKeyProps } from "@/lib/platform/keys"
-import { t } from "@/lib/text"
 import type { OtherClock } from "@/lib/time/format"
 import { TimeInput } from "./TimeInput"
-import { TimeLine } from "./TimeLine"
+import { TimeLabel } from "./TimeLabel"
 import type { Choice } from "./useTimeChoice"
 
 type TimeChoiceProps = Choice & { other: OtherClock }
@@ -52,7 +52,7 @@ export function TimeChoice({
             tone={option === time ? "ink" : "quiet-ink"}
             size={20}
           />
-          <TimeLine time={option} other={other} />
+          <TimeLabel time={option} other={other} />
         </Tappable>
       ))}
     </View>

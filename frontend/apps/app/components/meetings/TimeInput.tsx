@@ -1,11 +1,11 @@
 import { clsx } from "clsx"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { Caption } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { XIcon } from "@/components/base/icons"
-import { Caption } from "@/components/base/Words"
 import { DatePicker } from "@/components/form/DatePicker"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { formatForOther, type OtherClock } from "@/lib/time/format"
 
 type TimeInputProps = {

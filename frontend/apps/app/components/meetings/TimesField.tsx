@@ -3,9 +3,9 @@ import type { ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { Button } from "@/components/base/Button"
 import { PlusIcon } from "@/components/base/icons"
-import { Labelled } from "@/components/form/Labelled"
+import { LabelledField } from "@/components/form/LabelledField"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { deviceZoneName, type OtherClock } from "@/lib/time/format"
 import { suggestTime } from "@/lib/time/suggest"
 import { TimeInput } from "./TimeInput"
@@ -27,7 +27,7 @@ export function TimesField<Typed extends FieldValues, Valid>({
     onChange,
   } = useField<string[], Typed, Valid>(field)
   return (
-    <Labelled
+    <LabelledField
       revealsError
       label={t("times.label")}
       aside={deviceZoneName()}
@@ -58,6 +58,6 @@ export function TimesField<Typed extends FieldValues, Valid>({
           }
         />
       )}
-    </Labelled>
+    </LabelledField>
   )
 }

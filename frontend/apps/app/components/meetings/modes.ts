@@ -1,7 +1,7 @@
 import { MEETING_MODES, type MeetingMode } from "@skilled-people/shared"
 import { MapPinIcon, PhoneIcon, VideoIcon } from "@/components/base/icons"
-import type { Segment } from "@/components/base/Segments"
-import { t } from "@/lib/text"
+import type { Segment } from "@/components/base/SegmentedControl"
+import { t } from "@/lib/i18n"
 
 export const MODE_ICONS = {
   online: VideoIcon,

@@ -4,9 +4,9 @@ import type { FieldValues } from "react-hook-form"
 import { View } from "react-native"
 import { Chip } from "@/components/base/Chip"
 import { CheckIcon } from "@/components/base/icons"
-import { Labelled } from "@/components/form/Labelled"
+import { LabelledField } from "@/components/form/LabelledField"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 type EndorseFieldProps<Typed extends FieldValues, Valid> = FieldProps<
   Typed,
@@ -33,7 +33,7 @@ export function EndorseField<Typed extends FieldValues, Valid>({
   }
 
   return (
-    <Labelled
+    <LabelledField
       revealsError
       label={t("composer.endorse")}
       aside={t("form.countOf", { used: value.length, max: MAX_ENDORSEMENTS })}
@@ -60,6 +60,6 @@ export function EndorseField<Typed extends FieldValues, Valid>({
           )
         })}
       </View>
-    </Labelled>
+    </LabelledField>
   )
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react"
-import { Segments } from "@/components/base/Segments"
-import type { NoteBox } from "@/lib/notes/api"
-import { t } from "@/lib/text"
+import { SegmentedControl } from "@/components/base/SegmentedControl"
+import { t } from "@/lib/i18n"
+import type { NoteBox } from "@/lib/notes/query"
 
 type NoteBoxesProps = { box: NoteBox; onChange(box: NoteBox): void }
 
 export function NoteBoxes({ box, onChange }: NoteBoxesProps): ReactElement {
   return (
-    <Segments<NoteBox>
+    <SegmentedControl<NoteBox>
       kind="tab"
       label={t("notes.boxes")}
       segments={[

@@ -6,8 +6,8 @@ import { Icon } from "@/components/base/Icon"
 import { HeartIcon } from "@/components/base/icons"
 import { TagList } from "@/components/base/Tag"
 import { PersonLine } from "@/components/people/PersonLine"
-import { Sentence } from "@/components/people/Sentence"
-import { joinFacts, t } from "@/lib/text"
+import { TextWithNames } from "@/components/people/TextWithNames"
+import { joinFacts, t } from "@/lib/i18n"
 import { formatAge, formatCalendarDate } from "@/lib/time/format"
 import { useNow } from "@/lib/time/useNow"
 import { NoteText } from "./NoteText"
@@ -36,7 +36,7 @@ export function NoteCard({ note, onProfileOf }: NoteCardProps): ReactElement {
       <PersonLine
         person={sender}
         title={
-          <Sentence
+          <TextWithNames
             linked
             text="notes.thanked"
             people={{

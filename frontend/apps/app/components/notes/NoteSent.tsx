@@ -1,15 +1,15 @@
 import { POINTS, type Note } from "@skilled-people/shared"
 import { useEffect, type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
+import { Heading, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { Icon } from "@/components/base/Icon"
 import { HeartIcon } from "@/components/base/icons"
 import { TagList } from "@/components/base/Tag"
-import { Heading, Words } from "@/components/base/Words"
 import { Screen } from "@/components/layout/Screen"
-import { tapForSuccess } from "@/lib/notes/celebrate"
+import { t } from "@/lib/i18n"
+import { playSuccessHaptic } from "@/lib/notes/celebrate"
 import { announce } from "@/lib/platform/announce"
-import { t } from "@/lib/text"
 
 type NoteSentProps = { note: Note; name: string; onClose(): void }
 
@@ -18,7 +18,7 @@ export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
   const headline = t("sent.headline", { name })
 
   useEffect(() => {
-    tapForSuccess()
+    playSuccessHaptic()
     announce(headline)
   }, [headline])
 
@@ -31,11 +31,11 @@ export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
         <Heading variant="title" className="text-center">
           {headline}
         </Heading>
-        <Words tone="quiet-ink" className="text-center">
+        <AppText tone="quiet-ink" className="text-center">
           {waits
             ? t("sent.invited", { name, count: POINTS.received })
             : t("sent.shown")}
-        </Words>
+        </AppText>
         <TagList
           surface="thanks"
           tags={[

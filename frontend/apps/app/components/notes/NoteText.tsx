@@ -1,9 +1,9 @@
 import type { Note } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Tappable } from "@/components/base/Tappable"
-import { Words } from "@/components/base/Words"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 const FOLDED_LINES = 6
 /** More than the folded lines hold in the widest column. */
@@ -17,20 +17,20 @@ export function NoteText({ note: { id, text } }: NoteTextProps): ReactElement {
   const [openId, setOpenId] = useState<string>()
   const open = openId === id
   if (text.length <= LONG_NOTE && text.split("\n").length <= 2 * FOLDED_LINES) {
-    return <Words>{text}</Words>
+    return <AppText>{text}</AppText>
   }
 
   return (
     <View>
-      <Words numberOfLines={open ? undefined : FOLDED_LINES}>{text}</Words>
+      <AppText numberOfLines={open ? undefined : FOLDED_LINES}>{text}</AppText>
       <Tappable
         aria-expanded={open}
         onPress={() => setOpenId(open ? undefined : id)}
         className="-mb-2 min-h-11 justify-center self-start"
       >
-        <Words variant="label" className="underline">
+        <AppText variant="label" className="underline">
           {t(open ? "notes.fold" : "notes.unfold")}
-        </Words>
+        </AppText>
       </Tappable>
     </View>
   )

@@ -3,8 +3,8 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { SwitchRow } from "@/components/base/SwitchRow"
 import { useWrite } from "@/lib/api/write"
-import { hideNote } from "@/lib/notes/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { hideNote } from "@/lib/notes/query"
 import { NoteCard } from "./NoteCard"
 
 type SentNoteProps = { note: Note }

@@ -2,15 +2,15 @@ import { POINTS, type Note } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Notice } from "@/components/base/Notice"
-import { Problem } from "@/components/base/Problem"
 import { Avatar } from "@/components/people/Avatar"
+import { InlineList } from "@/components/states/InlineList"
 import { idOf } from "@/components/states/PagedList"
-import { ShortList } from "@/components/states/ShortList"
 import { useWrite } from "@/lib/api/write"
-import { claimNote, useWaitingNotes } from "@/lib/notes/api"
+import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
-import { t } from "@/lib/text"
+import { claimNote, useWaitingNotes } from "@/lib/notes/query"
 import { fullName } from "@/lib/users/names"
 
 type WaitingNoteProps = { note: Note }
@@ -35,7 +35,7 @@ function WaitingNote({ note }: WaitingNoteProps): ReactElement {
           onPress={claim.run}
         />
       </Notice>
-      <Problem message={claim.error?.message} />
+      <ErrorMessage message={claim.error?.message} />
     </View>
   )
 }
@@ -45,7 +45,7 @@ export function WaitingNotes(): ReactElement | null {
   const waiting = useWaitingNotes()
   if (!waiting.items) return null
   return (
-    <ShortList
+    <InlineList
       list={waiting}
       keyOf={idOf}
       row={note => <WaitingNote note={note} />}

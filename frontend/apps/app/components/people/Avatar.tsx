@@ -1,9 +1,9 @@
 import { clsx } from "clsx"
 import type { ReactElement } from "react"
 import { Image, View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { UserIcon } from "@/components/base/icons"
-import { Words } from "@/components/base/Words"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
 import { initials, type Someone } from "@/lib/users/names"
 
@@ -20,14 +20,14 @@ export function Avatar({ person, large }: AvatarProps): ReactElement {
       )}
     >
       {letters ? (
-        <Words
+        <AppText
           variant={large ? "title" : "tag"}
           numberOfLines={1}
           allowFontScaling={false}
           className={large ? "web:text-[24px]" : "web:text-[14px]"}
         >
           {letters}
-        </Words>
+        </AppText>
       ) : (
         <Icon icon={UserIcon} tone="quiet-ink" size={large ? 28 : 18} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
-import { Caption, Words } from "@/components/base/Words"
-import { isolate } from "@/lib/text"
+import { Caption, AppText } from "@/components/base/AppText"
+import { isolateBidi } from "@/lib/i18n"
 import { fullName, type Someone } from "@/lib/users/names"
 import { Avatar } from "./Avatar"
 
@@ -31,7 +31,9 @@ export function PersonLine({
       <Avatar person={person} />
       <View className="min-h-10 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         <View className="max-w-full grow basis-[7.5rem]">
-          {title ?? <Words variant="strong">{isolate(fullName(person))}</Words>}
+          {title ?? (
+            <AppText variant="strong">{isolateBidi(fullName(person))}</AppText>
+          )}
           {detail ? (
             <Caption numberOfLines={brief ? 2 : undefined}>{detail}</Caption>
           ) : null}

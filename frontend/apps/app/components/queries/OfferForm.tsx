@@ -3,8 +3,8 @@ import type { ReactElement } from "react"
 import { SubmitButton } from "@/components/form/SubmitButton"
 import { TextField } from "@/components/form/TextField"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { offerHelp } from "@/lib/queries/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { offerHelp } from "@/lib/queries/query"
 
 type OfferFormProps = { queryId: string; authorName: string }
 

@@ -5,8 +5,8 @@ import { View } from "react-native"
 import { Button } from "@/components/base/Button"
 import { LinkedText } from "@/components/base/LinkedText"
 import { PersonLine } from "@/components/people/PersonLine"
-import { Sentence } from "@/components/people/Sentence"
-import { t } from "@/lib/text"
+import { TextWithNames } from "@/components/people/TextWithNames"
+import { t } from "@/lib/i18n"
 import { formatAge } from "@/lib/time/format"
 import { useNow } from "@/lib/time/useNow"
 import { useMe } from "@/lib/users/me"
@@ -24,7 +24,7 @@ export function OfferRow({ offer, query }: OfferRowProps): ReactElement {
     <View className="gap-2.5">
       <PersonLine
         person={user}
-        title={<Sentence linked text="query.offered" people={{ user }} />}
+        title={<TextWithNames linked text="query.offered" people={{ user }} />}
         detail={formatAge(offer.created_at, now)}
       />
       {offer.message ? <LinkedText text={offer.message} /> : null}

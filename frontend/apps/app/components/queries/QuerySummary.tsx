@@ -1,12 +1,12 @@
 import type { Query } from "@skilled-people/shared"
 import type { ReactElement } from "react"
+import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { CircleQuestionMarkIcon } from "@/components/base/icons"
 import { Tag, TagList } from "@/components/base/Tag"
-import { Words } from "@/components/base/Words"
 import { PersonLine } from "@/components/people/PersonLine"
-import { Sentence } from "@/components/people/Sentence"
-import { joinFacts, t } from "@/lib/text"
+import { TextWithNames } from "@/components/people/TextWithNames"
+import { joinFacts, t } from "@/lib/i18n"
 import { formatAge } from "@/lib/time/format"
 import { useNow } from "@/lib/time/useNow"
 
@@ -25,7 +25,7 @@ export function QuerySummary({ query, full }: QuerySummaryProps): ReactElement {
       <PersonLine
         person={author}
         title={
-          <Sentence
+          <TextWithNames
             linked={full}
             text={open ? "query.asking" : "query.asked"}
             people={{ author }}
@@ -40,8 +40,8 @@ export function QuerySummary({ query, full }: QuerySummaryProps): ReactElement {
       >
         {!open && <Tag label={t("query.closed")} />}
       </PersonLine>
-      <Words variant={full ? "header" : "strong"}>{query.title}</Words>
-      {full && query.body ? <Words selectable>{query.body}</Words> : null}
+      <AppText variant={full ? "header" : "strong"}>{query.title}</AppText>
+      {full && query.body ? <AppText selectable>{query.body}</AppText> : null}
       <TagList tags={query.tags} />
     </>
   )

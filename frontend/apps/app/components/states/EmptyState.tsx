@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
+import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
-import { Words } from "@/components/base/Words"
 
 type EmptyStateProps = {
   icon?: LucideIcon
@@ -25,13 +25,13 @@ export function EmptyState({
         </View>
       )}
       <View className="max-w-full gap-1">
-        <Words variant="button" className="text-center">
+        <AppText variant="button" className="text-center">
           {text}
-        </Words>
+        </AppText>
         {hint !== undefined && (
-          <Words tone="quiet-ink" className="text-center">
+          <AppText tone="quiet-ink" className="text-center">
             {hint}
-          </Words>
+          </AppText>
         )}
       </View>
       {children}

@@ -3,9 +3,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { useRef, useState, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
-import type { List } from "@/lib/api/read"
+import type { List } from "@/lib/cache/read"
 import { useAfterPaint } from "@/lib/useAfterPaint"
-import { Pending } from "./Pending"
+import { LoadingState } from "./LoadingState"
 
 export type ListProps<Item> = {
   list: List<Item>
@@ -58,7 +58,7 @@ export function PagedList<Item>({
       ListHeaderComponent={header}
       ListFooterComponent={
         unfinished ? (
-          <Pending error={error} retry={list.refresh} rows={items && 1} />
+          <LoadingState error={error} retry={list.refresh} rows={items && 1} />
         ) : (
           <>{items.length === 0 && empty}</>
         )

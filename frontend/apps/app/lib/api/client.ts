@@ -1,8 +1,8 @@
 import { onlineManager } from "@tanstack/react-query"
 import { create, isAxiosError, type AxiosRequestConfig } from "axios"
-import { endSession } from "@/lib/auth/session"
-import { currentSession } from "@/lib/auth/state"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
+import { endSession } from "@/lib/session/lifecycle"
+import { currentSession } from "@/lib/session/state"
 import { errorFromBody } from "./errors"
 
 const http = create({

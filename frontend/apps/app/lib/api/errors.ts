@@ -1,5 +1,5 @@
 import { errorSchema, type ErrorCode } from "@skilled-people/shared"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 /** Its message is fit to show. */
 export class ApiError extends Error {

@@ -1,8 +1,8 @@
 import { SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import { focusManager, onlineManager } from "@tanstack/react-query"
-import { endSession } from "@/lib/auth/session"
-import { currentSession } from "@/lib/auth/state"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
+import { endSession } from "@/lib/session/lifecycle"
+import { currentSession } from "@/lib/session/state"
 import { get } from "./client"
 import { isRefusal } from "./errors"
 
@@ -28,7 +28,7 @@ function backoff(failures: number): number {
  * A socket that stays connected. A refusal looks like any drop, so after each
  * one `accessUrl` is asked over HTTP whether to go on.
  */
-export function keepSocket<Incoming, Outgoing>(
+export function openReconnectingSocket<Incoming, Outgoing>(
   path: string,
   accessUrl: string,
   listener: SocketListener<Incoming>
@@ -38,7 +38,7 @@ export function keepSocket<Incoming, Outgoing>(
   let timer: ReturnType<typeof setTimeout> | undefined
   let failures = 0
 
-  function hangUp(): void {
+  function disconnect(): void {
     clearTimeout(timer)
     if (!socket) return
     socket.onopen = socket.onmessage = socket.onclose = null
@@ -48,7 +48,7 @@ export function keepSocket<Incoming, Outgoing>(
   }
 
   function reconnect(): void {
-    hangUp()
+    disconnect()
     if (!onlineManager.isOnline()) return
     socket = new WebSocket(API_ORIGIN.replace(/^http/, "ws") + path, [
       "bearer",
@@ -60,7 +60,7 @@ export function keepSocket<Incoming, Outgoing>(
     }
     socket.onmessage = ({ data }) => listener.onFrame(JSON.parse(data))
     socket.onclose = ({ code }) => {
-      hangUp()
+      disconnect()
       if (code === SIGNED_OUT_CLOSE_CODE) return void endSession(token)
       timer = setTimeout(reconnect, backoff(failures++))
       get(accessUrl).catch(error => isRefusal(error) && close())
@@ -75,7 +75,7 @@ export function keepSocket<Incoming, Outgoing>(
 
   function close(): void {
     stopWatching.forEach(stop => stop())
-    hangUp()
+    disconnect()
   }
 
   reconnect()

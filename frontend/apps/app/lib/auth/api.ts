@@ -9,12 +9,16 @@ import { useQuery } from "@tanstack/react-query"
 import { use } from "react"
 import { get, post, send } from "@/lib/api/client"
 import { showToast } from "@/lib/feedback/toast"
-import { noteLink } from "@/lib/links/pendingPath"
+import { t } from "@/lib/i18n"
+import { rememberLink } from "@/lib/links/pendingPath"
+import { endSession, startSession } from "@/lib/session/lifecycle"
+import {
+  awaitedMailAtom,
+  currentSession,
+  type MailRequest,
+} from "@/lib/session/state"
 import { store } from "@/lib/store"
-import { t } from "@/lib/text"
 import { MeContext } from "@/lib/users/me"
-import { endSession, startSession } from "./session"
-import { awaitedMailAtom, currentSession, type MailRequest } from "./state"
 
 const MAIL_ROUTES = {
   "sign-in": "/auth/magic-link",
@@ -61,17 +65,17 @@ export async function requestMail(request: MailRequest): Promise<void> {
   store.set(awaitedMailAtom, request)
 }
 
-async function leaveAfter(farewell: () => Promise<unknown>): Promise<void> {
+async function signOutAfter(tellServer: () => Promise<unknown>): Promise<void> {
   const session = currentSession()
   // Whoever signs in next is not to land where this member's link led.
-  noteLink(null)
-  await farewell()
+  rememberLink(null)
+  await tellServer()
   if (session) await endSession(session.token)
 }
 
 /** The device is wiped even when the server cannot be told. */
 export function signOut(): Promise<void> {
-  return leaveAfter(() =>
+  return signOutAfter(() =>
     Promise.allSettled([
       send({ method: "POST", url: "/auth/logout", timeout: 3000 }),
     ])
@@ -79,5 +83,5 @@ export function signOut(): Promise<void> {
 }
 
 export function deleteAccount(): Promise<void> {
-  return leaveAfter(() => send({ method: "DELETE", url: "/me" }))
+  return signOutAfter(() => send({ method: "DELETE", url: "/me" }))
 }

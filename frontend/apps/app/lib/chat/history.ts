@@ -1,8 +1,8 @@
 import type { Message } from "@skilled-people/shared"
 import type { QueryClient } from "@tanstack/react-query"
 import { route } from "@/lib/api/client"
-import { outdate } from "@/lib/api/outdate"
-import { listOptions, type Pages } from "@/lib/api/read"
+import { invalidateAfterFetch } from "@/lib/cache/invalidate"
+import { listOptions, type Pages } from "@/lib/cache/read"
 
 export function historyOptions(
   threadId: string
@@ -12,8 +12,13 @@ export function historyOptions(
   })
 }
 
-export function fillGap(client: QueryClient, threadId: string): Promise<void> {
-  return outdate(client, { queryKey: historyOptions(threadId).queryKey })
+export function refetchHistory(
+  client: QueryClient,
+  threadId: string
+): Promise<void> {
+  return invalidateAfterFetch(client, {
+    queryKey: historyOptions(threadId).queryKey,
+  })
 }
 
 /** Adds a message that directly follows the history; anything else is refetched. */
@@ -36,6 +41,6 @@ export function addMessage(
     })
   }
   if (!follows || client.isFetching({ queryKey })) {
-    void fillGap(client, threadId)
+    void refetchHistory(client, threadId)
   }
 }

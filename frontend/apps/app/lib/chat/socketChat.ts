@@ -1,6 +1,10 @@
 import type { IncomingFrame, OutgoingFrame } from "@skilled-people/shared"
 import { route } from "@/lib/api/client"
-import { keepSocket, type Socket, type SocketListener } from "@/lib/api/socket"
+import {
+  openReconnectingSocket,
+  type Socket,
+  type SocketListener,
+} from "@/lib/api/socket"
 
 export type ChatTransport = (
   threadId: string,
@@ -8,7 +12,7 @@ export type ChatTransport = (
 ) => Socket<OutgoingFrame>
 
 export const connectChat: ChatTransport = (threadId, listener) =>
-  keepSocket(
+  openReconnectingSocket(
     route`/ws?thread=${threadId}`,
     route`/threads/${threadId}/messages?limit=1`,
     listener

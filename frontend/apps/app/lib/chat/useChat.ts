@@ -6,8 +6,8 @@ import type {
 import { useQueryClient } from "@tanstack/react-query"
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 import type { Socket } from "@/lib/api/socket"
-import { t } from "@/lib/text"
-import { addMessage, fillGap } from "./history"
+import { t } from "@/lib/i18n"
+import { addMessage, refetchHistory } from "./history"
 import { connectChat } from "./socketChat"
 
 const ECHO_TIMEOUT_MS = 10_000
@@ -42,7 +42,7 @@ export function useChat(
       onFrame: frame => receive(frame),
       onOpen(): void {
         setStatus("open")
-        void fillGap(client, threadId)
+        void refetchHistory(client, threadId)
       },
       onDrop(): void {
         setStatus("reconnecting")

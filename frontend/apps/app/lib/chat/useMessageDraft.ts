@@ -2,7 +2,7 @@ import { outgoingFrameSchema } from "@skilled-people/shared"
 import { useMutation } from "@tanstack/react-query"
 import { useState } from "react"
 import { newId } from "@/lib/newId"
-import { readDraft, sendingId, writeDraft } from "@/lib/storage/drafts"
+import { readDraft, sendingId, writeDraft } from "@/lib/session/drafts"
 import type { Chat } from "./useChat"
 
 type MessageDraft = {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useEffect } from "react"
 import { useFormState, type FieldValues } from "react-hook-form"
-import { ask } from "@/lib/feedback/question"
-import { t } from "@/lib/text"
+import { askToConfirm } from "@/lib/feedback/confirm"
+import { t } from "@/lib/i18n"
 import type { FormControl } from "./useSchemaForm"
 
 /** Asks before unsaved changes are left behind, and goes back once they are saved. */
@@ -14,7 +14,7 @@ export function useLeaveGuard<Typed extends FieldValues, Valid>(
   const { isDirty } = useFormState({ control })
 
   usePreventRemove(isDirty && !saved, ({ data }) =>
-    ask({
+    askToConfirm({
       title: t("form.discardTitle"),
       body: t("form.discardBody"),
       yes: t("form.discard"),

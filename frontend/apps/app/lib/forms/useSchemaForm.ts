@@ -12,7 +12,7 @@ import type * as z from "zod"
 import { ApiError } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
 import { newId } from "@/lib/newId"
-import { readDraft, sendingId, writeDraft } from "@/lib/storage/drafts"
+import { readDraft, sendingId, writeDraft } from "@/lib/session/drafts"
 
 type Options<Typed extends FieldValues, Valid, Result> = {
   schema: z.ZodType<Valid, Typed>

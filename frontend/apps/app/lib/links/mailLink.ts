@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 const LINK_SCREENS = {
   "sign-in": "SignInLink",

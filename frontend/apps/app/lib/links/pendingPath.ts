@@ -23,15 +23,15 @@ export function setPendingPath(path: string | null): void {
   ])
 }
 
-export function noteLink(url: string | null): void {
+export function rememberLink(url: string | null): void {
   const path = url?.match(OWN_LINK)?.[1]
   lastLink = path ? { path, openedAt: Date.now() } : null
 }
 
-Linking.addEventListener("url", ({ url }) => noteLink(url))
+Linking.addEventListener("url", ({ url }) => rememberLink(url))
 
 export async function restorePendingPath(): Promise<void> {
-  noteLink(getLinkingURL())
+  rememberLink(getLinkingURL())
   store.set(pendingPathAtom, await AsyncStorage.getItem(KEY).catch(() => null))
 }
 

@@ -3,7 +3,7 @@ import {
   upcomingTimesField,
 } from "@skilled-people/shared"
 import * as z from "zod"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 // A picker that is half filled in holds "".
 const pickedTimes = z

@@ -4,7 +4,7 @@ import type { FieldValues } from "react-hook-form"
 import type * as z from "zod"
 import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
 import { useSchemaForm, type SchemaForm } from "@/lib/forms/useSchemaForm"
-import { changeMeeting, useKeepMeeting } from "./api"
+import { changeMeeting, useCacheMeeting } from "./query"
 
 /** A form that changes part of a meeting, and then returns to its thread. */
 export function useChangeForm<
@@ -15,14 +15,14 @@ export function useChangeForm<
   schema: z.ZodType<Valid, Typed>,
   defaults: NoInfer<Typed>
 ): SchemaForm<Typed, Valid> {
-  const keepMeeting = useKeepMeeting()
+  const cacheMeeting = useCacheMeeting()
   const [saved, setSaved] = useState(false)
   const form = useSchemaForm({
     schema,
     defaults,
     send: change => changeMeeting(id, change),
     onDone(meeting): void {
-      keepMeeting(meeting)
+      cacheMeeting(meeting)
       setSaved(true)
     },
   })

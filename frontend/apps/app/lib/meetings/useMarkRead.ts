@@ -4,7 +4,7 @@ import { focusManager, useQueryClient } from "@tanstack/react-query"
 import { useEffect } from "react"
 import { useOnline } from "@/lib/api/connection"
 import { meOptions } from "@/lib/users/me"
-import { moveMeeting } from "./api"
+import { sendMeetingAction } from "./query"
 
 /** Clears a meeting's news while it is on screen. `fetchedAt` catches further news. */
 export function useMarkRead({ id, unread }: Meeting, fetchedAt: number): void {
@@ -14,8 +14,8 @@ export function useMarkRead({ id, unread }: Meeting, fetchedAt: number): void {
 
   useEffect(() => {
     if (!unread || !inView || !online || !focusManager.isFocused()) return
-    void Promise.allSettled([moveMeeting(id, { action: "read" })]).then(() =>
-      client.invalidateQueries(meOptions)
+    void Promise.allSettled([sendMeetingAction(id, { action: "read" })]).then(
+      () => client.invalidateQueries(meOptions)
     )
   }, [client, id, unread, inView, online, fetchedAt])
 }

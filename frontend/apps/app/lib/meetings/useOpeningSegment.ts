@@ -1,8 +1,8 @@
 import type { Meeting } from "@skilled-people/shared"
 import { useQueryClient } from "@tanstack/react-query"
-import { itemsOf, type Pages } from "@/lib/api/read"
+import { itemsOf, type Pages } from "@/lib/cache/read"
 import { useMe } from "@/lib/users/me"
-import { boxOptions, MEETING_BOXES, type MeetingBox } from "./api"
+import { boxOptions, MEETING_BOXES, type MeetingBox } from "./query"
 import { waitsFor } from "./stage"
 
 export const SEGMENTS = [...MEETING_BOXES, "introductions"] as const

@@ -1,5 +1,5 @@
 import * as Location from "expo-location"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 async function askGeocoder(): Promise<string> {
   const { granted } = await Location.requestForegroundPermissionsAsync()

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from "@skilled-people/shared"
 import * as ImagePicker from "expo-image-picker"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 /** The picture's bytes, or null if none was picked. Its errors are fit to show. */
 export async function pickPhoto(): Promise<ArrayBuffer | null> {

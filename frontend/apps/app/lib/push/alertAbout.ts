@@ -1,9 +1,9 @@
 import type { Meeting } from "@skilled-people/shared"
 import { get, route } from "@/lib/api/client"
 import { showToast } from "@/lib/feedback/toast"
+import { t } from "@/lib/i18n"
 import { otherPerson } from "@/lib/meetings/stage"
 import { alertsAllowed } from "@/lib/platform/alerts"
-import { t } from "@/lib/text"
 import { fullName } from "@/lib/users/names"
 import type { PushEvent } from "./localPush"
 

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { MemberEvent } from "@skilled-people/shared"
 import { Platform } from "react-native"
 import { post } from "@/lib/api/client"
-import { keepSocket } from "@/lib/api/socket"
+import { openReconnectingSocket } from "@/lib/api/socket"
 import { newId } from "@/lib/newId"
 import { alertsAllowed, askForAlerts } from "@/lib/platform/alerts"
 
@@ -19,7 +19,7 @@ interface PushService {
 const DEVICE_KEY = "device-token"
 
 /** Once for each device: Android would show its prompt again after a refusal. */
-async function enrol(): Promise<string> {
+async function createDeviceToken(): Promise<string> {
   await askForAlerts()
   const token = newId()
   await AsyncStorage.setItem(DEVICE_KEY, token)
@@ -29,13 +29,14 @@ async function enrol(): Promise<string> {
 /** Needs no vendor: events come over the API's own socket while the app is open. */
 export const localPush: PushService = {
   async register(): Promise<void> {
-    const token = (await AsyncStorage.getItem(DEVICE_KEY)) ?? (await enrol())
+    const token =
+      (await AsyncStorage.getItem(DEVICE_KEY)) ?? (await createDeviceToken())
     if (!(await alertsAllowed())) return
     await post("/devices", { token, platform: Platform.OS })
   },
 
   onReceive(handler): () => void {
-    return keepSocket<MemberEvent, never>("/ws", "/me", {
+    return openReconnectingSocket<MemberEvent, never>("/ws", "/me", {
       onOpen: () => handler({ kind: "connected" }),
       onFrame: handler,
     }).close

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query"
 import { useEffect, useEffectEvent } from "react"
 import { useOnline } from "@/lib/api/connection"
-import { outdate } from "@/lib/api/outdate"
-import { prefetchBoxes } from "@/lib/meetings/api"
+import { invalidateAfterFetch } from "@/lib/cache/invalidate"
+import { prefetchBoxes } from "@/lib/meetings/query"
 import { meOptions, useMe } from "@/lib/users/me"
 import { localPush, type PushEvent } from "./localPush"
 
@@ -34,7 +34,7 @@ export function useLiveUpdates(onEvent: (event: PushEvent) => void): void {
   })
 
   const receive = useEffectEvent((event: PushEvent) => {
-    void outdate(client, {
+    void invalidateAfterFetch(client, {
       predicate: ({ queryKey }) => OUTDATED[event.kind].includes(queryKey[0]),
     }).then(() => {
       // A chat would otherwise load both boxes for every line.

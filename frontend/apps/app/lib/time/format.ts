@@ -1,6 +1,6 @@
 import { isTimeZone } from "@skilled-people/shared"
 import { getCalendars } from "expo-localization"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 import { daysLater, toCalendarDate } from "./calendar"
 
 const MINUTE = 60_000

@@ -17,7 +17,7 @@ export function useMe(): Me {
 }
 
 /** Shows the Me that a write returned, without waiting for a refetch. */
-export function useKeepMe(): (me: Me) => void {
+export function useCacheMe(): (me: Me) => void {
   const client = useQueryClient()
   return me => client.setQueryData(meOptions.queryKey, me)
 }

@@ -1,5 +1,5 @@
 import type { Person, Profile } from "@skilled-people/shared"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
 
 const SHORT_LENGTH = 20
 

@@ -1,0 +1,28 @@
+import { useAtom } from "jotai"
+import { useEffect } from "react"
+import { Alert } from "react-native"
+import { confirmationAtom } from "@/lib/feedback/confirm"
+
+export function ConfirmDialog(): null {
+  const [confirmation, setQuestion] = useAtom(confirmationAtom)
+
+  useEffect(() => {
+    if (!confirmation) return
+    setQuestion(null)
+    Alert.alert(
+      confirmation.title,
+      confirmation.body,
+      [
+        { text: confirmation.no, style: "cancel" },
+        {
+          text: confirmation.yes,
+          style: "destructive",
+          onPress: confirmation.onYes,
+        },
+      ],
+      { cancelable: true }
+    )
+  }, [confirmation, setQuestion])
+
+  return null
+}

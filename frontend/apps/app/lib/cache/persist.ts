@@ -1,0 +1,88 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
+import type { InfiniteData } from "@tanstack/react-query"
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from "@tanstack/react-query-persist-client"
+import type { SavedSession } from "@/lib/session/state"
+import { storageOf } from "@/lib/session/storage"
+
+type SavedQuery = PersistedClient["clientState"]["queries"][number]
+
+// With the drafts, this stays under 1 MB.
+const MAX_BYTES = 700_000
+const SAVED_PAGES = 2
+const SAVE_DELAY_MS = 200
+/** Saved first, in this order, when not everything fits. */
+const ESSENTIAL: unknown[] = ["me", "feed", "meetings"]
+/** Raise it when the API's shapes change, so that older caches are dropped. */
+const CACHE_VERSION = "1"
+
+function rank({ queryKey }: SavedQuery): number {
+  const index = ESSENTIAL.indexOf(queryKey[0])
+  return index < 0 ? ESSENTIAL.length : index
+}
+
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>
+  if (!pages || !pageParams) return data
+  return {
+    pages: pages.slice(0, SAVED_PAGES),
+    pageParams: pageParams.slice(0, SAVED_PAGES),
+  }
+}
+
+/** A failed refresh is forgotten, and the data from before it is kept. */
+function lastGood({ promise: _, ...query }: SavedQuery): SavedQuery {
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: firstPages(query.state.data),
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+    },
+  }
+}
+
+export function serializeWithinBudget(client: PersistedClient): string {
+  const encoder = new TextEncoder()
+  let room = MAX_BYTES
+  const queries = client.clientState.queries
+    .map(lastGood)
+    .sort(
+      (a, b) =>
+        rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt
+    )
+    .filter(query => {
+      const size = encoder.encode(JSON.stringify(query)).length
+      if (size > room) return false
+      room -= size
+      return true
+    })
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } })
+}
+
+/** A save starts inside the tap that changed the cache, whose paint goes first. */
+async function serializeLater(client: PersistedClient): Promise<string> {
+  await new Promise(resolve => setTimeout(resolve, SAVE_DELAY_MS))
+  return serializeWithinBudget(client)
+}
+
+export function cacheOptionsFor(
+  session: SavedSession | null
+): PersistQueryClientProviderProps["persistOptions"] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: session && storageOf(session),
+      key: "cache",
+      serialize: serializeLater,
+    }),
+    maxAge: Infinity,
+    buster: CACHE_VERSION,
+    dehydrateOptions: {
+      shouldDehydrateQuery: query => query.state.data !== undefined,
+    },
+  }
+}
