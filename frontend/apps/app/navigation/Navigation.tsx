@@ -8,15 +8,11 @@ import { useAtomValue } from "jotai"
 import { useEffect, useState, type ReactElement } from "react"
 import { pendingPathAtom, setPendingPath } from "@/lib/links/pendingPath"
 import { usePalette } from "@/lib/palette"
-import {
-  FIRST_SCREEN,
-  linkingFor,
-  stateFromPath,
-  type AuthStage,
-} from "./linking"
+import { FIRST_SCREEN, linkingFor, stateFromPath } from "./linking"
 import { MemberServices } from "./MemberServices"
 import { RootStack } from "./RootStack"
 import type { Routes } from "./routes"
+import type { AuthStage } from "./screens"
 
 type NavigationProps = { stage: AuthStage; fromLaunch: boolean }
 

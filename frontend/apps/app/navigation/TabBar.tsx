@@ -4,24 +4,12 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
-import {
-  CalendarIcon,
-  NewspaperIcon,
-  SearchIcon,
-  UserIcon,
-} from "@/components/base/icons"
 import { Tappable } from "@/components/base/Tappable"
 import { t } from "@/lib/i18n"
 import { arrowKeyProps } from "@/lib/platform/keys"
 import { useMe } from "@/lib/users/me"
 import type { TabRoutes } from "./routes"
-
-const ICONS = {
-  Feed: NewspaperIcon,
-  Search: SearchIcon,
-  Meetings: CalendarIcon,
-  Profile: UserIcon,
-}
+import { TAB_SCREENS } from "./screens"
 
 export function TabBar({
   state,
@@ -64,7 +52,7 @@ export function TabBar({
             className="min-h-15 grow items-center justify-center gap-1 py-1.5"
           >
             <View>
-              <Icon icon={ICONS[name]} tone={tone} size={22} />
+              <Icon icon={TAB_SCREENS[name].icon} tone={tone} size={22} />
               {count > 0 && (
                 <View className="absolute -top-1.5 left-3.5 min-w-4 items-center rounded-full bg-danger px-1">
                   <AppText

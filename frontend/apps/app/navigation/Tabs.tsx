@@ -1,15 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import type { ReactElement } from "react"
+import type { ComponentType, ReactElement } from "react"
 import { Platform } from "react-native"
-import { FeedScreen } from "@/screens/FeedScreen"
-import { MeetingsScreen } from "@/screens/MeetingsScreen"
-import { ProfileScreen } from "@/screens/ProfileScreen"
-import { SearchScreen } from "@/screens/SearchScreen"
-import type { TabRoutes } from "./routes"
 import { ScreenFrame } from "./ScreenFrame"
+import { TAB_SCREENS } from "./screens"
 import { TabBar } from "./TabBar"
 
-const Tab = createBottomTabNavigator<TabRoutes>()
+const Tab = createBottomTabNavigator()
 
 // A browser still draws it last. In front, the Tab key need not cross an endless list to reach it.
 const tabBarPosition = Platform.OS === "web" ? "top" : "bottom"
@@ -21,10 +17,13 @@ export function Tabs(): ReactElement {
       screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       tabBar={props => <TabBar {...props} />}
     >
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Meetings" component={MeetingsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      {Object.entries(TAB_SCREENS).map(([name, { component }]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+        />
+      ))}
     </Tab.Navigator>
   )
 }

@@ -9,8 +9,12 @@ import { createURL, getLinkingURL } from "expo-linking"
 import { APP_SCHEME } from "@/lib/links/appScheme"
 import { setPendingPath } from "@/lib/links/pendingPath"
 import type { Routes } from "./routes"
-
-export type AuthStage = "signedOut" | "setup" | "member"
+import {
+  STACK_SCREENS,
+  TAB_SCREENS,
+  type AuthStage,
+  type ScreenEntry,
+} from "./screens"
 
 export const FIRST_SCREEN = {
   signedOut: "SignIn",
@@ -20,46 +24,19 @@ export const FIRST_SCREEN = {
 
 const WEB_BASE = "/app"
 
-const ENTRY_PATHS = {
-  SignIn: "welcome",
-  SignUp: "sign-up",
-  ForgotPassword: "forgot-password",
-  CheckMail: "check-mail",
-  SignInLink: "sign-in",
-  ConfirmLink: "confirm",
-  ProfileSetup: "setup",
+const ENTRY_SCREENS = Object.entries(STACK_SCREENS)
+  .filter(([, { stage }]) => stage !== "member")
+  .map(([name]) => name)
+
+function pathsOf(entries: Record<string, ScreenEntry>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, { path }]) => [name, path])
+  )
 }
 
 const screens: PathConfigMap<Routes> = {
-  ...ENTRY_PATHS,
-  Tabs: {
-    screens: {
-      Feed: "",
-      Search: "search",
-      Meetings: "meetings",
-      Profile: "profile",
-    },
-  },
-  AddressLink: "address",
-  InvitationLink: "invitation",
-  User: "users/:id",
-  RequestMeeting: "users/:userId/request",
-  ThankMember: "users/:userId/thank",
-  EditProfile: "profile/edit",
-  Groups: "groups",
-  AddAddress: "groups/add-address",
-  Meeting: "meetings/:id",
-  ProposeTimes: "meetings/:id/times",
-  ChangePlace: "meetings/:id/place",
-  MyNotes: "notes",
-  ThankContact: "notes/contact",
-  ContactNote: "notes/contact/write",
-  MyQueries: "queries",
-  NewQuery: "queries/new",
-  Query: "queries/:id",
-  Introduce: "introduce",
-  Settings: "settings",
-  ChangePassword: "settings/password",
+  ...pathsOf(STACK_SCREENS),
+  Tabs: { screens: pathsOf(TAB_SCREENS) },
 }
 
 type LinkState = ReturnType<typeof getStateFromPath<Routes>>
@@ -80,7 +57,9 @@ export function stateFromPath(
   if (!target) return undefined
   // A browser would put this in its address bar as it is, without the base.
   delete target.path
-  return target.name in ENTRY_PATHS || stage === "member" ? state : null
+  return ENTRY_SCREENS.includes(target.name) || stage === "member"
+    ? state
+    : null
 }
 
 /** `spent` means that the current link was opened by an earlier session. */

@@ -1,54 +1,19 @@
-import type { NavigatorScreenParams, RouteProp } from "@react-navigation/native"
-import type { Contact, MeetingMode } from "@skilled-people/shared"
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { ScreenEntry, STACK_SCREENS, TAB_SCREENS } from "./screens"
 
-export type TabRoutes = {
-  Feed: undefined
-  Search: undefined
-  Meetings: { segment?: string } | undefined
-  Profile: undefined
+/** Each screen's props state its params: plain strings, since a browser keeps them in the address. */
+type ParamsOf<Screens extends Record<string, ScreenEntry>> = {
+  [Name in keyof Screens]: Parameters<Screens[Name]["component"]> extends [
+    { route: infer Route extends { params?: object } },
+  ]
+    ? Route["params"]
+    : undefined
 }
 
-type MailLinkParams = { token?: string } | undefined
+export type TabRoutes = ParamsOf<typeof TAB_SCREENS>
 
-/** Params are plain strings, since a browser keeps them in the address. */
-export type Routes = {
-  SignIn: undefined
-  SignUp: { email?: string } | undefined
-  ForgotPassword: { email?: string } | undefined
-  CheckMail: undefined
-  SignInLink: MailLinkParams
-  ConfirmLink: MailLinkParams
-  AddressLink: MailLinkParams
-  InvitationLink: MailLinkParams
-  ProfileSetup: undefined
+export type Routes = ParamsOf<typeof STACK_SCREENS> & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  User: { id: string }
-  EditProfile: undefined
-  Groups: undefined
-  AddAddress: { domain?: string } | undefined
-  RequestMeeting: {
-    userId: string
-    offerId?: string
-    mode?: MeetingMode
-    topic?: string
-  }
-  Meeting: { id: string }
-  ProposeTimes: { id: string }
-  ChangePlace: { id: string }
-  ThankMember: { userId: string; meetingId?: string }
-  ThankContact: undefined
-  ContactNote: Contact
-  MyNotes: { box?: string } | undefined
-  MyQueries: undefined
-  NewQuery: undefined
-  Query: { id: string }
-  Introduce: { helperId?: string } | undefined
-  Settings: undefined
-  ChangePassword: undefined
-}
-
-export type RouteProps<Name extends keyof Routes> = {
-  route: RouteProp<Routes, Name>
 }
 
 declare global {

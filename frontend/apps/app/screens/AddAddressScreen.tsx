@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { addressInputSchema } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { AppText } from "@/components/base/AppText"
@@ -7,11 +7,12 @@ import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
 import { requestMail } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { domain?: string } | undefined
 
 export function AddAddressScreen({
   route,
-}: RouteProps<"AddAddress">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const domain = route.params?.domain
   const form = useSchemaForm({

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { useWrite } from "@/lib/api/write"
@@ -6,11 +6,12 @@ import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { hasWaitingNotes } from "@/lib/notes/query"
 import { confirmAddress } from "@/lib/users/me"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { token?: string } | undefined
 
 export function AddressLinkScreen({
   route,
-}: RouteProps<"AddressLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
 

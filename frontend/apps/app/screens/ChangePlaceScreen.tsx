@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { FormScreen } from "@/components/form/FormScreen"
@@ -8,7 +9,8 @@ import { t } from "@/lib/i18n"
 import { placeFormSchema } from "@/lib/meetings/forms"
 import { useMeeting } from "@/lib/meetings/query"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { id: string }
 
 type PlaceFormProps = { meeting: Meeting }
 
@@ -31,7 +33,7 @@ function PlaceForm({ meeting }: PlaceFormProps): ReactElement {
 
 export function ChangePlaceScreen({
   route,
-}: RouteProps<"ChangePlace">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   return (
     <DetailLoader
       detail={useMeeting(route.params.id)}

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import { signInSchema } from "@skilled-people/shared"
 import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
@@ -7,13 +8,14 @@ import { useSignInByLink } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
 import { awaitedMailAtom } from "@/lib/session/state"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { token?: string } | undefined
 
 const passwordSchema = signInSchema.pick({ password: true })
 
 export function ConfirmLinkScreen({
   route,
-}: RouteProps<"ConfirmLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const token = route.params?.token ?? ""
   const signInByLink = useSignInByLink()
   const mail = useAtomValue(awaitedMailAtom)

@@ -1,15 +1,20 @@
-import { StackActions, useNavigation } from "@react-navigation/native"
-import { contactSchema } from "@skilled-people/shared"
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native"
+import { contactSchema, type Contact } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { NoteComposer } from "@/components/notes/NoteComposer"
 import { CONTACT_DRAFT } from "@/lib/notes/query"
 import { writeDraft } from "@/lib/session/drafts"
-import type { RouteProps } from "@/navigation/routes"
 import { ThankContactScreen } from "./ThankContactScreen"
+
+type Params = Contact
 
 export function ContactNoteScreen({
   route,
-}: RouteProps<"ContactNote">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   // A browser's address may have been cut short.
   const { data: contact } = contactSchema.safeParse(route.params)

@@ -1,9 +1,11 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { email?: string } | undefined
 
 export function ForgotPasswordScreen({
   route,
-}: RouteProps<"ForgotPassword">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   return <NewPasswordForm purpose="forgot" email={route.params?.email} />
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { introInputSchema, LENGTHS } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
@@ -8,11 +8,12 @@ import { ConnectionField } from "@/components/intros/ConnectionField"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
 import { introduce } from "@/lib/intros/query"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { helperId?: string } | undefined
 
 export function IntroduceScreen({
   route,
-}: RouteProps<"Introduce">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const helperId = route.params?.helperId ?? ""
   const form = useSchemaForm({

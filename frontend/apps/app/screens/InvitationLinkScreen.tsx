@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { Button } from "@/components/base/Button"
@@ -7,11 +7,12 @@ import { useWrite } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
 import { claimNote } from "@/lib/notes/query"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { token?: string } | undefined
 
 export function InvitationLinkScreen({
   route,
-}: RouteProps<"InvitationLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
   const { run, ...progress } = useWrite(() => claimNote({ token }), {

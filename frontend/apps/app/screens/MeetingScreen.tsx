@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
@@ -25,7 +25,8 @@ import { useMarkRead } from "@/lib/meetings/useMarkRead"
 import { useNow } from "@/lib/time/useNow"
 import { useMe } from "@/lib/users/me"
 import { fullName, shortName } from "@/lib/users/names"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { id: string }
 
 type ThreadProps = { meeting: MeetingDetail; fetchedAt: number }
 
@@ -94,7 +95,9 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   )
 }
 
-export function MeetingScreen({ route }: RouteProps<"Meeting">): ReactElement {
+export function MeetingScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   const detail = useMeeting(route.params.id)
   useEarlyHistory(route.params.id, detail.data?.thread_id)
   return (

@@ -8,12 +8,13 @@ import { MeetingList } from "@/components/meetings/MeetingList"
 import { t } from "@/lib/i18n"
 import { SEGMENTS, useOpeningSegment } from "@/lib/meetings/useOpeningSegment"
 import { useMe } from "@/lib/users/me"
-import type { TabRoutes } from "@/navigation/routes"
+
+type Params = { segment?: string } | undefined
 
 export function MeetingsScreen({
   route,
   navigation,
-}: BottomTabScreenProps<TabRoutes, "Meetings">): ReactElement {
+}: BottomTabScreenProps<{ Meetings: Params }, "Meetings">): ReactElement {
   const { unread } = useMe()
   const openingSegment = useOpeningSegment()
   const [first, setFirst] = useState(() => openingSegment("incoming"))

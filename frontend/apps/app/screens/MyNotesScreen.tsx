@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
@@ -13,9 +13,12 @@ import { idOf, PagedList } from "@/components/states/PagedList"
 import { t } from "@/lib/i18n"
 import { useOwnNotes, type NoteBox } from "@/lib/notes/query"
 import { useMe } from "@/lib/users/me"
-import type { RouteProps } from "@/navigation/routes"
 
-export function MyNotesScreen({ route }: RouteProps<"MyNotes">): ReactElement {
+type Params = { box?: string } | undefined
+
+export function MyNotesScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const me = useMe()
   const [box, setBox] = useState<NoteBox>(

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { FormScreen } from "@/components/form/FormScreen"
@@ -11,7 +12,8 @@ import { useChangeForm } from "@/lib/meetings/useChangeForm"
 import { suggestTime } from "@/lib/time/suggest"
 import { useNow } from "@/lib/time/useNow"
 import { shortName } from "@/lib/users/names"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { id: string }
 
 type TimesFormProps = { meeting: Meeting; now: number }
 
@@ -40,7 +42,7 @@ function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
 
 export function ProposeTimesScreen({
   route,
-}: RouteProps<"ProposeTimes">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const detail = useMeeting(route.params.id)
   const now = Math.max(useNow(), detail.dataUpdatedAt)
   return (

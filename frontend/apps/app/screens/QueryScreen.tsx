@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { QueryDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
@@ -17,7 +18,8 @@ import { t } from "@/lib/i18n"
 import { closeQuery, useHelpQuery } from "@/lib/queries/query"
 import { useMe } from "@/lib/users/me"
 import { shortName } from "@/lib/users/names"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { id: string }
 
 type OffersProps = { query: QueryDetail }
 
@@ -64,7 +66,9 @@ function Offers({ query }: OffersProps): ReactElement {
   )
 }
 
-export function QueryScreen({ route }: RouteProps<"Query">): ReactElement {
+export function QueryScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   const detail = useHelpQuery(route.params.id)
   return (
     <DetailLoader detail={detail} title={t("query.title")}>

@@ -1,5 +1,14 @@
-import { StackActions, useNavigation } from "@react-navigation/native"
-import { LENGTHS, modeField, type Profile } from "@skilled-people/shared"
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native"
+import {
+  LENGTHS,
+  modeField,
+  type MeetingMode,
+  type Profile,
+} from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
@@ -15,9 +24,15 @@ import { requestMeeting, useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
 import { shortName } from "@/lib/users/names"
 import { sharedGroupName, useProfile } from "@/lib/users/query"
-import type { RouteProps, Routes } from "@/navigation/routes"
 
-type RequestFormProps = Routes["RequestMeeting"] & { helper: Profile }
+type Params = {
+  userId: string
+  offerId?: string
+  mode?: MeetingMode
+  topic?: string
+}
+
+type RequestFormProps = Params & { helper: Profile }
 
 function RequestForm({
   helper,
@@ -90,7 +105,7 @@ function RequestForm({
 
 export function RequestMeetingScreen({
   route: { params },
-}: RouteProps<"RequestMeeting">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   return (
     <DetailLoader detail={useProfile(params.userId)} title={t("request.title")}>
       {helper => <RequestForm {...params} helper={helper} />}

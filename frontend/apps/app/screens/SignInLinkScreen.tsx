@@ -1,12 +1,14 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { useWrite } from "@/lib/api/write"
 import { useSignInByLink } from "@/lib/auth/api"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { token?: string } | undefined
 
 export function SignInLinkScreen({
   route,
-}: RouteProps<"SignInLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const token = route.params?.token ?? ""
   const signInByLink = useSignInByLink()
   const { run, ...progress } = useWrite(() => signInByLink({ token }))

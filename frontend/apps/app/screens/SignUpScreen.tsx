@@ -1,7 +1,11 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { NewPasswordForm } from "@/components/auth/NewPasswordForm"
-import type { RouteProps } from "@/navigation/routes"
 
-export function SignUpScreen({ route }: RouteProps<"SignUp">): ReactElement {
+type Params = { email?: string } | undefined
+
+export function SignUpScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   return <NewPasswordForm purpose="signUp" email={route.params?.email} />
 }

@@ -1,14 +1,15 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { NoteComposer } from "@/components/notes/NoteComposer"
 import { DetailLoader } from "@/components/states/DetailLoader"
 import { t } from "@/lib/i18n"
 import { useProfile } from "@/lib/users/query"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { userId: string; meetingId?: string }
 
 export function ThankMemberScreen({
   route,
-}: RouteProps<"ThankMember">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const { userId, meetingId } = route.params
   return (

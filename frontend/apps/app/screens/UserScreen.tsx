@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import { usePrefetchInfiniteQuery } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { Screen } from "@/components/layout/Screen"
@@ -9,9 +10,10 @@ import { t } from "@/lib/i18n"
 import { profileNotesOptions } from "@/lib/notes/query"
 import { useMe } from "@/lib/users/me"
 import { useProfile } from "@/lib/users/query"
-import type { RouteProps } from "@/navigation/routes"
 
-export function UserScreen({ route }: RouteProps<"User">): ReactElement {
+type Params = { id: string }
+
+export function UserScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const me = useMe()
   // Asked for beside the profile, and not after.
   usePrefetchInfiniteQuery(profileNotesOptions(route.params.id, "received"))
