@@ -36,3 +36,27 @@ test("only web and phone links are tappable, and no text is lost", () => {
   ])
   expect(pieces.map(piece => piece.text).join("")).toBe(text)
 })
+
+test.each([
+  [
+    "https://wiki.example/Anchoring_(negotiation)",
+    ["https://wiki.example/Anchoring_(negotiation)"],
+  ],
+  ["资料在https://c.example/plan，明天见。", ["https://c.example/plan"]],
+  [
+    "“http://intranet/a” or Tel:+1-202-555-0143.",
+    ["http://intranet/a", "tel:+1-202-555-0143"],
+  ],
+  [
+    "https://call.example/l/19%3ameeting_x@thread.v2/0?pwd=a.1!",
+    ["https://call.example/l/19%3ameeting_x@thread.v2/0?pwd=a.1"],
+  ],
+  [
+    "ftp://a.example //a.example mailto:a@b.org a@b.org file:///a skilledpeople://settings tel:",
+    [],
+  ],
+])("the links in %p are %p", (text, links) => {
+  const pieces = splitLinks(text)
+  expect(pieces.flatMap(piece => piece.url ?? [])).toEqual(links)
+  expect(pieces.map(piece => piece.text).join("")).toBe(text)
+})

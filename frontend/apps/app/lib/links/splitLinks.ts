@@ -1,19 +1,32 @@
+import { LinkifyIt, REBuilder } from "linkify-it"
+
 type Piece = { text: string; url?: string }
 
-// Only these schemes are tappable. Punctuation after a link is not part of it.
-const LINK = /\b((?:https?:\/\/|tel:)[^\s<>"]*[^\s<>".,;:!?)\]'’”])/i
+/** Only these schemes are tappable. Chinese and Japanese put no space before one. */
+class WebAndPhoneLinks extends REBuilder {
+  override get_schema_search(): RegExp {
+    return /(^|\W)(https?:|tel:)/gi
+  }
+}
+
+const PHONE_NUMBER = /^\+?[\d().,*#-]*[\d#]/
+
+const linkify = new LinkifyIt({
+  rebuilder: new WebAndPhoneLinks(),
+  fuzzyEmail: false,
+}).add("tel:", {
+  validate: (text, start) =>
+    PHONE_NUMBER.exec(text.slice(start))?.[0].length ?? 0,
+})
 
 export function splitLinks(text: string): Piece[] {
-  return text
-    .split(LINK)
-    .map((piece, index) =>
-      index % 2 === 1
-        ? {
-            text: piece,
-            // Android matches schemes by case, and keyboards capitalise.
-            url: piece.replace(/^\w+/, scheme => scheme.toLowerCase()),
-          }
-        : { text: piece }
-    )
-    .filter(piece => piece.text)
+  const pieces: Piece[] = []
+  let end = 0
+  for (const { index, lastIndex, raw, schema } of linkify.match(text) ?? []) {
+    // Android matches schemes by case, and keyboards capitalise.
+    const url = schema + raw.slice(schema.length)
+    pieces.push({ text: text.slice(end, index) }, { text: raw, url })
+    end = lastIndex
+  }
+  return [...pieces, { text: text.slice(end) }].filter(piece => piece.text)
 }
