@@ -1,5 +1,5 @@
 import * as z from "zod"
-import type { ErrorBody } from "./errors"
+import { receivedErrorSchema } from "./errors"
 import { idField, paragraphField } from "./fields"
 import { LENGTHS } from "./limits"
 import { pageParamsSchema, pageSchema } from "./pages"
@@ -22,9 +22,15 @@ export const outgoingFrameSchema = z.object({
 })
 export type OutgoingFrame = z.infer<typeof outgoingFrameSchema>
 
-/** An error names the refused frame's `id` when it had one. */
-export type IncomingFrame =
-  ({ type: "message" } & Message) | ({ type: "error"; id?: string } & ErrorBody)
+export const incomingFrameSchema = z.discriminatedUnion("type", [
+  messageSchema.extend({ type: z.literal("message") }),
+  receivedErrorSchema.extend({
+    type: z.literal("error"),
+    /** The refused frame's, when it had one. */
+    id: z.string().optional(),
+  }),
+])
+export type IncomingFrame = z.infer<typeof incomingFrameSchema>
 
 export const CHAT_ROUTES = {
   "GET /threads/:id/messages": {

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { openEnum } from "./open-enum"
 
 export const ERROR_STATUS = {
   malformed: 400,
@@ -30,3 +31,8 @@ export const errorSchema = z.object({
   field: z.string().optional(),
 })
 export type ErrorBody = z.infer<typeof errorSchema>
+
+/** An error as an app receives it, perhaps with a code that is newer than the app. */
+export const receivedErrorSchema = errorSchema.extend({
+  code: openEnum(errorSchema.shape.code.options),
+})

@@ -1,6 +1,7 @@
 import * as z from "zod"
 import { lineField } from "./fields"
 import { LENGTHS } from "./limits"
+import { openEnum } from "./open-enum"
 import { pageParamsSchema, pageSchema } from "./pages"
 import { idParams, type Routes } from "./route"
 
@@ -9,7 +10,7 @@ export const GROUP_KINDS = ["company", "school"] as const
 export const groupSchema = z.object({
   id: z.string(),
   name: z.string(),
-  kind: z.enum(GROUP_KINDS),
+  kind: openEnum(GROUP_KINDS),
   email_domain: z.string().nullable(),
   has_code: z.boolean(),
   member_count: z.number(),

@@ -1,6 +1,7 @@
 import * as z from "zod"
 import { idField, instantField, lineField, paragraphField } from "./fields"
 import { LENGTHS, MAX_PROPOSED_TIMES } from "./limits"
+import { openEnum } from "./open-enum"
 import { pageParamsSchema, pageSchema } from "./pages"
 import { idParams, type Routes } from "./route"
 import { personSchema } from "./users"
@@ -30,7 +31,7 @@ export const meetingSchema = z.object({
   scheduled_at: z.string().nullable(),
   place_or_link: z.string().nullable(),
   status: z.enum(MEETING_STATUSES),
-  source: z.enum(MEETING_SOURCES),
+  source: openEnum(MEETING_SOURCES),
   thread_id: z.string(),
   note_id: z.string().nullable(),
   unread: z.boolean(),

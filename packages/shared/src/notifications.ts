@@ -8,12 +8,21 @@ export const deviceSchema = z.object({
 })
 export type Device = z.infer<typeof deviceSchema>
 
-export type MemberEvent = {
-  type: "event"
-  kind: "request" | "meeting" | "message" | "read" | "note" | "offer" | "intro"
-  meeting_id?: string
-  query_id?: string
-}
+export const memberEventSchema = z.object({
+  type: z.literal("event"),
+  kind: z.enum([
+    "request",
+    "meeting",
+    "message",
+    "read",
+    "note",
+    "offer",
+    "intro",
+  ]),
+  meeting_id: z.string().optional(),
+  query_id: z.string().optional(),
+})
+export type MemberEvent = z.infer<typeof memberEventSchema>
 
 /** The close code for a socket whose session has ended. */
 export const SIGNED_OUT_CLOSE_CODE = 4401

@@ -1,8 +1,9 @@
 import * as z from "zod"
-import { errorSchema } from "./errors"
+import { receivedErrorSchema } from "./errors"
 import { idField, lineField, tagsField } from "./fields"
 import { GROUP_KINDS } from "./groups"
 import { LENGTHS, MAX_SKILLS } from "./limits"
+import { openEnum } from "./open-enum"
 import type { Routes } from "./route"
 
 export const profileSchema = z.object({
@@ -18,13 +19,13 @@ export const profileSchema = z.object({
     z.object({
       id: z.string(),
       name: z.string(),
-      kind: z.enum(GROUP_KINDS),
+      kind: openEnum(GROUP_KINDS),
       shared: z.boolean(),
     })
   ),
   can_request: z.boolean(),
   /** Why not: the error that a request would get. */
-  request_refusal: errorSchema.omit({ field: true }).nullable(),
+  request_refusal: receivedErrorSchema.omit({ field: true }).nullable(),
 })
 export type Profile = z.infer<typeof profileSchema>
 

@@ -1,6 +1,6 @@
 import { useIsRestoring, useQuery } from "@tanstack/react-query"
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
-import { useState, type ReactElement } from "react"
+import { useEffect, useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
 import { ConfirmDialog } from "@/components/layout/ConfirmDialog"
@@ -8,6 +8,7 @@ import { OfflineBanner } from "@/components/layout/OfflineBanner"
 import { LoadingState } from "@/components/states/LoadingState"
 import { useOnline } from "@/lib/api/connection"
 import { signOut } from "@/lib/auth/api"
+import { invalidateOnWrites } from "@/lib/cache/invalidate"
 import { cacheOptionsFor } from "@/lib/cache/persist"
 import { createQueryClient } from "@/lib/cache/queryClient"
 import { feedOptions } from "@/lib/feed/query"
@@ -58,6 +59,7 @@ export function SessionRoot({
 }: SessionRootProps): ReactElement {
   const [client] = useState(createQueryClient)
   const [cache] = useState(() => cacheOptionsFor(session))
+  useEffect(() => invalidateOnWrites(client), [client])
 
   // Asked for beside the member, and not after.
   function prefetchFeed(): void {

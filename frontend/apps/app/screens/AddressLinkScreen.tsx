@@ -1,11 +1,11 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { hasWaitingNotes } from "@/lib/notes/query"
-import { confirmAddress } from "@/lib/users/me"
 
 type Params = { token?: string } | undefined
 
@@ -17,7 +17,7 @@ export function AddressLinkScreen({
 
   /** An address is added to claim a note or to join a group; gives the screen for it. */
   async function confirm(): Promise<"MyNotes" | "Groups"> {
-    await confirmAddress(token)
+    await call("POST /me/addresses/confirm", { body: { token } })
     return (await hasWaitingNotes().catch(() => false)) ? "MyNotes" : "Groups"
   }
 

@@ -5,9 +5,9 @@ import { useWatch } from "react-hook-form"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
 import { ConnectionField } from "@/components/intros/ConnectionField"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import { introduce } from "@/lib/intros/query"
 
 type Params = { helperId?: string } | undefined
 
@@ -20,7 +20,7 @@ export function IntroduceScreen({
     schema: introInputSchema,
     defaults: { receiver_id: "", helper_id: helperId, message: "" },
     draft: `introduction ${helperId}`,
-    send: (intro, id) => introduce({ ...intro, id }),
+    send: (intro, id) => call("POST /intros", { body: { ...intro, id } }),
     onDone: () =>
       navigation.navigate(
         "Tabs",

@@ -2,11 +2,11 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { Button } from "@/components/base/Button"
+import { call } from "@/lib/api/client"
 import { hasCode } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
-import { claimNote } from "@/lib/notes/query"
 
 type Params = { token?: string } | undefined
 
@@ -15,12 +15,15 @@ export function InvitationLinkScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
-  const { run, ...progress } = useWrite(() => claimNote({ token }), {
-    onDone(): void {
-      celebrateClaim()
-      navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
-    },
-  })
+  const { run, ...progress } = useWrite(
+    () => call("POST /invitations/claim", { body: { token } }),
+    {
+      onDone(): void {
+        celebrateClaim()
+        navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
+      },
+    }
+  )
   return (
     <MailLinkScreen
       kind="invitation"

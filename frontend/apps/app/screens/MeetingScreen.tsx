@@ -14,12 +14,8 @@ import { DetailLoader } from "@/components/states/DetailLoader"
 import { useWrite } from "@/lib/api/write"
 import { useEarlyHistory } from "@/lib/chat/useEarlyHistory"
 import { t } from "@/lib/i18n"
-import {
-  sendMeetingAction,
-  useCacheMeeting,
-  useMeeting,
-  type ActionRequest,
-} from "@/lib/meetings/query"
+import { sendMeetingAction, type ActionRequest } from "@/lib/meetings/api"
+import { useCacheMeeting, useMeeting } from "@/lib/meetings/query"
 import { otherPerson } from "@/lib/meetings/stage"
 import { useMarkRead } from "@/lib/meetings/useMarkRead"
 import { useNow } from "@/lib/time/useNow"
@@ -47,7 +43,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   }
 
   const write = useWrite(
-    (step: ActionRequest) => sendMeetingAction(meeting.id, step),
+    (request: ActionRequest) => sendMeetingAction(meeting.id, request),
     {
       onDone(result): void {
         cacheMeeting(result)

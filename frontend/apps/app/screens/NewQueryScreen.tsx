@@ -10,9 +10,9 @@ import { LabelledField } from "@/components/form/LabelledField"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { ModeField } from "@/components/meetings/ModeField"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import { postQuery } from "@/lib/queries/query"
 
 export function NewQueryScreen(): ReactElement {
   const navigation = useNavigation()
@@ -20,7 +20,7 @@ export function NewQueryScreen(): ReactElement {
     schema: queryInputSchema,
     defaults: { title: "", body: "", tags: [], mode: null },
     draft: "query",
-    send: (query, id) => postQuery({ ...query, id }),
+    send: (query, id) => call("POST /queries", { body: { ...query, id } }),
     onDone: () => navigation.goBack(),
   })
   const { control } = form

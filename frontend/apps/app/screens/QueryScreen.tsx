@@ -12,10 +12,11 @@ import { OfferRow } from "@/components/queries/OfferRow"
 import { QuerySummary } from "@/components/queries/QuerySummary"
 import { DetailLoader } from "@/components/states/DetailLoader"
 import { LoadingState } from "@/components/states/LoadingState"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { askToConfirm } from "@/lib/feedback/confirm"
 import { t } from "@/lib/i18n"
-import { closeQuery, useHelpQuery } from "@/lib/queries/query"
+import { useHelpQuery } from "@/lib/queries/query"
 import { useMe } from "@/lib/users/me"
 import { shortName } from "@/lib/users/names"
 
@@ -25,7 +26,9 @@ type OffersProps = { query: QueryDetail }
 
 function Offers({ query }: OffersProps): ReactElement {
   const me = useMe()
-  const close = useWrite(() => closeQuery(query.id))
+  const close = useWrite(() =>
+    call("POST /queries/:id/close", { params: { id: query.id } })
+  )
   const open = query.status === "open"
   const own = query.author.id === me.id
   const offered = query.offers.some(offer => offer.user.id === me.id)

@@ -17,13 +17,15 @@ import { PlaceField } from "@/components/meetings/PlaceField"
 import { TimesField } from "@/components/meetings/TimesField"
 import { PersonLine } from "@/components/people/PersonLine"
 import { DetailLoader } from "@/components/states/DetailLoader"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
 import { requestFormSchema } from "@/lib/meetings/forms"
-import { requestMeeting, useCacheMeeting } from "@/lib/meetings/query"
+import { useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
 import { shortName } from "@/lib/users/names"
 import { sharedGroupName, useProfile } from "@/lib/users/query"
+import { refusalText } from "@/lib/users/refusal"
 
 type Params = {
   userId: string
@@ -54,11 +56,8 @@ function RequestForm({
     },
     draft: `request ${offerId ?? helper.id}`,
     send: (request, id) =>
-      requestMeeting({
-        ...request,
-        id,
-        helper_id: helper.id,
-        offer_id: offerId,
+      call("POST /meetings", {
+        body: { ...request, id, helper_id: helper.id, offer_id: offerId },
       }),
     onDone(meeting): void {
       cacheMeeting(meeting)
@@ -72,9 +71,7 @@ function RequestForm({
       title={t("request.title")}
       form={form}
       submitLabel={t("request.send")}
-      blockedBy={
-        offerId || helper.can_request ? undefined : t("profile.noSharedGroup")
-      }
+      blockedBy={offerId ? undefined : refusalText(helper)}
     >
       <PersonLine
         person={helper}

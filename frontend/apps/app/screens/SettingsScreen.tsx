@@ -15,6 +15,7 @@ import { MenuRow } from "@/components/base/MenuRow"
 import { Notice } from "@/components/base/Notice"
 import { SwitchRow } from "@/components/base/SwitchRow"
 import { Screen } from "@/components/layout/Screen"
+import { call } from "@/lib/api/client"
 import { useOnline } from "@/lib/api/connection"
 import { useWrite } from "@/lib/api/write"
 import { deleteAccount, useServerConfig } from "@/lib/auth/api"
@@ -22,7 +23,7 @@ import { askToSignOut } from "@/lib/auth/askToSignOut"
 import { askToConfirm } from "@/lib/feedback/confirm"
 import { t } from "@/lib/i18n"
 import { alertsAllowed } from "@/lib/platform/alerts"
-import { savePreferences, useCacheMe, useMe } from "@/lib/users/me"
+import { useCacheMe, useMe } from "@/lib/users/me"
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation()
@@ -30,13 +31,13 @@ export function SettingsScreen(): ReactElement {
   const online = useOnline()
   const isDemo = useServerConfig()?.stand_in
   const alerts = useQuery({
-    queryKey: ["alerts"],
+    queryKey: ["device", "alerts"],
     queryFn: alertsAllowed,
     networkMode: "always",
   })
   const remove = useWrite(deleteAccount)
   const setMail = useWrite(
-    (on: boolean) => savePreferences({ email_notifications: on }),
+    (on: boolean) => call("PATCH /me", { body: { email_notifications: on } }),
     { onDone: useCacheMe() }
   )
 

@@ -2,7 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query"
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 import { MessageBox } from "@/components/chat/MessageBox"
 import { MessageList } from "@/components/chat/MessageList"
-import { get } from "@/lib/api/client"
+import { call } from "@/lib/api/client"
 import { createQueryClient } from "@/lib/cache/queryClient"
 import { connectChat } from "@/lib/chat/socketChat"
 import { loadDrafts } from "@/lib/session/drafts"
@@ -12,7 +12,7 @@ import { createLocalChat } from "./localChat"
 jest.mock("@/lib/chat/socketChat", () => ({ connectChat: jest.fn() }))
 jest.mock("@/lib/api/client", () => ({
   ...jest.requireActual("@/lib/api/client"),
-  get: jest.fn(),
+  call: jest.fn(),
 }))
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }))
 
@@ -32,7 +32,7 @@ async function openThread() {
   const chat = createLocalChat("me")
   chat.store("maya", "line 1")
   jest.mocked(connectChat).mockImplementation(chat.connect)
-  jest.mocked(get).mockImplementation(async () => ({
+  jest.mocked(call).mockImplementation(async () => ({
     items: [...chat.stored].reverse(),
     next: null,
   }))

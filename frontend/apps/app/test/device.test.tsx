@@ -200,7 +200,7 @@ test.each([
       await otherPhone("maya@northfield.example")
     ).get("/me")
     const asker = await otherPhone(email)
-    const post = jest.spyOn(client, "post")
+    const call = jest.spyOn(client, "call")
     launch()
     await signInAs("Maya Okafor")
     await see(/thanked/)
@@ -221,11 +221,13 @@ test.each([
     await waitFor(() =>
       expect(screen.queryAllByText(/^Alerts are off/)).toHaveLength(1 - alerts)
     )
-    const registered = post.mock.calls.filter(([url]) => url === "/devices")
-    expect(registered.map(([, device]) => device)).toEqual(
+    const registered = call.mock.calls.filter(
+      ([name]) => name === "POST /devices"
+    )
+    expect(registered.map(([, { body }]) => body)).toEqual(
       Array(alerts).fill({ token: expect.any(String), platform: Platform.OS })
     )
-    post.mockRestore()
+    call.mockRestore()
   }
 )
 

@@ -4,10 +4,10 @@ import { View } from "react-native"
 import { EmptyState } from "@/components/states/EmptyState"
 import { LoadingState } from "@/components/states/LoadingState"
 import { idOf } from "@/components/states/PagedList"
+import { useAfterPaint } from "@/components/states/useAfterPaint"
 import { useList } from "@/lib/cache/read"
 import { historyOptions } from "@/lib/chat/history"
 import { t } from "@/lib/i18n"
-import { useAfterPaint } from "@/lib/useAfterPaint"
 import { MessageBubble } from "./MessageBubble"
 
 type MessageListProps = { threadId: string; otherName: string }

@@ -8,7 +8,7 @@ import { InlineList } from "@/components/states/InlineList"
 import { idOf } from "@/components/states/PagedList"
 import { useGroups } from "@/lib/groups/query"
 import { t } from "@/lib/i18n"
-import { GROUP_ICONS } from "./groupIcons"
+import { groupIcon } from "./groupIcons"
 
 type GroupChooserProps = { onChoose(group: Group): void }
 
@@ -31,7 +31,7 @@ export function GroupChooser({ onChoose }: GroupChooserProps): ReactElement {
           row={group => (
             <MenuRow
               label={group.name}
-              icon={GROUP_ICONS[group.kind]}
+              icon={groupIcon(group.kind)}
               onPress={() => onChoose(group)}
             />
           )}

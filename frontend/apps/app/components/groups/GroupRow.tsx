@@ -1,23 +1,24 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Group } from "@skilled-people/shared"
+import { GROUP_KINDS, type Group } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Caption, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Icon } from "@/components/base/Icon"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { askToConfirm } from "@/lib/feedback/confirm"
-import { joinGroup, leaveGroup } from "@/lib/groups/query"
 import { isolateBidi, joinFacts, t } from "@/lib/i18n"
-import { GROUP_ICONS } from "./groupIcons"
+import { groupIcon } from "./groupIcons"
 import { InviteCodeForm } from "./InviteCodeForm"
 
 function describe(group: Group): string {
   const { email_domain: domain, has_code } = group
   if (group.joined) {
+    const kind = GROUP_KINDS.find(known => known === group.kind)
     return joinFacts(
-      t(`groupKind.${group.kind}`),
+      kind && t(`groupKind.${kind}`),
       t("groups.members", { count: group.member_count })
     )
   }
@@ -32,7 +33,11 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
   const navigation = useNavigation()
   const [enteringCode, setEnteringCode] = useState(false)
   const { id, name, joined, can_join, has_code, email_domain: domain } = group
-  const toggle = useWrite(() => (joined ? leaveGroup(id) : joinGroup(id)))
+  const toggle = useWrite(() =>
+    joined
+      ? call("POST /groups/:id/leave", { params: { id } })
+      : call("POST /groups/:id/join", { params: { id }, body: {} })
+  )
   const locked = !joined && !can_join
 
   function askToLeave(): void {
@@ -49,7 +54,7 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
     <View className="gap-3 border-b border-line p-4">
       <View className="flex-row flex-wrap items-center gap-3">
         <View className="size-10 items-center justify-center rounded-full bg-quiet">
-          <Icon icon={GROUP_ICONS[group.kind]} />
+          <Icon icon={groupIcon(group.kind)} />
         </View>
         <View className="grow basis-[7rem]">
           <AppText variant="strong">{isolateBidi(name)}</AppText>

@@ -3,8 +3,8 @@ import type { ReactElement } from "react"
 import * as z from "zod"
 import { SubmitButton } from "@/components/form/SubmitButton"
 import { TextField, VERBATIM } from "@/components/form/TextField"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { joinGroup } from "@/lib/groups/query"
 import { t } from "@/lib/i18n"
 
 // An empty code would use up one of the member's tries.
@@ -18,7 +18,8 @@ export function InviteCodeForm({ group }: InviteCodeFormProps): ReactElement {
   const form = useSchemaForm({
     schema: codeSchema,
     defaults: { invite_code: "" },
-    send: ({ invite_code }) => joinGroup(group.id, invite_code),
+    send: body =>
+      call("POST /groups/:id/join", { params: { id: group.id }, body }),
   })
   return (
     <>

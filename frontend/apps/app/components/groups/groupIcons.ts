@@ -1,3 +1,16 @@
-import { BuildingIcon, GraduationCapIcon } from "@/components/base/icons"
+import type { Group } from "@skilled-people/shared"
+import type { LucideIcon } from "lucide-react-native"
+import {
+  BuildingIcon,
+  GraduationCapIcon,
+  UsersIcon,
+} from "@/components/base/icons"
 
-export const GROUP_ICONS = { company: BuildingIcon, school: GraduationCapIcon }
+const ICONS: Partial<Record<Group["kind"], LucideIcon>> = {
+  company: BuildingIcon,
+  school: GraduationCapIcon,
+}
+
+export function groupIcon(kind: Group["kind"]): LucideIcon {
+  return ICONS[kind] ?? UsersIcon
+}

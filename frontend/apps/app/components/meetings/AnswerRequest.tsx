@@ -5,7 +5,7 @@ import { ErrorMessage } from "@/components/base/ErrorMessage"
 import type { Write } from "@/lib/api/write"
 import { askToConfirm } from "@/lib/feedback/confirm"
 import { t } from "@/lib/i18n"
-import type { ActionRequest } from "@/lib/meetings/query"
+import type { ActionRequest } from "@/lib/meetings/api"
 
 type AnswerRequestProps = {
   otherName: string

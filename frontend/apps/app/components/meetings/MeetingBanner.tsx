@@ -9,7 +9,7 @@ import { useKeyboardShown } from "@/components/layout/useKeyboardShown"
 import type { Write } from "@/lib/api/write"
 import { useAnnounceChange } from "@/lib/feedback/useAnnounceChange"
 import { joinFacts, t } from "@/lib/i18n"
-import type { ActionRequest } from "@/lib/meetings/query"
+import type { ActionRequest } from "@/lib/meetings/api"
 import { isLive, otherPerson, stageOf, timesAhead } from "@/lib/meetings/stage"
 import { useFocusHome } from "@/lib/platform/focus"
 import { useMe } from "@/lib/users/me"
@@ -37,7 +37,7 @@ export function MeetingBanner({
 }: MeetingBannerProps): ReactElement {
   const me = useMe()
   const { status, scheduled_at } = meeting
-  const stage = stageOf(meeting, me.id, now)
+  const stage = stageOf(meeting, me.id)
   const name = shortName(otherPerson(meeting, me.id))
   const other = { name, timeZone: meeting.other_time_zone }
   const ahead = timesAhead(meeting, now)

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactElement } from "react"
 import { Button } from "@/components/base/Button"
 import type { Write } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
-import type { ActionRequest } from "@/lib/meetings/query"
+import type { ActionRequest } from "@/lib/meetings/api"
 import type { stageOf } from "@/lib/meetings/stage"
 
 type NextStepProps = {

@@ -14,9 +14,10 @@ import { PastDateField } from "@/components/form/PastDateField"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { Avatar } from "@/components/people/Avatar"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import { noteDraftKey, sendNote } from "@/lib/notes/query"
+import { noteDraftKey } from "@/lib/notes/query"
 import { toCalendarDate } from "@/lib/time/calendar"
 import { useNow } from "@/lib/time/useNow"
 import { shortName, type Someone } from "@/lib/users/names"
@@ -52,7 +53,9 @@ export function NoteComposer({
     draft: noteDraftKey(whom),
     async send({ met_on, ...content }, id): Promise<Note> {
       const date = needsDate && { met_on }
-      const note = await sendNote({ id, ...content, ...target, ...date })
+      const note = await call("POST /notes", {
+        body: { id, ...content, ...target, ...date },
+      })
       onSent?.()
       return note
     },

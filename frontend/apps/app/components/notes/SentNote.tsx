@@ -2,15 +2,17 @@ import type { Note } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { SwitchRow } from "@/components/base/SwitchRow"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
-import { hideNote } from "@/lib/notes/query"
 import { NoteCard } from "./NoteCard"
 
 type SentNoteProps = { note: Note }
 
 export function SentNote({ note }: SentNoteProps): ReactElement {
-  const hide = useWrite((hidden: boolean) => hideNote(note.id, hidden))
+  const hide = useWrite((hidden: boolean) =>
+    call("POST /notes/:id/hide", { params: { id: note.id }, body: { hidden } })
+  )
   return (
     <>
       <NoteCard note={note} />

@@ -7,10 +7,11 @@ import { Notice } from "@/components/base/Notice"
 import { Avatar } from "@/components/people/Avatar"
 import { InlineList } from "@/components/states/InlineList"
 import { idOf } from "@/components/states/PagedList"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
-import { claimNote, useWaitingNotes } from "@/lib/notes/query"
+import { useWaitingNotes } from "@/lib/notes/query"
 import { fullName } from "@/lib/users/names"
 
 type WaitingNoteProps = { note: Note }
@@ -18,7 +19,9 @@ type WaitingNoteProps = { note: Note }
 function WaitingNote({ note }: WaitingNoteProps): ReactElement {
   // The claim's event can take this row away before its answer comes.
   const claim = useWrite(() =>
-    claimNote({ note_id: note.id }).then(celebrateClaim)
+    call("POST /invitations/claim", { body: { note_id: note.id } }).then(
+      celebrateClaim
+    )
   )
   return (
     <View className="gap-2 px-4 pt-4">

@@ -3,20 +3,21 @@ import { View } from "react-native"
 import { Button } from "@/components/base/Button"
 import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { Avatar } from "@/components/people/Avatar"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { t } from "@/lib/i18n"
 import { pickPhoto } from "@/lib/platform/photo"
-import { removePhoto, savePhoto, useMe } from "@/lib/users/me"
+import { useMe } from "@/lib/users/me"
 
 async function replacePhoto(): Promise<void> {
-  const picture = await pickPhoto()
-  if (picture) await savePhoto(picture)
+  const file = await pickPhoto()
+  if (file) await call("PUT /me/photo", { file, timeout: 60_000 })
 }
 
 export function PhotoEditor(): ReactElement {
   const me = useMe()
   const replace = useWrite(replacePhoto)
-  const remove = useWrite(removePhoto)
+  const remove = useWrite(() => call("DELETE /me/photo"))
   const hasPhoto = me.photo_url !== null
 
   return (

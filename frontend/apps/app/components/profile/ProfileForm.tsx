@@ -4,10 +4,11 @@ import { AppText } from "@/components/base/AppText"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
+import { call } from "@/lib/api/client"
 import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import { saveProfile, useCacheMe, useMe } from "@/lib/users/me"
+import { useCacheMe, useMe } from "@/lib/users/me"
 import { LocateButton } from "./LocateButton"
 import { PhotoEditor } from "./PhotoEditor"
 
@@ -26,7 +27,7 @@ export function ProfileForm({
     defaults: { name, headline, city, skills },
     // Setting up cannot be left by going back, only by closing the app.
     draft: me.profile_complete ? undefined : "profile",
-    send: saveProfile,
+    send: body => call("PUT /users/:id", { params: { id: "me" }, body }),
     onDone(result): void {
       cacheMe(result)
       setSaved(me.profile_complete)

@@ -5,7 +5,7 @@ import { Caption, Heading, AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { HeartIcon } from "@/components/base/icons"
 import { Tag } from "@/components/base/Tag"
-import { GROUP_ICONS } from "@/components/groups/groupIcons"
+import { groupIcon } from "@/components/groups/groupIcons"
 import { NoteBoxes } from "@/components/notes/NoteBoxes"
 import { NoteCard } from "@/components/notes/NoteCard"
 import { Avatar } from "@/components/people/Avatar"
@@ -60,7 +60,7 @@ export function ProfileView({
             key={group.id}
             className="flex-row flex-wrap items-center gap-x-2"
           >
-            <Icon icon={GROUP_ICONS[group.kind]} tone="quiet-ink" />
+            <Icon icon={groupIcon(group.kind)} tone="quiet-ink" />
             <AppText className="grow basis-[7.5rem]">
               {isolateBidi(group.name)}
             </AppText>

@@ -2,9 +2,9 @@ import { LENGTHS, offerInputSchema } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { SubmitButton } from "@/components/form/SubmitButton"
 import { TextField } from "@/components/form/TextField"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
-import { offerHelp } from "@/lib/queries/query"
 
 type OfferFormProps = { queryId: string; authorName: string }
 
@@ -16,7 +16,11 @@ export function OfferForm({
     schema: offerInputSchema,
     defaults: { message: "" },
     draft: `offer ${queryId}`,
-    send: (offer, id) => offerHelp(queryId, { ...offer, id }),
+    send: (offer, id) =>
+      call("POST /queries/:id/offers", {
+        params: { id: queryId },
+        body: { ...offer, id },
+      }),
   })
   return (
     <>

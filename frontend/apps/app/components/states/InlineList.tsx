@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
 import { t } from "@/lib/i18n"
-import { useAfterPaint } from "@/lib/useAfterPaint"
 import { LoadingState } from "./LoadingState"
 import type { ListProps } from "./PagedList"
+import { useAfterPaint } from "./useAfterPaint"
 
 /** Drawn with the screen. The rest follow it by a frame. */
 const FIRST_ROWS = 6

@@ -4,8 +4,8 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { useOnline } from "@/lib/api/connection"
 import type { List } from "@/lib/cache/read"
-import { useAfterPaint } from "@/lib/useAfterPaint"
 import { LoadingState } from "./LoadingState"
+import { useAfterPaint } from "./useAfterPaint"
 
 export type ListProps<Item> = {
   list: List<Item>
@@ -63,6 +63,7 @@ export function PagedList<Item>({
           <>{items.length === 0 && empty}</>
         )
       }
+      onStartReached={list.dropLaterPages}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       onRefresh={pull}

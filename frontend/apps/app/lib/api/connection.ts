@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query"
 import { addNetworkStateListener } from "expo-network"
 import { useEffect, useSyncExternalStore } from "react"
 import { AppState } from "react-native"
-import { get } from "./client"
+import { call } from "./client"
 
 const PROBE_EVERY_MS = 2000
 
@@ -16,7 +16,7 @@ export function useOnline(): boolean {
 
 /** Any answer, or the lack of one, updates the online state. */
 function probe(): void {
-  void Promise.allSettled([get("/health")])
+  void Promise.allSettled([call("GET /health")])
 }
 
 export function useConnectionWatch(): void {

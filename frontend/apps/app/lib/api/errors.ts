@@ -1,10 +1,13 @@
-import { errorSchema, type ErrorCode } from "@skilled-people/shared"
+import { receivedErrorSchema, type ErrorCode } from "@skilled-people/shared"
 import { t } from "@/lib/i18n"
+import { lenient } from "./lenient"
+
+type KnownCode = ErrorCode | "unreachable" | "unreadable"
 
 /** Its message is fit to show. */
 export class ApiError extends Error {
   constructor(
-    readonly code: ErrorCode | "unreachable",
+    readonly code: KnownCode | (string & {}),
     message: string,
     readonly field?: string
   ) {
@@ -14,14 +17,14 @@ export class ApiError extends Error {
 
 /** Any answer but the API's own error came from a proxy or a captive portal. */
 export function errorFromBody(body: unknown): ApiError {
-  const { data } = errorSchema.safeParse(body)
+  const { data } = lenient(receivedErrorSchema).safeParse(body)
   return data
     ? new ApiError(data.code, data.message, data.field)
     : new ApiError("unreachable", t("state.unreachable"))
 }
 
-export function hasCode(error: unknown, ...codes: ApiError["code"][]): boolean {
-  return error instanceof ApiError && codes.includes(error.code)
+export function hasCode(error: unknown, ...codes: KnownCode[]): boolean {
+  return error instanceof ApiError && codes.some(code => code === error.code)
 }
 
 /** The server said no, and would say so again. */

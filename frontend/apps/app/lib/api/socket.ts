@@ -1,10 +1,11 @@
 import { SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import { focusManager, onlineManager } from "@tanstack/react-query"
+import type * as z from "zod"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
 import { endSession } from "@/lib/session/lifecycle"
 import { currentSession } from "@/lib/session/state"
-import { get } from "./client"
 import { isRefusal } from "./errors"
+import { lenient } from "./lenient"
 
 export type SocketListener<Incoming> = {
   onOpen(): void
@@ -19,21 +20,38 @@ export type Socket<Outgoing> = {
   close(): void
 }
 
+type Endpoint<Incoming> = {
+  /** Without one, the socket carries the member's events. */
+  threadId?: string
+  frames: z.ZodType<Incoming>
+  /** A refused socket looks like any drop, so after each one this asks over HTTP. */
+  checkAccess(): Promise<unknown>
+}
+
+/** Undefined for a frame that this app does not know. */
+function readFrame<Incoming>(
+  frames: z.ZodType<Incoming>,
+  data: string
+): Incoming | undefined {
+  try {
+    return lenient(frames).parse(JSON.parse(data))
+  } catch {
+    return undefined
+  }
+}
+
 /** Doubles up to 15 seconds, with jitter so that clients do not return at once. */
 function backoff(failures: number): number {
   return Math.min(500 * 2 ** failures, 15_000) * (0.5 + Math.random() / 2)
 }
 
-/**
- * A socket that stays connected. A refusal looks like any drop, so after each
- * one `accessUrl` is asked over HTTP whether to go on.
- */
+/** partysocket would not do: it needs a global `MessageEvent`, which React Native lacks. */
 export function openReconnectingSocket<Incoming, Outgoing>(
-  path: string,
-  accessUrl: string,
+  { threadId, frames, checkAccess }: Endpoint<Incoming>,
   listener: SocketListener<Incoming>
 ): Socket<Outgoing> {
   const token = currentSession()?.token ?? ""
+  const path = threadId ? `/ws?thread=${encodeURIComponent(threadId)}` : "/ws"
   let socket: WebSocket | undefined
   let timer: ReturnType<typeof setTimeout> | undefined
   let failures = 0
@@ -58,12 +76,15 @@ export function openReconnectingSocket<Incoming, Outgoing>(
       failures = 0
       listener.onOpen()
     }
-    socket.onmessage = ({ data }) => listener.onFrame(JSON.parse(data))
+    socket.onmessage = ({ data }) => {
+      const frame = readFrame(frames, data)
+      if (frame) listener.onFrame(frame)
+    }
     socket.onclose = ({ code }) => {
       disconnect()
       if (code === SIGNED_OUT_CLOSE_CODE) return void endSession(token)
       timer = setTimeout(reconnect, backoff(failures++))
-      get(accessUrl).catch(error => isRefusal(error) && close())
+      checkAccess().catch(error => isRefusal(error) && close())
     }
   }
 

@@ -1,5 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query"
-import { afterPaint } from "@/lib/platform/afterPaint"
+import { useMutation } from "@tanstack/react-query"
 
 export type Write<Input> = {
   run(input: Input): void
@@ -13,15 +12,13 @@ type Outcomes<Result> = {
   onError?(error: Error): void
 }
 
-/** A change on the server. Whatever comes of it, what is on screen is refetched. */
+/** A change on the server, with its progress and its error. */
 export function useWrite<Result, Input = void>(
   send: (input: Input) => Promise<Result>,
   { onDone, onError }: Outcomes<Result> = {}
 ): Write<Input> {
-  const client = useQueryClient()
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: Input) => send(input),
-    onSettled: () => void afterPaint(() => void client.invalidateQueries()),
   })
   return {
     run: input =>

@@ -1,13 +1,12 @@
 import type {
   Config,
   Credentials,
-  Me,
-  Session,
   VerifyLinkInput,
 } from "@skilled-people/shared"
 import { useQuery } from "@tanstack/react-query"
 import { use } from "react"
-import { get, post, send } from "@/lib/api/client"
+import { call } from "@/lib/api/client"
+import { detailOptions } from "@/lib/cache/options"
 import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { rememberLink } from "@/lib/links/pendingPath"
@@ -20,26 +19,17 @@ import {
 import { store } from "@/lib/store"
 import { MeContext } from "@/lib/users/me"
 
-const MAIL_ROUTES = {
-  "sign-in": "/auth/magic-link",
-  confirm: "/auth/signup",
-  address: "/me/addresses",
-}
-
 export function useServerConfig(): Config | undefined {
-  return useQuery({
-    queryKey: ["config"],
-    queryFn: () => get<Config>("/config"),
-  }).data
+  return useQuery(detailOptions("GET /config", {})).data
 }
 
 export function signIn(credentials: Credentials): Promise<void> {
-  return startSession(post<Session>("/auth/login", credentials))
+  return startSession(call("POST /auth/login", { body: credentials }))
 }
 
 async function belongsTo(token: string, memberId: string): Promise<boolean> {
   // The link is spent by now, so a failure here must not fail the sign-in.
-  const me = await send<Me>({ url: "/me" }, token).catch(() => null)
+  const me = await call("GET /me", { token }).catch(() => null)
   return me?.id === memberId
 }
 
@@ -47,7 +37,7 @@ async function belongsTo(token: string, memberId: string): Promise<boolean> {
 export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
   const member = use(MeContext)
   return async link => {
-    const grant = post<Session>("/auth/magic/verify", link).then(
+    const grant = call("POST /auth/magic/verify", { body: link }).then(
       async ({ token }) => ({
         token,
         sameMember: member !== null && (await belongsTo(token, member.id)),
@@ -59,9 +49,22 @@ export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
   }
 }
 
+function sendMail(request: MailRequest): Promise<unknown> {
+  const { email } = request
+  switch (request.kind) {
+    case "sign-in":
+      return call("POST /auth/magic-link", { body: { email } })
+    case "address":
+      return call("POST /me/addresses", { body: { email } })
+    case "confirm":
+      return call("POST /auth/signup", {
+        body: { email, password: request.password },
+      })
+  }
+}
+
 export async function requestMail(request: MailRequest): Promise<void> {
-  const { kind, ...body } = request
-  await post(MAIL_ROUTES[kind], body)
+  await sendMail(request)
   store.set(awaitedMailAtom, request)
 }
 
@@ -76,12 +79,10 @@ async function signOutAfter(tellServer: () => Promise<unknown>): Promise<void> {
 /** The device is wiped even when the server cannot be told. */
 export function signOut(): Promise<void> {
   return signOutAfter(() =>
-    Promise.allSettled([
-      send({ method: "POST", url: "/auth/logout", timeout: 3000 }),
-    ])
+    Promise.allSettled([call("POST /auth/logout", { timeout: 3000 })])
   )
 }
 
 export function deleteAccount(): Promise<void> {
-  return signOutAfter(() => send({ method: "DELETE", url: "/me" }))
+  return signOutAfter(() => call("DELETE /me"))
 }

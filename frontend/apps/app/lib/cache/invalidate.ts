@@ -1,4 +1,18 @@
 import type { QueryClient, QueryFilters } from "@tanstack/react-query"
+import type { RouteName } from "@skilled-people/shared"
+import { onCallSettled } from "@/lib/api/client"
+import type { ReadRoute, WriteRoute } from "@/lib/api/routes"
+import { STALE_AFTER, type EventKind } from "./stale"
+
+function answersOf(routes: ReadRoute[]): QueryFilters {
+  return {
+    predicate: ({ queryKey }) => routes.some(name => name === queryKey[0]),
+  }
+}
+
+function isWrite(name: RouteName): name is WriteRoute {
+  return name in STALE_AFTER
+}
 
 /** Refetches after news. A fetch already under way may be too old to hold it. */
 export async function invalidateAfterFetch(
@@ -10,4 +24,19 @@ export async function invalidateAfterFetch(
     { cancelRefetch: false }
   )
   await client.invalidateQueries(filters)
+}
+
+export function invalidateForEvent(
+  client: QueryClient,
+  kind: EventKind
+): Promise<void> {
+  return invalidateAfterFetch(client, answersOf(STALE_AFTER[kind]))
+}
+
+/** A failed write counts too, since only its answer may have been lost. Returns how to stop. */
+export function invalidateOnWrites(client: QueryClient): () => void {
+  return onCallSettled(name => {
+    if (isWrite(name))
+      void client.invalidateQueries(answersOf(STALE_AFTER[name]))
+  })
 }

@@ -13,12 +13,12 @@ function save(client: QueryClient) {
 test("the cache stays under 1 MB, and keeps the top of the feed", () => {
   const client = newClient()
   const page = { items: Array(20).fill("謝".repeat(2000)), next: "more" }
-  client.setQueryData(["feed"], {
+  client.setQueryData(["GET /feed"], {
     pages: Array(30).fill(page),
     pageParams: Array(30).fill(""),
   })
   for (let thread = 0; thread < 30; thread++) {
-    client.setQueryData(["messages", thread], {
+    client.setQueryData(["GET /threads/:id/messages", thread], {
       pages: [page],
       pageParams: [""],
     })
@@ -27,15 +27,15 @@ test("the cache stays under 1 MB, and keeps the top of the feed", () => {
   const saved = save(client)
   expect(new TextEncoder().encode(saved).length).toBeLessThan(1_000_000)
   const [feed] = JSON.parse(saved).clientState.queries
-  expect(feed.queryKey).toEqual(["feed"])
+  expect(feed.queryKey).toEqual(["GET /feed"])
   expect(feed.state.data.pages).toHaveLength(2)
 })
 
 test("a failed refresh does not cost the saved data", async () => {
   const client = newClient()
-  client.setQueryData(["me"], { name: "Lena" })
+  client.setQueryData(["GET /me"], { name: "Lena" })
   await client.prefetchQuery({
-    queryKey: ["me"],
+    queryKey: ["GET /me"],
     queryFn: () => Promise.reject(new Error("Unavailable")),
   })
 

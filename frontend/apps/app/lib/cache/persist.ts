@@ -1,35 +1,26 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
-import type { InfiniteData } from "@tanstack/react-query"
+import { ROUTES } from "@skilled-people/shared"
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from "@tanstack/react-query-persist-client"
 import type { SavedSession } from "@/lib/session/state"
 import { storageOf } from "@/lib/session/storage"
+import type { CacheKey } from "./keys"
+import { firstPages } from "./limits"
+import { cacheVersion } from "./version"
 
 type SavedQuery = PersistedClient["clientState"]["queries"][number]
 
 // With the drafts, this stays under 1 MB.
 const MAX_BYTES = 700_000
-const SAVED_PAGES = 2
 const SAVE_DELAY_MS = 200
 /** Saved first, in this order, when not everything fits. */
-const ESSENTIAL: unknown[] = ["me", "feed", "meetings"]
-/** Raise it when the API's shapes change, so that older caches are dropped. */
-const CACHE_VERSION = "1"
+const ESSENTIAL: CacheKey[0][] = ["GET /me", "GET /feed", "GET /meetings"]
 
 function rank({ queryKey }: SavedQuery): number {
   const index = ESSENTIAL.indexOf(queryKey[0])
   return index < 0 ? ESSENTIAL.length : index
-}
-
-function firstPages(data: unknown): unknown {
-  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>
-  if (!pages || !pageParams) return data
-  return {
-    pages: pages.slice(0, SAVED_PAGES),
-    pageParams: pageParams.slice(0, SAVED_PAGES),
-  }
 }
 
 /** A failed refresh is forgotten, and the data from before it is kept. */
@@ -80,9 +71,10 @@ export function cacheOptionsFor(
       serialize: serializeLater,
     }),
     maxAge: Infinity,
-    buster: CACHE_VERSION,
+    buster: cacheVersion(ROUTES),
     dehydrateOptions: {
-      shouldDehydrateQuery: query => query.state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        queryKey[0] !== "device" && state.data !== undefined,
     },
   }
 }

@@ -1,8 +1,12 @@
-import { QueryClient } from "@tanstack/react-query"
+import { QueryCache, QueryClient } from "@tanstack/react-query"
 import { hasCode } from "@/lib/api/errors"
+import { limitSize } from "./limits"
 
 export function createQueryClient(): QueryClient {
+  const queryCache = new QueryCache()
+  limitSize(queryCache)
   return new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         // What is dropped from memory is dropped from the offline cache too.

@@ -1,28 +1,14 @@
 import { useIsFocused } from "@react-navigation/native"
-import type { Page } from "@skilled-people/shared"
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryFunction,
-  type QueryKey,
-  type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { get } from "@/lib/api/client"
-import { useAfterPaint } from "@/lib/useAfterPaint"
-
-export type Pages<Item> = InfiniteData<Page<Item>, string | undefined>
-
-type ListOptions<Item> = UseInfiniteQueryOptions<
-  Page<Item>,
-  Error,
-  Pages<Item>,
-  QueryKey,
-  string | undefined
-> & { queryFn?: QueryFunction<Page<Item>, QueryKey, string | undefined> }
+import type { ItemOf, ListRoute } from "@/lib/api/routes"
+import type { Pages } from "./keys"
+import { dropLaterPages } from "./limits"
+import type { DetailOptions, ListOptions } from "./options"
 
 export type List<Item> = {
   /** Undefined until the first page has come, from the cache or the server. */
@@ -30,6 +16,8 @@ export type List<Item> = {
   error: Error | null
   hasMore: boolean
   loadMore(): void
+  /** For a list that is back at its top. The pages load again as it is scrolled. */
+  dropLaterPages(): void
   refresh(): Promise<unknown>
 }
 
@@ -37,31 +25,11 @@ export function itemsOf<Item>(data: Pages<Item>): Item[] {
   return data.pages.flatMap(page => page.items)
 }
 
-export function listOptions<Item>(
-  name: string,
-  url: string,
-  params: object = {}
-): ListOptions<Item> {
-  return infiniteQueryOptions({
-    queryKey: [name, url, params] as QueryKey,
-    queryFn: ({ pageParam }) =>
-      get<Page<Item>>(url, { ...params, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.next,
-  })
-}
-
-/** A screen shows what is cached before it starts to refresh. */
-function useInView(key: QueryKey): boolean {
-  const inView = useIsFocused()
-  const isCached = useQueryClient().getQueryData(key) !== undefined
-  return useAfterPaint(inView, inView && !isCached)
-}
-
 /** A paged list, refreshed whenever its screen comes into view. */
 export function useList<Item>(options: ListOptions<Item>): List<Item> {
+  const client = useQueryClient()
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
-    { ...options, subscribed: useInView(options.queryKey) }
+    { ...options, enabled: useIsFocused() }
   )
 
   async function loadMore(): Promise<void> {
@@ -78,6 +46,11 @@ export function useList<Item>(options: ListOptions<Item>): List<Item> {
     error,
     hasMore: hasNextPage,
     loadMore: () => void loadMore(),
+    dropLaterPages: () =>
+      client
+        .getQueryCache()
+        .findAll({ queryKey: options.queryKey, exact: true })
+        .forEach(dropLaterPages),
     refresh: () => refetch(),
   }
 }
@@ -87,39 +60,33 @@ export type Detail<Data> = Pick<
   "data" | "error" | "refetch" | "isPlaceholderData" | "dataUpdatedAt"
 >
 
-type DetailOptions<Data, Row> = {
-  key: QueryKey
-  url: string
-  /** Shows a row from the cached lists of this name until the whole has come. */
-  seed: { list: string; from(row: Row): Data | false }
-  refetchAfter?(data: Data): number | false
+/** Shows a row from a cached list until the whole has come. */
+type Preview<Name extends ListRoute, Data> = {
+  list: Name
+  from(row: ItemOf<Name>): Data | false
 }
 
-export function useDetail<Data extends object, Row>({
-  key,
-  url,
-  seed,
-  refetchAfter,
-}: DetailOptions<Data, Row>): Detail<Data> {
+/** One thing, refreshed whenever its screen comes into view. */
+export function useDetail<Data extends object, Name extends ListRoute>(
+  options: DetailOptions<Data>,
+  preview: Preview<Name, NoInfer<Data>>
+): Detail<Data> {
   const client = useQueryClient()
   const { data, error, refetch, dataUpdatedAt } = useQuery({
-    queryKey: key,
-    queryFn: () => get<Data>(url),
-    subscribed: useInView(key),
-    refetchInterval: ({ state }) =>
-      state.data && refetchAfter ? refetchAfter(state.data) : false,
+    ...options,
+    enabled: useIsFocused(),
   })
-  const seeded =
+  const previewed =
     data || error
       ? undefined
       : client
-          .getQueriesData<Pages<Row>>({ queryKey: [seed.list] })
+          .getQueriesData<Pages<ItemOf<Name>>>({ queryKey: [preview.list] })
           .flatMap(([, pages]) => (pages ? itemsOf(pages) : []))
-          .map(seed.from)
+          .map(preview.from)
           .find(row => row !== false)
 
   return {
-    data: data ?? seeded,
+    data: data ?? previewed,
     error,
     refetch,
     isPlaceholderData: !data,

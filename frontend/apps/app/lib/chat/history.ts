@@ -1,14 +1,12 @@
 import type { Message } from "@skilled-people/shared"
 import type { QueryClient } from "@tanstack/react-query"
-import { route } from "@/lib/api/client"
 import { invalidateAfterFetch } from "@/lib/cache/invalidate"
-import { listOptions, type Pages } from "@/lib/cache/read"
+import { listOptions, type ListOptions } from "@/lib/cache/options"
 
-export function historyOptions(
-  threadId: string
-): ReturnType<typeof listOptions<Message>> {
-  return listOptions("messages", route`/threads/${threadId}/messages`, {
-    limit: 50,
+export function historyOptions(threadId: string): ListOptions<Message> {
+  return listOptions("GET /threads/:id/messages", {
+    params: { id: threadId },
+    query: { limit: 50 },
   })
 }
 
@@ -28,12 +26,12 @@ export function addMessage(
   message: Message
 ): void {
   const { queryKey } = historyOptions(threadId)
-  const history = client.getQueryData<Pages<Message>>(queryKey)
+  const history = client.getQueryData(queryKey)
   const [newest, ...older] = history?.pages ?? []
   const lastSeq = newest?.items[0]?.seq ?? 0
   if (message.seq <= lastSeq) return
 
-  const follows = newest && message.seq === lastSeq + 1
+  const follows = history && newest && message.seq === lastSeq + 1
   if (follows) {
     client.setQueryData(queryKey, {
       ...history,

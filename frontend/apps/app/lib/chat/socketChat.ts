@@ -1,5 +1,9 @@
-import type { IncomingFrame, OutgoingFrame } from "@skilled-people/shared"
-import { route } from "@/lib/api/client"
+import {
+  incomingFrameSchema,
+  type IncomingFrame,
+  type OutgoingFrame,
+} from "@skilled-people/shared"
+import { call } from "@/lib/api/client"
 import {
   openReconnectingSocket,
   type Socket,
@@ -13,7 +17,14 @@ export type ChatTransport = (
 
 export const connectChat: ChatTransport = (threadId, listener) =>
   openReconnectingSocket(
-    route`/ws?thread=${threadId}`,
-    route`/threads/${threadId}/messages?limit=1`,
+    {
+      threadId,
+      frames: incomingFrameSchema,
+      checkAccess: () =>
+        call("GET /threads/:id/messages", {
+          params: { id: threadId },
+          query: { limit: 1 },
+        }),
+    },
     listener
   )

@@ -1,4 +1,3 @@
-import type { FeedItem } from "@skilled-people/shared"
-import { listOptions } from "@/lib/cache/read"
+import { listOptions } from "@/lib/cache/options"
 
-export const feedOptions = listOptions<FeedItem>("feed", "/feed")
+export const feedOptions = listOptions("GET /feed", { query: {} })

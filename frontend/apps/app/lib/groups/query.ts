@@ -1,6 +1,6 @@
 import type { Group } from "@skilled-people/shared"
-import { post, route } from "@/lib/api/client"
-import { listOptions, useList, type List } from "@/lib/cache/read"
+import { listOptions } from "@/lib/cache/options"
+import { useList, type List } from "@/lib/cache/read"
 import { useLastResults } from "@/lib/cache/useLastResults"
 import { useDebouncedSearch } from "@/lib/useDebouncedSearch"
 
@@ -9,18 +9,12 @@ export function useGroups(filter: {
   text?: string
 }): List<Group> {
   return useList({
-    ...listOptions<Group>("groups", "/groups", {
-      joined: filter.joined,
-      q: useDebouncedSearch(filter.text ?? ""),
+    ...listOptions("GET /groups", {
+      query: {
+        joined: filter.joined?.toString(),
+        q: useDebouncedSearch(filter.text ?? ""),
+      },
     }),
     placeholderData: useLastResults(),
   })
-}
-
-export function joinGroup(id: string, invite_code?: string): Promise<Group> {
-  return post(route`/groups/${id}/join`, { invite_code })
-}
-
-export function leaveGroup(id: string): Promise<Group> {
-  return post(route`/groups/${id}/leave`)
 }

@@ -1,17 +1,23 @@
 import type {
   Meeting,
-  MeetingChange,
   MeetingDetail,
   MeetingParams,
-  MeetingRequest,
 } from "@skilled-people/shared"
-import { useQueryClient, type QueryClient } from "@tanstack/react-query"
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query"
 import { useEffect } from "react"
-import { post, route, send } from "@/lib/api/client"
 import { invalidateAfterFetch } from "@/lib/cache/invalidate"
 import {
-  itemsOf,
+  detailOptions,
   listOptions,
+  type DetailOptions,
+  type ListOptions,
+} from "@/lib/cache/options"
+import {
+  itemsOf,
   useDetail,
   useList,
   type Detail,
@@ -24,10 +30,8 @@ export type MeetingBox = MeetingParams["box"]
 
 export const MEETING_BOXES = ["incoming", "outgoing"] as const
 
-export function boxOptions(
-  box: MeetingBox
-): ReturnType<typeof listOptions<Meeting>> {
-  return listOptions("meetings", "/meetings", { box })
+export function boxOptions(box: MeetingBox): ListOptions<Meeting> {
+  return listOptions("GET /meetings", { query: { box } })
 }
 
 /** Loads the boxes that are missing or out of date, so that Meetings knows which to open. */
@@ -40,17 +44,32 @@ export function prefetchBoxes(client: QueryClient): void {
   }
 }
 
-function meetingKey(id: string): string[] {
-  return ["meeting", id]
+/** Refetches a box, in view or not, when a passing time changes whose turn it is. */
+export function useRefetchWhenDue(box: MeetingBox): void {
+  const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useInfiniteQuery({
+    ...boxOptions(box),
+    enabled: false,
+  })
+
+  useEffect(() => {
+    const wait = data && untilNextChange(itemsOf(data))
+    if (!wait) return
+    const timer = setTimeout(() => void refetch({ cancelRefetch: false }), wait)
+    return () => clearTimeout(timer)
+  }, [data, dataUpdatedAt, errorUpdatedAt, refetch])
+}
+
+function meetingOptions(id: string): DetailOptions<MeetingDetail> {
+  return {
+    ...detailOptions("GET /meetings/:id", { params: { id } }),
+    refetchInterval: ({ state }) =>
+      state.data ? untilNextChange([state.data]) : false,
+  }
 }
 
 export function useMeetings(box: MeetingBox): List<Meeting> {
   const client = useQueryClient()
-  const list = useList({
-    ...boxOptions(box),
-    refetchInterval: ({ state }) =>
-      state.data ? untilNextChange(itemsOf(state.data)) : false,
-  })
+  const list = useList(boxOptions(box))
 
   // The badge must agree with the rows, whose news can lapse with no event.
   const news = list.items?.filter(meeting => meeting.unread).length
@@ -64,43 +83,15 @@ export function useMeetings(box: MeetingBox): List<Meeting> {
 }
 
 export function useMeeting(id: string): Detail<MeetingDetail> {
-  return useDetail<MeetingDetail, Meeting>({
-    key: meetingKey(id),
-    url: route`/meetings/${id}`,
-    seed: {
-      list: "meetings",
-      from: row => row.id === id && { ...row, shared_group: null, intro: null },
-    },
-    refetchAfter: meeting => untilNextChange([meeting]),
+  return useDetail(meetingOptions(id), {
+    list: "GET /meetings",
+    from: row => row.id === id && { ...row, shared_group: null, intro: null },
   })
 }
 
 /** Shows the meeting that a write returned, without waiting for a refetch. */
 export function useCacheMeeting(): (meeting: MeetingDetail) => void {
   const client = useQueryClient()
-  return meeting => client.setQueryData(meetingKey(meeting.id), meeting)
-}
-
-export function requestMeeting(
-  request: MeetingRequest
-): Promise<MeetingDetail> {
-  return post("/meetings", request)
-}
-
-export function changeMeeting(
-  id: string,
-  data: MeetingChange
-): Promise<MeetingDetail> {
-  return send({ method: "PATCH", url: route`/meetings/${id}`, data })
-}
-
-export type ActionRequest =
-  | { action: "accept"; time: string }
-  | { action: "decline" | "cancel" | "done" | "read" }
-
-export function sendMeetingAction(
-  id: string,
-  { action, ...body }: ActionRequest
-): Promise<MeetingDetail> {
-  return post(route`/meetings/${id}/${action}`, body)
+  return meeting =>
+    client.setQueryData(meetingOptions(meeting.id).queryKey, meeting)
 }

@@ -2,9 +2,10 @@ import type { MeetingChange } from "@skilled-people/shared"
 import { useState } from "react"
 import type { FieldValues } from "react-hook-form"
 import type * as z from "zod"
+import { call } from "@/lib/api/client"
 import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
 import { useSchemaForm, type SchemaForm } from "@/lib/forms/useSchemaForm"
-import { changeMeeting, useCacheMeeting } from "./query"
+import { useCacheMeeting } from "./query"
 
 /** A form that changes part of a meeting, and then returns to its thread. */
 export function useChangeForm<
@@ -20,7 +21,7 @@ export function useChangeForm<
   const form = useSchemaForm({
     schema,
     defaults,
-    send: change => changeMeeting(id, change),
+    send: body => call("PATCH /meetings/:id", { params: { id }, body }),
     onDone(meeting): void {
       cacheMeeting(meeting)
       setSaved(true)

@@ -1,9 +1,7 @@
-import type { Meeting } from "@skilled-people/shared"
 import { useQueryClient } from "@tanstack/react-query"
-import { itemsOf, type Pages } from "@/lib/cache/read"
+import { itemsOf } from "@/lib/cache/read"
 import { useMe } from "@/lib/users/me"
 import { boxOptions, MEETING_BOXES, type MeetingBox } from "./query"
-import { waitsFor } from "./stage"
 
 export const SEGMENTS = [...MEETING_BOXES, "introductions"] as const
 type Segment = (typeof SEGMENTS)[number]
@@ -14,12 +12,12 @@ type Segment = (typeof SEGMENTS)[number]
  */
 export function useOpeningSegment(): (left: Segment) => Segment {
   const client = useQueryClient()
-  const { id, unread } = useMe()
+  const { unread } = useMe()
 
   function hasWaiting(box: MeetingBox): boolean {
-    const pages = client.getQueryData<Pages<Meeting>>(boxOptions(box).queryKey)
+    const pages = client.getQueryData(boxOptions(box).queryKey)
     const meetings = pages ? itemsOf(pages) : []
-    return meetings.some(meeting => waitsFor(meeting, id, Date.now()))
+    return meetings.some(meeting => meeting.turn === "you")
   }
 
   return left => {

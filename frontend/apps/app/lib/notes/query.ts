@@ -1,13 +1,7 @@
-import type {
-  Claim,
-  Contact,
-  Note,
-  NoteInput,
-  NoteParams,
-  Page,
-} from "@skilled-people/shared"
-import { get, post, route } from "@/lib/api/client"
-import { listOptions, useList, type List } from "@/lib/cache/read"
+import type { Contact, Note, NoteParams } from "@skilled-people/shared"
+import { call } from "@/lib/api/client"
+import { listOptions, type ListOptions } from "@/lib/cache/options"
+import { useList, type List } from "@/lib/cache/read"
 
 export type NoteBox = NoteParams["box"]
 
@@ -21,8 +15,11 @@ export function noteDraftKey(whom: string): string {
 export function profileNotesOptions(
   userId: string,
   box: NoteBox
-): ReturnType<typeof listOptions<Note>> {
-  return listOptions("notes", route`/users/${userId}/notes`, { box })
+): ListOptions<Note> {
+  return listOptions("GET /users/:id/notes", {
+    params: { id: userId },
+    query: { box },
+  })
 }
 
 export function useProfileNotes(userId: string, box: NoteBox): List<Note> {
@@ -31,30 +28,18 @@ export function useProfileNotes(userId: string, box: NoteBox): List<Note> {
 
 /** Unlike a profile's, these include the hidden ones. */
 export function useOwnNotes(box: NoteBox): List<Note> {
-  return useList(listOptions<Note>("notes", "/notes", { box }))
+  return useList(listOptions("GET /notes", { query: { box } }))
 }
 
 export function useWaitingNotes(): List<Note> {
-  return useList(listOptions<Note>("notes", "/invitations"))
+  return useList(listOptions("GET /invitations", { query: {} }))
 }
 
 export function useContacts(): List<Contact> {
-  return useList(listOptions<Contact>("contacts", "/contacts"))
-}
-
-export function sendNote(note: NoteInput): Promise<Note> {
-  return post("/notes", note)
-}
-
-export function hideNote(id: string, hidden: boolean): Promise<Note> {
-  return post(route`/notes/${id}/hide`, { hidden })
+  return useList(listOptions("GET /contacts", { query: {} }))
 }
 
 export async function hasWaitingNotes(): Promise<boolean> {
-  const { items } = await get<Page<Note>>("/invitations")
+  const { items } = await call("GET /invitations", { query: {} })
   return items.length > 0
-}
-
-export function claimNote(claim: Claim): Promise<Note> {
-  return post("/invitations/claim", claim)
 }

@@ -1,5 +1,4 @@
-import type { Meeting } from "@skilled-people/shared"
-import { get, route } from "@/lib/api/client"
+import { call } from "@/lib/api/client"
 import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { otherPerson } from "@/lib/meetings/stage"
@@ -19,7 +18,7 @@ export async function alertAbout(
   if (event.kind === "offer") return showToast(t("alert.offer"))
 
   // Both people get each event; it is news only to the one who did not cause it.
-  const meeting = await get<Meeting>(route`/meetings/${id}`)
+  const meeting = await call("GET /meetings/:id", { params: { id } })
   if (!meeting.unread) return
   const name = fullName(otherPerson(meeting, viewerId))
   showToast(t(`alert.${event.kind}`, { name }))

@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import type { MemberEvent } from "@skilled-people/shared"
+import {
+  deviceSchema,
+  memberEventSchema,
+  type MemberEvent,
+} from "@skilled-people/shared"
 import { Platform } from "react-native"
-import { post } from "@/lib/api/client"
+import { call } from "@/lib/api/client"
 import { openReconnectingSocket } from "@/lib/api/socket"
 import { newId } from "@/lib/newId"
 import { alertsAllowed, askForAlerts } from "@/lib/platform/alerts"
@@ -32,13 +36,17 @@ export const localPush: PushService = {
     const token =
       (await AsyncStorage.getItem(DEVICE_KEY)) ?? (await createDeviceToken())
     if (!(await alertsAllowed())) return
-    await post("/devices", { token, platform: Platform.OS })
+    const body = deviceSchema.parse({ token, platform: Platform.OS })
+    await call("POST /devices", { body })
   },
 
   onReceive(handler): () => void {
-    return openReconnectingSocket<MemberEvent, never>("/ws", "/me", {
-      onOpen: () => handler({ kind: "connected" }),
-      onFrame: handler,
-    }).close
+    return openReconnectingSocket(
+      { frames: memberEventSchema, checkAccess: () => call("GET /me") },
+      {
+        onOpen: () => handler({ kind: "connected" }),
+        onFrame: handler,
+      }
+    ).close
   },
 }

@@ -1,12 +1,9 @@
-import type { Me, Preferences, ProfileInput } from "@skilled-people/shared"
-import { queryOptions, useQueryClient } from "@tanstack/react-query"
+import type { Me } from "@skilled-people/shared"
+import { useQueryClient } from "@tanstack/react-query"
 import { createContext, use } from "react"
-import { get, post, send } from "@/lib/api/client"
+import { detailOptions } from "@/lib/cache/options"
 
-export const meOptions = queryOptions({
-  queryKey: ["me"],
-  queryFn: () => get<Me>("/me"),
-})
+export const meOptions = detailOptions("GET /me", {})
 
 export const MeContext = createContext<Me | null>(null)
 
@@ -20,30 +17,4 @@ export function useMe(): Me {
 export function useCacheMe(): (me: Me) => void {
   const client = useQueryClient()
   return me => client.setQueryData(meOptions.queryKey, me)
-}
-
-export function saveProfile(data: ProfileInput): Promise<Me> {
-  return send({ method: "PUT", url: "/users/me", data })
-}
-
-export function savePreferences(data: Preferences): Promise<Me> {
-  return send({ method: "PATCH", url: "/me", data })
-}
-
-export function savePhoto(data: ArrayBuffer): Promise<Me> {
-  return send({
-    method: "PUT",
-    url: "/me/photo",
-    data,
-    headers: { "Content-Type": "application/octet-stream" },
-    timeout: 60_000,
-  })
-}
-
-export function removePhoto(): Promise<Me> {
-  return send({ method: "DELETE", url: "/me/photo" })
-}
-
-export function confirmAddress(token: string): Promise<Me> {
-  return post("/me/addresses/confirm", { token })
 }

@@ -1,12 +1,6 @@
 import type { Person, Profile } from "@skilled-people/shared"
-import { route } from "@/lib/api/client"
-import {
-  listOptions,
-  useDetail,
-  useList,
-  type Detail,
-  type List,
-} from "@/lib/cache/read"
+import { detailOptions, listOptions } from "@/lib/cache/options"
+import { useDetail, useList, type Detail, type List } from "@/lib/cache/read"
 import { useLastResults } from "@/lib/cache/useLastResults"
 import { useDebouncedSearch } from "@/lib/useDebouncedSearch"
 
@@ -18,20 +12,21 @@ export type SearchFilters = {
 }
 
 export function useProfile(id: string): Detail<Profile> {
-  return useDetail({
-    key: ["user", id],
-    url: route`/users/${id}`,
-    seed: { list: "search", from: (row: Profile) => row.id === id && row },
+  return useDetail(detailOptions("GET /users/:id", { params: { id } }), {
+    list: "GET /search",
+    from: row => row.id === id && row,
   })
 }
 
 export function useSearch(filters: SearchFilters): List<Profile> {
   return useList({
-    ...listOptions<Profile>("search", "/search", {
-      q: useDebouncedSearch(filters.q),
-      skill: useDebouncedSearch(filters.skill),
-      city: useDebouncedSearch(filters.city),
-      group: filters.group || undefined,
+    ...listOptions("GET /search", {
+      query: {
+        q: useDebouncedSearch(filters.q),
+        skill: useDebouncedSearch(filters.skill),
+        city: useDebouncedSearch(filters.city),
+        group: filters.group || undefined,
+      },
     }),
     placeholderData: useLastResults(),
   })
@@ -39,9 +34,11 @@ export function useSearch(filters: SearchFilters): List<Profile> {
 
 export function useConnections(text: string): List<Person> {
   return useList({
-    ...listOptions<Person>("connections", "/connections", {
-      q: useDebouncedSearch(text),
-      limit: 6,
+    ...listOptions("GET /connections", {
+      query: {
+        q: useDebouncedSearch(text),
+        limit: 6,
+      },
     }),
     placeholderData: useLastResults(),
   })

@@ -1,7 +1,8 @@
 import { useEffect } from "react"
+import { call } from "@/lib/api/client"
 import { useOnline } from "@/lib/api/connection"
 import { deviceTimeZone } from "@/lib/time/format"
-import { savePreferences, useMe } from "./me"
+import { useMe } from "./me"
 
 /** Tells the server this device's zone, so that others see the member's local time. */
 export function useTimeZoneSync(): void {
@@ -11,6 +12,8 @@ export function useTimeZoneSync(): void {
 
   useEffect(() => {
     if (!online || !differs) return
-    void Promise.allSettled([savePreferences({ time_zone: deviceTimeZone() })])
+    void Promise.allSettled([
+      call("PATCH /me", { body: { time_zone: deviceTimeZone() } }),
+    ])
   }, [online, differs])
 }
