@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js"
 import { defineConfig, globalIgnores } from "eslint/config"
 import typescript from "typescript-eslint"
+import APP_LAYERS from "./frontend/apps/app/layers.js"
 
 const TESTS = [
   "**/*.{test,spec}.{ts,tsx}",
@@ -42,7 +43,10 @@ export default defineConfig(
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
-        { basePath: import.meta.dirname, zones: BOUNDARIES },
+        {
+          basePath: import.meta.dirname,
+          zones: [...BOUNDARIES, ...APP_LAYERS],
+        },
       ],
       // TypeScript checks these, and knows about CommonJS defaults and platform twins.
       "import/namespace": "off",
