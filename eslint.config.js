@@ -1,7 +1,7 @@
 import expo from "eslint-config-expo/flat.js"
 import { defineConfig, globalIgnores } from "eslint/config"
-import fs from "node:fs"
 import typescript from "typescript-eslint"
+import LAYERS from "./layers.js"
 
 const TESTS = [
   "**/*.{test,spec}.{ts,tsx}",
@@ -18,36 +18,6 @@ const BOUNDARIES = [
   ...zone,
   message: "The app and the API meet only in packages/shared.",
 }))
-
-const API = "backend/api/src"
-const FEATURES = JSON.parse(
-  fs.readFileSync(
-    new URL(`${API}/features/order.json`, import.meta.url),
-    "utf8"
-  )
-)
-
-/** Each folder imports only those before it, so that no two import each other. */
-function layers(parent, names) {
-  return names.slice(0, -1).map((name, index) => ({
-    target: `${parent}/${name}`,
-    from: names.slice(index + 1).map(later => `${parent}/${later}`),
-    message: `${name} may import only what comes before it in: ${names.join(", ")}.`,
-  }))
-}
-
-const API_LAYERS = [
-  ...layers(API, [
-    "db",
-    "http",
-    "mail",
-    "events",
-    "features",
-    "operator",
-    "samples",
-  ]),
-  ...layers(`${API}/features`, FEATURES),
-]
 
 export default defineConfig(
   globalIgnores([
@@ -75,7 +45,7 @@ export default defineConfig(
         "error",
         {
           basePath: import.meta.dirname,
-          zones: [...BOUNDARIES, ...API_LAYERS],
+          zones: [...BOUNDARIES, ...LAYERS],
         },
       ],
       // TypeScript checks these, and knows about CommonJS defaults and platform twins.

@@ -1,17 +1,18 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { addressInputSchema } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { Words } from "@/components/base/Words"
+import { AppText } from "@/components/base/AppText"
+import { FormScreen } from "@/components/form/FormScreen"
 import { ADDRESS_INPUT, TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { requestMail } from "@/lib/auth/api"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { t } from "@/lib/text"
-import type { RouteProps } from "@/navigation/routes"
+import { t } from "@/lib/i18n"
+
+type Params = { domain?: string } | undefined
 
 export function AddAddressScreen({
   route,
-}: RouteProps<"AddAddress">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const domain = route.params?.domain
   const form = useSchemaForm({
@@ -27,7 +28,7 @@ export function AddAddressScreen({
       form={form}
       submitLabel={t("form.sendLink")}
     >
-      <Words>{t("address.why")}</Words>
+      <AppText>{t("address.why")}</AppText>
       <TextField
         {...ADDRESS_INPUT}
         control={form.control}

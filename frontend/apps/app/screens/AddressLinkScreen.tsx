@@ -1,22 +1,23 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
+import { call } from "@/lib/api/client"
 import { useWrite } from "@/lib/api/write"
 import { showToast } from "@/lib/feedback/toast"
-import { hasWaitingNotes } from "@/lib/notes/api"
-import { t } from "@/lib/text"
-import { confirmAddress } from "@/lib/users/me"
-import type { RouteProps } from "@/navigation/routes"
+import { t } from "@/lib/i18n"
+import { hasWaitingNotes } from "@/lib/notes/query"
+
+type Params = { token?: string } | undefined
 
 export function AddressLinkScreen({
   route,
-}: RouteProps<"AddressLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
 
   /** An address is added to claim a note or to join a group; gives the screen for it. */
   async function confirm(): Promise<"MyNotes" | "Groups"> {
-    await confirmAddress(token)
+    await call("POST /me/addresses/confirm", { body: { token } })
     return (await hasWaitingNotes().catch(() => false)) ? "MyNotes" : "Groups"
   }
 

@@ -1,19 +1,21 @@
+import type { StaticScreenProps } from "@react-navigation/native"
 import { signInSchema } from "@skilled-people/shared"
 import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { TextField, VERBATIM } from "@/components/form/TextField"
 import { useSignInByLink } from "@/lib/auth/api"
-import { awaitedMailAtom } from "@/lib/auth/state"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { t } from "@/lib/text"
-import type { RouteProps } from "@/navigation/routes"
+import { t } from "@/lib/i18n"
+import { awaitedMailAtom } from "@/lib/session/state"
+
+type Params = { token?: string } | undefined
 
 const passwordSchema = signInSchema.pick({ password: true })
 
 export function ConfirmLinkScreen({
   route,
-}: RouteProps<"ConfirmLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const token = route.params?.token ?? ""
   const signInByLink = useSignInByLink()
   const mail = useAtomValue(awaitedMailAtom)

@@ -1,25 +1,26 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { introInputSchema, LENGTHS } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { useWatch } from "react-hook-form"
+import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
-import { ConnectionField } from "@/components/people/ConnectionField"
+import { ConnectionField } from "@/components/intros/ConnectionField"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { introduce } from "@/lib/intros/api"
-import { t } from "@/lib/text"
-import type { RouteProps } from "@/navigation/routes"
+import { t } from "@/lib/i18n"
+
+type Params = { helperId?: string } | undefined
 
 export function IntroduceScreen({
   route,
-}: RouteProps<"Introduce">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const helperId = route.params?.helperId ?? ""
   const form = useSchemaForm({
     schema: introInputSchema,
     defaults: { receiver_id: "", helper_id: helperId, message: "" },
     draft: `introduction ${helperId}`,
-    send: (intro, id) => introduce({ ...intro, id }),
+    send: (intro, id) => call("POST /intros", { body: { ...intro, id } }),
     onDone: () =>
       navigation.navigate(
         "Tabs",

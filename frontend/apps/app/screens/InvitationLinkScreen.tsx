@@ -1,25 +1,29 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { Button } from "@/components/base/Button"
+import { call } from "@/lib/api/client"
 import { hasCode } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
-import { claimNote } from "@/lib/notes/api"
+import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
-import { t } from "@/lib/text"
-import type { RouteProps } from "@/navigation/routes"
+
+type Params = { token?: string } | undefined
 
 export function InvitationLinkScreen({
   route,
-}: RouteProps<"InvitationLink">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
-  const { run, ...progress } = useWrite(() => claimNote({ token }), {
-    onDone(): void {
-      celebrateClaim()
-      navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
-    },
-  })
+  const { run, ...progress } = useWrite(
+    () => call("POST /invitations/claim", { body: { token } }),
+    {
+      onDone(): void {
+        celebrateClaim()
+        navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
+      },
+    }
+  )
   return (
     <MailLinkScreen
       kind="invitation"

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
@@ -10,12 +10,15 @@ import { SentNote } from "@/components/notes/SentNote"
 import { WaitingNotes } from "@/components/notes/WaitingNotes"
 import { EmptyState } from "@/components/states/EmptyState"
 import { idOf, PagedList } from "@/components/states/PagedList"
-import { useOwnNotes, type NoteBox } from "@/lib/notes/api"
-import { t } from "@/lib/text"
+import { t } from "@/lib/i18n"
+import { useOwnNotes, type NoteBox } from "@/lib/notes/query"
 import { useMe } from "@/lib/users/me"
-import type { RouteProps } from "@/navigation/routes"
 
-export function MyNotesScreen({ route }: RouteProps<"MyNotes">): ReactElement {
+type Params = { box?: string } | undefined
+
+export function MyNotesScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const me = useMe()
   const [box, setBox] = useState<NoteBox>(

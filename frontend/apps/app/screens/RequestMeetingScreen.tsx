@@ -1,23 +1,40 @@
-import { StackActions, useNavigation } from "@react-navigation/native"
-import { LENGTHS, modeField, type Profile } from "@skilled-people/shared"
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native"
+import {
+  LENGTHS,
+  modeField,
+  type MeetingMode,
+  type Profile,
+} from "@skilled-people/shared"
 import type { ReactElement } from "react"
+import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
-import { FormScreen } from "@/components/layout/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
 import { PlaceField } from "@/components/meetings/PlaceField"
 import { TimesField } from "@/components/meetings/TimesField"
 import { PersonLine } from "@/components/people/PersonLine"
-import { Loaded } from "@/components/states/Loaded"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
-import { requestMeeting, useKeepMeeting } from "@/lib/meetings/api"
+import { t } from "@/lib/i18n"
 import { requestFormSchema } from "@/lib/meetings/forms"
-import { t } from "@/lib/text"
+import { useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
-import { sharedGroupName, useProfile } from "@/lib/users/api"
 import { shortName } from "@/lib/users/names"
-import type { RouteProps, Routes } from "@/navigation/routes"
+import { sharedGroupName, useProfile } from "@/lib/users/query"
+import { refusalText } from "@/lib/users/refusal"
 
-type RequestFormProps = Routes["RequestMeeting"] & { helper: Profile }
+type Params = {
+  userId: string
+  offerId?: string
+  mode?: MeetingMode
+  topic?: string
+}
+
+type RequestFormProps = Params & { helper: Profile }
 
 function RequestForm({
   helper,
@@ -26,7 +43,7 @@ function RequestForm({
   topic,
 }: RequestFormProps): ReactElement {
   const navigation = useNavigation()
-  const keepMeeting = useKeepMeeting()
+  const cacheMeeting = useCacheMeeting()
   const name = shortName(helper)
   const group = sharedGroupName(helper)
   const form = useSchemaForm({
@@ -39,14 +56,11 @@ function RequestForm({
     },
     draft: `request ${offerId ?? helper.id}`,
     send: (request, id) =>
-      requestMeeting({
-        ...request,
-        id,
-        helper_id: helper.id,
-        offer_id: offerId,
+      call("POST /meetings", {
+        body: { ...request, id, helper_id: helper.id, offer_id: offerId },
       }),
     onDone(meeting): void {
-      keepMeeting(meeting)
+      cacheMeeting(meeting)
       navigation.dispatch(StackActions.replace("Meeting", { id: meeting.id }))
     },
   })
@@ -57,9 +71,7 @@ function RequestForm({
       title={t("request.title")}
       form={form}
       submitLabel={t("request.send")}
-      blockedBy={
-        offerId || helper.can_request ? undefined : t("profile.noSharedGroup")
-      }
+      blockedBy={offerId ? undefined : refusalText(helper)}
     >
       <PersonLine
         person={helper}
@@ -90,10 +102,10 @@ function RequestForm({
 
 export function RequestMeetingScreen({
   route: { params },
-}: RouteProps<"RequestMeeting">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   return (
-    <Loaded detail={useProfile(params.userId)} title={t("request.title")}>
+    <DetailLoader detail={useProfile(params.userId)} title={t("request.title")}>
       {helper => <RequestForm {...params} helper={helper} />}
-    </Loaded>
+    </DetailLoader>
   )
 }

@@ -1,18 +1,19 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { NoteComposer } from "@/components/notes/NoteComposer"
-import { Loaded } from "@/components/states/Loaded"
-import { t } from "@/lib/text"
-import { useProfile } from "@/lib/users/api"
-import type { RouteProps } from "@/navigation/routes"
+import { DetailLoader } from "@/components/states/DetailLoader"
+import { t } from "@/lib/i18n"
+import { useProfile } from "@/lib/users/query"
+
+type Params = { userId: string; meetingId?: string }
 
 export function ThankMemberScreen({
   route,
-}: RouteProps<"ThankMember">): ReactElement {
+}: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const { userId, meetingId } = route.params
   return (
-    <Loaded detail={useProfile(userId)} title={t("sent.title")}>
+    <DetailLoader detail={useProfile(userId)} title={t("sent.title")}>
       {helper => (
         <NoteComposer
           target={
@@ -23,6 +24,6 @@ export function ThankMemberScreen({
           onClose={navigation.goBack}
         />
       )}
-    </Loaded>
+    </DetailLoader>
   )
 }

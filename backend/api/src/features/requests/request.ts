@@ -1,5 +1,4 @@
 import {
-  type Meeting,
   type MeetingDetail,
   type MeetingRequest,
   upcomingTimesField,
@@ -19,7 +18,7 @@ import { offers } from "../queries/tables"
 
 // Triggers hold the shared-group rule, the offer's truth and the daily limit.
 const insertRequest = prepare(
-  (p: MeetingRequest & { receiverId: string; source: Meeting["source"] }) => {
+  (p: MeetingRequest & { receiverId: string; source: "direct" | "query" }) => {
     const meeting = cte("meeting").as(
       insertInto(meetings)
         .values({

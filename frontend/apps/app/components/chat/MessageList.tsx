@@ -2,12 +2,12 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { EmptyState } from "@/components/states/EmptyState"
+import { LoadingState } from "@/components/states/LoadingState"
 import { idOf } from "@/components/states/PagedList"
-import { Pending } from "@/components/states/Pending"
-import { useList } from "@/lib/api/read"
+import { useAfterPaint } from "@/components/states/useAfterPaint"
+import { useList } from "@/lib/cache/read"
 import { historyOptions } from "@/lib/chat/history"
-import { t } from "@/lib/text"
-import { useAfterPaint } from "@/lib/useAfterPaint"
+import { t } from "@/lib/i18n"
 import { MessageBubble } from "./MessageBubble"
 
 type MessageListProps = { threadId: string; otherName: string }
@@ -25,7 +25,7 @@ export function MessageList({
         {items ? (
           items.length === 0 && <EmptyState text={t("chat.empty")} />
         ) : (
-          <Pending rows={2} error={error} retry={refresh} />
+          <LoadingState rows={2} error={error} retry={refresh} />
         )}
       </View>
     )

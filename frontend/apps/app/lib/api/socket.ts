@@ -1,10 +1,11 @@
 import { SIGNED_OUT_CLOSE_CODE } from "@skilled-people/shared"
 import { focusManager, onlineManager } from "@tanstack/react-query"
-import { endSession } from "@/lib/auth/session"
-import { currentSession } from "@/lib/auth/state"
+import type * as z from "zod"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
-import { get } from "./client"
+import { endSession } from "@/lib/session/lifecycle"
+import { currentSession } from "@/lib/session/state"
 import { isRefusal } from "./errors"
+import { lenient } from "./lenient"
 
 export type SocketListener<Incoming> = {
   onOpen(): void
@@ -19,26 +20,43 @@ export type Socket<Outgoing> = {
   close(): void
 }
 
+type Endpoint<Incoming> = {
+  /** Without one, the socket carries the member's events. */
+  threadId?: string
+  frames: z.ZodType<Incoming>
+  /** A refused socket looks like any drop, so after each one this asks over HTTP. */
+  checkAccess(): Promise<unknown>
+}
+
+/** Undefined for a frame that this app does not know. */
+function readFrame<Incoming>(
+  frames: z.ZodType<Incoming>,
+  data: string
+): Incoming | undefined {
+  try {
+    return lenient(frames).parse(JSON.parse(data))
+  } catch {
+    return undefined
+  }
+}
+
 /** Doubles up to 15 seconds, with jitter so that clients do not return at once. */
 function backoff(failures: number): number {
   return Math.min(500 * 2 ** failures, 15_000) * (0.5 + Math.random() / 2)
 }
 
-/**
- * A socket that stays connected. A refusal looks like any drop, so after each
- * one `accessUrl` is asked over HTTP whether to go on.
- */
-export function keepSocket<Incoming, Outgoing>(
-  path: string,
-  accessUrl: string,
+/** partysocket would not do: it needs a global `MessageEvent`, which React Native lacks. */
+export function openReconnectingSocket<Incoming, Outgoing>(
+  { threadId, frames, checkAccess }: Endpoint<Incoming>,
   listener: SocketListener<Incoming>
 ): Socket<Outgoing> {
   const token = currentSession()?.token ?? ""
+  const path = threadId ? `/ws?thread=${encodeURIComponent(threadId)}` : "/ws"
   let socket: WebSocket | undefined
   let timer: ReturnType<typeof setTimeout> | undefined
   let failures = 0
 
-  function hangUp(): void {
+  function disconnect(): void {
     clearTimeout(timer)
     if (!socket) return
     socket.onopen = socket.onmessage = socket.onclose = null
@@ -48,7 +66,7 @@ export function keepSocket<Incoming, Outgoing>(
   }
 
   function reconnect(): void {
-    hangUp()
+    disconnect()
     if (!onlineManager.isOnline()) return
     socket = new WebSocket(API_ORIGIN.replace(/^http/, "ws") + path, [
       "bearer",
@@ -58,12 +76,15 @@ export function keepSocket<Incoming, Outgoing>(
       failures = 0
       listener.onOpen()
     }
-    socket.onmessage = ({ data }) => listener.onFrame(JSON.parse(data))
+    socket.onmessage = ({ data }) => {
+      const frame = readFrame(frames, data)
+      if (frame) listener.onFrame(frame)
+    }
     socket.onclose = ({ code }) => {
-      hangUp()
+      disconnect()
       if (code === SIGNED_OUT_CLOSE_CODE) return void endSession(token)
       timer = setTimeout(reconnect, backoff(failures++))
-      get(accessUrl).catch(error => isRefusal(error) && close())
+      checkAccess().catch(error => isRefusal(error) && close())
     }
   }
 
@@ -75,7 +96,7 @@ export function keepSocket<Incoming, Outgoing>(
 
   function close(): void {
     stopWatching.forEach(stop => stop())
-    hangUp()
+    disconnect()
   }
 
   reconnect()

@@ -1,19 +1,22 @@
 import type { Message } from "@skilled-people/shared"
 import type { QueryClient } from "@tanstack/react-query"
-import { route } from "@/lib/api/client"
-import { outdate } from "@/lib/api/outdate"
-import { listOptions, type Pages } from "@/lib/api/read"
+import { invalidateAfterFetch } from "@/lib/cache/invalidate"
+import { listOptions, type ListOptions } from "@/lib/cache/options"
 
-export function historyOptions(
-  threadId: string
-): ReturnType<typeof listOptions<Message>> {
-  return listOptions("messages", route`/threads/${threadId}/messages`, {
-    limit: 50,
+export function historyOptions(threadId: string): ListOptions<Message> {
+  return listOptions("GET /threads/:id/messages", {
+    params: { id: threadId },
+    query: { limit: 50 },
   })
 }
 
-export function fillGap(client: QueryClient, threadId: string): Promise<void> {
-  return outdate(client, { queryKey: historyOptions(threadId).queryKey })
+export function refetchHistory(
+  client: QueryClient,
+  threadId: string
+): Promise<void> {
+  return invalidateAfterFetch(client, {
+    queryKey: historyOptions(threadId).queryKey,
+  })
 }
 
 /** Adds a message that directly follows the history; anything else is refetched. */
@@ -23,12 +26,12 @@ export function addMessage(
   message: Message
 ): void {
   const { queryKey } = historyOptions(threadId)
-  const history = client.getQueryData<Pages<Message>>(queryKey)
+  const history = client.getQueryData(queryKey)
   const [newest, ...older] = history?.pages ?? []
   const lastSeq = newest?.items[0]?.seq ?? 0
   if (message.seq <= lastSeq) return
 
-  const follows = newest && message.seq === lastSeq + 1
+  const follows = history && newest && message.seq === lastSeq + 1
   if (follows) {
     client.setQueryData(queryKey, {
       ...history,
@@ -36,6 +39,6 @@ export function addMessage(
     })
   }
   if (!follows || client.isFetching({ queryKey })) {
-    void fillGap(client, threadId)
+    void refetchHistory(client, threadId)
   }
 }

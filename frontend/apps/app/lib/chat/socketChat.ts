@@ -1,6 +1,14 @@
-import type { IncomingFrame, OutgoingFrame } from "@skilled-people/shared"
-import { route } from "@/lib/api/client"
-import { keepSocket, type Socket, type SocketListener } from "@/lib/api/socket"
+import {
+  incomingFrameSchema,
+  type IncomingFrame,
+  type OutgoingFrame,
+} from "@skilled-people/shared"
+import { call } from "@/lib/api/client"
+import {
+  openReconnectingSocket,
+  type Socket,
+  type SocketListener,
+} from "@/lib/api/socket"
 
 export type ChatTransport = (
   threadId: string,
@@ -8,8 +16,15 @@ export type ChatTransport = (
 ) => Socket<OutgoingFrame>
 
 export const connectChat: ChatTransport = (threadId, listener) =>
-  keepSocket(
-    route`/ws?thread=${threadId}`,
-    route`/threads/${threadId}/messages?limit=1`,
+  openReconnectingSocket(
+    {
+      threadId,
+      frames: incomingFrameSchema,
+      checkAccess: () =>
+        call("GET /threads/:id/messages", {
+          params: { id: threadId },
+          query: { limit: 1 },
+        }),
+    },
     listener
   )

@@ -1,0 +1,3 @@
+import { listOptions } from "@/lib/cache/options"
+
+export const feedOptions = listOptions("GET /feed", { query: {} })
