@@ -26,7 +26,7 @@ export function isTimeZone(name: string): boolean {
 
 const ZONE_HINT = "Name a time zone, like Europe/Berlin."
 
-export const preferencesSchema = z.object({
+const preferencesSchema = z.object({
   time_zone: z.string(ZONE_HINT).refine(isTimeZone, ZONE_HINT).optional(),
   email_notifications: z.boolean("Use true or false.").optional(),
 })

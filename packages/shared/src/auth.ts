@@ -24,12 +24,12 @@ export type Credentials = z.infer<typeof signInSchema>
 
 export const tokenInputSchema = z.object({ token: tokenField })
 
-export const verifyLinkSchema = tokenInputSchema.extend({
+const verifyLinkSchema = tokenInputSchema.extend({
   password: attemptedPassword.optional(),
 })
 export type VerifyLinkInput = z.infer<typeof verifyLinkSchema>
 
-export const sessionSchema = z.object({ token: z.string() })
+const sessionSchema = z.object({ token: z.string() })
 export type Session = z.infer<typeof sessionSchema>
 
 export const AUTH_ROUTES = {

@@ -5,7 +5,7 @@ import { LENGTHS } from "./limits"
 import { pageParamsSchema, pageSchema } from "./pages"
 import { idParams, type Routes } from "./route"
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   /** Counts 1, 2, 3… within a thread, so that a client can order and spot a gap. */
   seq: z.number(),

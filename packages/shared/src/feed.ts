@@ -4,7 +4,7 @@ import { pageParamsSchema, pageSchema } from "./pages"
 import { querySchema } from "./queries"
 import type { Routes } from "./route"
 
-export const feedItemSchema = z.discriminatedUnion("type", [
+const feedItemSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("note"), note: noteSchema }),
   z.object({ type: z.literal("query"), query: querySchema }),
 ])

@@ -20,13 +20,13 @@ export const groupSchema = z.object({
 })
 export type Group = z.infer<typeof groupSchema>
 
-export const groupParamsSchema = pageParamsSchema.extend({
+const groupParamsSchema = pageParamsSchema.extend({
   q: lineField(LENGTHS.searchText).optional(),
   joined: z.stringbool("Use true or false.").optional(),
 })
 export type GroupParams = z.output<typeof groupParamsSchema>
 
-export const joinGroupSchema = z.object({
+const joinGroupSchema = z.object({
   invite_code: lineField(LENGTHS.inviteCode).nullish(),
 })
 

@@ -49,13 +49,13 @@ export type MeetingStatus = Meeting["status"]
 export type MeetingAction = Meeting["actions"][number]
 
 /** Every route but the list adds how the two people came together. */
-export const meetingDetailSchema = meetingSchema.extend({
+const meetingDetailSchema = meetingSchema.extend({
   shared_group: z.string().nullable(),
   intro: z.object({ introducer: personSchema, message: z.string() }).nullable(),
 })
 export type MeetingDetail = z.infer<typeof meetingDetailSchema>
 
-export const meetingParamsSchema = pageParamsSchema.extend({
+const meetingParamsSchema = pageParamsSchema.extend({
   box: z.enum(["incoming", "outgoing"], "Use incoming or outgoing."),
 })
 export type MeetingParams = z.output<typeof meetingParamsSchema>
@@ -96,14 +96,14 @@ export const meetingRequestSchema = z.object({
 })
 export type MeetingRequest = z.infer<typeof meetingRequestSchema>
 
-export const meetingChangeSchema = z.object({
+const meetingChangeSchema = z.object({
   proposed_times: upcomingTimesField.optional(),
   mode: modeField.optional(),
   place_or_link: lineField(LENGTHS.placeOrLink).nullish(),
 })
 export type MeetingChange = z.infer<typeof meetingChangeSchema>
 
-export const acceptSchema = z.object({ time: instantField })
+const acceptSchema = z.object({ time: instantField })
 
 export const REQUEST_ROUTES = {
   "POST /meetings": {

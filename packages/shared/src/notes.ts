@@ -28,7 +28,7 @@ export const noteSchema = z.object({
 })
 export type Note = z.infer<typeof noteSchema>
 
-export const noteParamsSchema = pageParamsSchema.extend({
+const noteParamsSchema = pageParamsSchema.extend({
   box: z.enum(["received", "sent"], "Use received or sent."),
 })
 export type NoteParams = z.output<typeof noteParamsSchema>
@@ -59,7 +59,7 @@ export function pastDateField(today: string): z.ZodType<string, string> {
   )
 }
 
-export const noteInputSchema = noteContentSchema
+const noteInputSchema = noteContentSchema
   .extend({
     id: idField.optional(),
     meeting_id: idField.optional(),
@@ -81,11 +81,11 @@ export const noteInputSchema = noteContentSchema
   })
 export type NoteInput = z.output<typeof noteInputSchema>
 
-export const hideNoteSchema = z.object({
+const hideNoteSchema = z.object({
   hidden: z.boolean("Use true or false.").default(true),
 })
 
-export const claimSchema = z
+const claimSchema = z
   .object({ token: tokenField.optional(), note_id: idField.optional() })
   .refine(claim => Boolean(claim.token) !== Boolean(claim.note_id), {
     path: ["token"],

@@ -21,7 +21,7 @@ export const querySchema = z.object({
 })
 export type Query = z.infer<typeof querySchema>
 
-export const offerSchema = z.object({
+const offerSchema = z.object({
   id: z.string(),
   user: personSchema,
   created_at: z.string(),
@@ -31,7 +31,7 @@ export const offerSchema = z.object({
 })
 export type Offer = z.infer<typeof offerSchema>
 
-export const queryDetailSchema = querySchema.extend({
+const queryDetailSchema = querySchema.extend({
   offers: z.array(offerSchema),
 })
 export type QueryDetail = z.infer<typeof queryDetailSchema>

@@ -6,12 +6,12 @@ import { profileSchema } from "./profiles"
 import type { Routes } from "./route"
 import { personSchema } from "./users"
 
-export const connectionParamsSchema = pageParamsSchema.extend({
+const connectionParamsSchema = pageParamsSchema.extend({
   q: lineField(LENGTHS.searchText).optional(),
 })
 export type ConnectionParams = z.output<typeof connectionParamsSchema>
 
-export const searchParamsSchema = connectionParamsSchema.extend({
+const searchParamsSchema = connectionParamsSchema.extend({
   skill: lineField(LENGTHS.searchText).optional(),
   group: idField.optional(),
   city: lineField(LENGTHS.searchText).optional(),

@@ -10,7 +10,7 @@ const samplePersonSchema = z.object({
 })
 export type SamplePerson = z.infer<typeof samplePersonSchema>
 
-export const configSchema = z.object({
+const configSchema = z.object({
   operator_email: z.string().nullable(),
   sends_mail: z.boolean(),
   stand_in: z.boolean(),
