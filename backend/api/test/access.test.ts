@@ -62,7 +62,7 @@ test("what others can read holds no address, code, message or meeting", async ()
     "/intros",
     introOf(receiver, helper, { message: "SECRET" })
   )
-  const intro = await reader.post("/intros", introOf(helper, receiver))
+  const intro = await reader.post("/intros", introOf(helper, introducer))
   await introducer.post(
     "/notes",
     pastNoteTo(await addAddress(api, helper), { invitee_name: "SECRET" })
@@ -93,6 +93,7 @@ test("what others can read holds no address, code, message or meeting", async ()
     "/meetings?box=incoming",
     "/meetings?box=outgoing",
     `/queries/${query.id}`,
+    `/notes/check?receiver_id=${helper.id}`,
     `/users/${helper.id}`,
     `/users/${helper.id}/notes?box=received`,
     `/users/${receiver.id}/notes?box=sent`,

@@ -9,6 +9,7 @@ import {
   addPair,
   countsOf,
   doneMeeting,
+  introOf,
   noteFor,
   pastNoteTo,
   pointsOf,
@@ -54,6 +55,22 @@ test("50 requests at once from one member give exactly 10", async () => {
   expect(tally(outcomes)).toEqual({ 200: 10, "429 rate_limited": 40 })
   expect(await readAll(receiver, "/meetings?box=outgoing")).toHaveLength(10)
 })
+
+test("of six introductions of one pair at once, one is made", () =>
+  rounds(async () => {
+    const { receiver, helper, group } = await addPair(api)
+    const introducers = await atOnce(6, () =>
+      addMember(api, { groups: [group] })
+    )
+    const outcomes = await atOnce(6, index =>
+      introducers[index].outcome(
+        "POST",
+        "/intros",
+        index % 2 ? introOf(receiver, helper) : introOf(helper, receiver)
+      )
+    )
+    expect(tally(outcomes)).toEqual({ 200: 1, "403 wrong_state": 5 })
+  }))
 
 test("accept racing cancel never revives a meeting", () =>
   rounds(async () => {

@@ -204,6 +204,10 @@ export const ROUTES = {
     },
   ],
   "GET /notes": [MEMBERS, () => ({ query: { box: "sent" } })],
+  "GET /notes/check": [
+    MEMBERS,
+    ({ helper }) => ({ query: { receiver_id: helper.id } }),
+  ],
   "POST /notes/{id}/hide": [
     RECEIVER,
     async ({ receiver, helper }) => ({

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { receivedErrorSchema } from "./errors"
 import {
   addressField,
   idField,
@@ -81,6 +82,26 @@ const noteInputSchema = noteContentSchema
   })
 export type NoteInput = z.output<typeof noteInputSchema>
 
+const noteCheckParamsSchema = z.object({
+  receiver_id: idField.optional(),
+  invitee_email: addressField.optional(),
+})
+export type NoteCheckParams = z.output<typeof noteCheckParamsSchema>
+
+const noteCheckSchema = z.object({
+  /** A meeting with this member whose time has passed, and which has no note yet. */
+  waiting_meeting: z
+    .object({
+      id: z.string(),
+      scheduled_at: z.string().nullable(),
+      done: z.boolean(),
+    })
+    .nullable(),
+  /** The error that a limit would give the note. */
+  refusal: receivedErrorSchema.omit({ field: true }).nullable(),
+})
+export type NoteCheck = z.infer<typeof noteCheckSchema>
+
 const hideNoteSchema = z.object({
   hidden: z.boolean("Use true or false.").default(true),
 })
@@ -103,6 +124,11 @@ export const NOTE_ROUTES = {
     summary: "The member's notes, hidden ones included",
     query: noteParamsSchema,
     response: pageSchema(noteSchema),
+  },
+  "GET /notes/check": {
+    summary: "What to know before writing a past-meeting or contact note",
+    query: noteCheckParamsSchema,
+    response: noteCheckSchema,
   },
   "GET /users/:id/notes": {
     summary: "The notes on a profile",

@@ -4,7 +4,16 @@ import { LENGTHS } from "./limits"
 import { pageParamsSchema, pageSchema } from "./pages"
 import { profileSchema } from "./profiles"
 import type { Routes } from "./route"
-import { personSchema } from "./users"
+import { memberSchema } from "./users"
+
+/** How many of a member's skills a list gives. */
+export const SKILLS_LISTED = 3
+
+/** A Person, with enough of their profile to tell namesakes apart. */
+const connectedMemberSchema = memberSchema.extend(
+  profileSchema.pick({ headline: true, city: true, skills: true }).shape
+)
+export type ConnectedMember = z.infer<typeof connectedMemberSchema>
 
 const connectionParamsSchema = pageParamsSchema.extend({
   q: lineField(LENGTHS.searchText).optional(),
@@ -27,6 +36,6 @@ export const SEARCH_ROUTES = {
   "GET /connections": {
     summary: "People whom the member may introduce",
     query: connectionParamsSchema,
-    response: pageSchema(personSchema),
+    response: pageSchema(connectedMemberSchema),
   },
 } satisfies Routes

@@ -87,6 +87,41 @@ test("it joins three different people", async () => {
   }
 })
 
+test.each(["decline", "cancel", "done"])(
+  "a pair is introduced again, either way round, only after %s",
+  async ending => {
+    const { introducer, receiver, helper, path } = await introduced()
+    const again = (...pair) =>
+      introducer.outcome("POST", "/intros", introOf(...pair))
+    if (ending === "done") {
+      await letTimePass(
+        api,
+        await helper.post(`${path}/accept`, { time: inHours(1) })
+      )
+    }
+    expect(await again(receiver, helper)).toBe("403 wrong_state")
+    expect(await again(helper, receiver)).toBe("403 wrong_state")
+    expect((await introducer.get("/intros")).items).toHaveLength(1)
+
+    await helper.post(`${path}/${ending}`)
+    expect(await again(receiver, helper)).toBe("200")
+  }
+)
+
+test("two live introductions from before that rule both go on", async () => {
+  const { introducer, receiver, helper } = await introduced()
+  await api.sql("alter table meetings disable trigger check_repeated_intro")
+  await introducer.post("/intros", introOf(receiver, helper))
+  await api.sql("alter table meetings enable trigger check_repeated_intro")
+
+  for (const { meeting_id } of (await helper.get("/intros")).items)
+    await helper.post(`/meetings/${meeting_id}/accept`, { time: inHours(1) })
+  expect((await introducer.get("/intros")).items).toMatchObject([
+    { status: "accepted" },
+    { status: "accepted" },
+  ])
+})
+
 test.each([
   ["requested", false],
   ["accepted", true],

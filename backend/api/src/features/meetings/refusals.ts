@@ -19,5 +19,9 @@ export const MEETING_REFUSALS: Refusals = {
     "not_connected",
     "You can introduce only people you share a group with or have met.",
   ],
+  one_live_intro: [
+    "wrong_state",
+    "These two have been introduced already, and can write to each other.",
+  ],
   intros_pkey: ID_TAKEN,
 }

@@ -33,6 +33,23 @@ end $$;
 create trigger check_new_intro before insert or update of introducer_id, receiver_id, helper_id on intros
 for each row execute function check_new_intro();
 
+-- No unique index, since a database may hold doubles from before this rule. Every new meeting
+-- has locked its two people by now, so of two at once the second sees the first.
+create function check_repeated_intro() returns trigger language plpgsql as $$
+begin
+  if exists (
+    select from meetings
+    where ((receiver_id = new.receiver_id and helper_id = new.helper_id)
+        or (receiver_id = new.helper_id and helper_id = new.receiver_id))
+      and source = 'intro' and status in ('requested', 'accepted') and id <> new.id) then
+    perform refuse('one_live_intro', 'these two people have a live introduction already');
+  end if;
+  return null;
+end $$;
+
+create trigger check_repeated_intro after insert on meetings
+for each row when (new.source = 'intro') execute function check_repeated_intro();
+
 -- Queues one mail for each of the meeting's two people but `skipped`.
 create function queue_meeting_mail(kind mail_kind, meeting meetings, skipped uuid default null)
 returns void language plpgsql as $$

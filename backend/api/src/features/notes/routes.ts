@@ -2,6 +2,7 @@ import { NOTE_ROUTES } from "@skilled-people/shared"
 import type { Router } from "../../http/router"
 import { authorId } from "../auth/sessions"
 import { requireProfile, userIdIn } from "../profiles/view"
+import { checkNote } from "./check"
 import { listContacts } from "./contacts"
 import { hideNote } from "./hide"
 import { claimNote, listWaitingNotes } from "./invitations"
@@ -15,6 +16,8 @@ export const noteRouter: Router<typeof NOTE_ROUTES> = {
       sendNote(db, authorId(viewer), body),
     "GET /notes": ({ db }, { viewer, query }) =>
       listNotes(db, viewer.id, { place: "own", ownerId: viewer.id }, query),
+    "GET /notes/check": ({ db }, { viewer, query }) =>
+      checkNote(db, viewer.id, query),
     "GET /users/:id/notes": async ({ db }, { viewer, params, query }) => {
       const ownerId = userIdIn(params, viewer)
       await requireProfile(db, viewer.id, ownerId)

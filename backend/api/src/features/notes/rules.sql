@@ -1,3 +1,25 @@
+-- The limit that stops a past-meeting or contact note for longest, if one does. Without the
+-- member's sign-in address, it tells the sender only what their own notes do.
+create function past_note_limit(sender uuid, member uuid, address text, sign_in_address text default null)
+returns table (rule text, retry_after integer) language plpgsql stable as $$
+begin
+  return query
+  select name, ceil(extract(epoch from ends_at - now()))::integer
+  from (values
+    ('one_past_note_a_month', (
+      select max(created_at) + interval '720 hours' from notes
+      where sender_id = sender and self_reported and created_at > now() - interval '720 hours'
+        and (receiver_id = member
+          or mailbox_of(invitee_email) = mailbox_of(clean_address(address))
+          or invitee_email = sign_in_address))),
+    ('five_past_notes_a_day', (
+      select created_at + interval '24 hours' from notes
+      where sender_id = sender and self_reported and created_at > now() - interval '24 hours'
+      order by created_at desc offset 4 limit 1))) limits (name, ends_at)
+  where ends_at is not null
+  order by ends_at desc limit 1;
+end $$;
+
 create function check_new_note() returns trigger language plpgsql as $$
 declare
   meeting meetings;
@@ -30,16 +52,9 @@ begin
 
   new.self_reported := new.meeting_id is null or meeting.source = 'past';
   if new.self_reported and meeting.note_id is null then
-    perform refuse_within('one_past_note_a_month', (
-      select max(created_at) from notes
-      where sender_id = new.sender_id and self_reported and created_at > now() - interval '720 hours'
-        and (receiver_id = new.receiver_id
-          or mailbox_of(invitee_email) = mailbox_of(new.invitee_email)
-          or invitee_email in (select email from users where id = new.receiver_id))), '720 hours');
-    perform refuse_within('five_past_notes_a_day', (
-      select created_at from notes
-      where sender_id = new.sender_id and self_reported and created_at > now() - interval '24 hours'
-      order by created_at desc offset 4 limit 1), '24 hours');
+    perform refuse(rule, 'over the limit: ' || rule, retry_after)
+    from past_note_limit(new.sender_id, new.receiver_id, new.invitee_email,
+      (select email from users where id = new.receiver_id));
   end if;
   return new;
 end $$;

@@ -1,4 +1,9 @@
-import type { ConnectionParams, Page, Person } from "@skilled-people/shared"
+import {
+  type ConnectedMember,
+  type ConnectionParams,
+  type Page,
+  SKILLS_LISTED,
+} from "@skilled-people/shared"
 import { and, or, sql } from "drizzle-orm"
 import { select } from "../../db/builder"
 import type { Connection } from "../../db/database"
@@ -8,9 +13,10 @@ import { mapPage, readPage } from "../../http/paging"
 import { groupIdsOf } from "../groups/lookup"
 import { meetings } from "../meetings/tables"
 import { hasRole } from "../meetings/unread"
-import { person } from "../users/person"
+import { profileFields } from "../profiles/view"
 import {
   BEST,
+  BEST_USER,
   bestEntries,
   bestMatches,
   byPoints,
@@ -43,8 +49,13 @@ const selectConnections = prepare((p: MatchSlice & ConnectionParams) => {
     ),
     p
   )
-  return select({ ...BEST, person: person(BEST.id) })
+  const { name, photo_url, headline, city, skills } = profileFields(
+    p.viewerId,
+    SKILLS_LISTED
+  )
+  return select({ ...BEST, name, photo_url, headline, city, skills })
     .from(ranking([inOwnGroups, fromMeetings], p))
+    .crossJoinLateral(BEST_USER)
     .orderBy(...byPoints(BEST))
 })
 
@@ -53,9 +64,9 @@ export async function listConnections(
   db: Connection,
   viewerId: string,
   params: ConnectionParams
-): Promise<Page<Person>> {
+): Promise<Page<ConnectedMember>> {
   const page = await readPage(params, mostPointsFirst, slice =>
     selectConnections(db, { ...params, ...slice, viewerId })
   )
-  return mapPage(page, row => row.person)
+  return mapPage(page, row => ({ ...row, kind: "member" }))
 }

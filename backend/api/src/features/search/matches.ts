@@ -1,5 +1,13 @@
 import { idField } from "@skilled-people/shared"
-import { and, desc, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm"
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from "drizzle-orm"
 import * as z from "zod"
 import { select } from "../../db/builder"
 import type { Fields, Rows } from "../../db/expressions"
@@ -31,6 +39,13 @@ export const BEST = {
   id: sql<string>`best.id`,
   points: sql<number>`best.points`,
 }
+
+/** The user of each row of a `ranking`. The limit keeps it a look-up by key. */
+export const BEST_USER = select(getTableColumns(users))
+  .from(users)
+  .where(eq(users.id, BEST.id))
+  .limit(1)
+  .as("users")
 
 /** Members after the cursor, but never the viewer. */
 function isCandidate({ id, points }: Fields<Rank>, p: MatchSlice): SQL {

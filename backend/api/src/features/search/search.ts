@@ -1,13 +1,18 @@
-import type { Page, Profile, SearchParams } from "@skilled-people/shared"
-import { eq, getTableColumns, sql } from "drizzle-orm"
+import {
+  type Page,
+  type Profile,
+  type SearchParams,
+  SKILLS_LISTED,
+} from "@skilled-people/shared"
+import { sql } from "drizzle-orm"
 import { select } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { prepare } from "../../db/prepare"
 import { mapPage, readPage } from "../../http/paging"
 import { profileFields, toProfile } from "../profiles/view"
-import { users } from "../users/tables"
 import {
   BEST,
+  BEST_USER,
   bestMatches,
   byPoints,
   type MatchSlice,
@@ -15,19 +20,11 @@ import {
   ranking,
 } from "./matches"
 
-const SKILLS_SHOWN = 3
-
 const selectProfiles = prepare((p: MatchSlice & SearchParams) => {
   const query = sql`search_query(${p.q}, ${p.skill}, ${p.city}, nullif(array[${p.group}::uuid], '{null}'))`
-  // The limit keeps it a look-up by key.
-  const member = select(getTableColumns(users))
-    .from(users)
-    .where(eq(users.id, BEST.id))
-    .limit(1)
-    .as("users")
-  return select(profileFields(p.viewerId, SKILLS_SHOWN))
+  return select(profileFields(p.viewerId, SKILLS_LISTED))
     .from(ranking([bestMatches(query, p)], p))
-    .crossJoinLateral(member)
+    .crossJoinLateral(BEST_USER)
     .orderBy(...byPoints(BEST))
 })
 
