@@ -2,11 +2,12 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { MailLinkScreen } from "@/components/auth/MailLinkScreen"
 import { Button } from "@/components/base/Button"
-import { call } from "@/lib/api/client"
 import { hasCode } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
+import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
+import { claimByLink } from "@/lib/notes/query"
 
 type Params = { token?: string } | undefined
 
@@ -15,15 +16,13 @@ export function InvitationLinkScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const token = route.params?.token ?? ""
-  const { run, ...progress } = useWrite(
-    () => call("POST /invitations/claim", { body: { token } }),
-    {
-      onDone(): void {
-        celebrateClaim()
-        navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
-      },
-    }
-  )
+  const { run, ...progress } = useWrite(() => claimByLink(token), {
+    onDone(wasWaiting): void {
+      if (wasWaiting) celebrateClaim()
+      else showToast(t("claim.already"))
+      navigation.reset({ routes: [{ name: "Tabs" }, { name: "MyNotes" }] })
+    },
+  })
   return (
     <MailLinkScreen
       kind="invitation"

@@ -9,20 +9,22 @@ import { DetailLoader } from "@/components/states/DetailLoader"
 import { t } from "@/lib/i18n"
 import { profileNotesOptions } from "@/lib/notes/query"
 import { useMe } from "@/lib/users/me"
-import { useProfile } from "@/lib/users/query"
+import { hasAllSkills, useProfile } from "@/lib/users/query"
 
 type Params = { id: string }
 
 export function UserScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const me = useMe()
+  const detail = useProfile(route.params.id)
   // Asked for beside the profile, and not after.
   usePrefetchInfiniteQuery(profileNotesOptions(route.params.id, "received"))
   return (
-    <DetailLoader detail={useProfile(route.params.id)} title={t("tab.Profile")}>
+    <DetailLoader detail={detail} title={t("tab.Profile")}>
       {profile => (
         <Screen title={profile.name}>
           <ProfileView
             profile={profile}
+            hasAllSkills={hasAllSkills(detail)}
             actions={
               profile.id === me.id ? (
                 <OwnActions />

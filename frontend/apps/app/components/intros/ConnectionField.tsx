@@ -1,4 +1,4 @@
-import type { Person } from "@skilled-people/shared"
+import { SKILLS_LISTED, type ConnectedMember } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import type { FieldValues } from "react-hook-form"
 import { Caption } from "@/components/base/AppText"
@@ -9,9 +9,20 @@ import { SearchInput } from "@/components/form/SearchInput"
 import { PersonLine } from "@/components/people/PersonLine"
 import { InlineList } from "@/components/states/InlineList"
 import { LoadingState } from "@/components/states/LoadingState"
+import { idOf } from "@/components/states/PagedList"
 import { useField, type FieldProps } from "@/lib/forms/useField"
-import { t } from "@/lib/i18n"
+import { joinFacts, t } from "@/lib/i18n"
 import { useConnections, useProfile } from "@/lib/users/query"
+
+/** Tells namesakes apart. Only the skills are never empty. */
+function describe({
+  headline,
+  city,
+  skills,
+}: Omit<ConnectedMember, "kind">): string {
+  const tags = skills.slice(0, SKILLS_LISTED).map(skill => skill.tag)
+  return joinFacts(headline, city, tags.join(", "))
+}
 
 type ChooserProps = {
   searchLabel: string
@@ -33,13 +44,10 @@ function Chooser({
       <SearchInput label={searchLabel} value={text} onChangeText={setText} />
       <InlineList
         list={{ ...connections, items }}
-        keyOf={person => person.id ?? ""}
-        row={(person: Person) => (
-          <Tappable
-            onPress={() => onChoose(person.id ?? "")}
-            className="py-1.5"
-          >
-            <PersonLine person={person} />
+        keyOf={idOf}
+        row={person => (
+          <Tappable onPress={() => onChoose(person.id)} className="py-1.5">
+            <PersonLine person={person} detail={describe(person)} />
           </Tappable>
         )}
         empty={<Caption>{t("intro.noConnections")}</Caption>}
@@ -55,7 +63,7 @@ function Chosen({ id, onClear }: ChosenProps): ReactElement {
   const change = <Button label={t("intro.change")} onPress={onClear} />
   if (data) {
     return (
-      <PersonLine person={data} detail={data.headline}>
+      <PersonLine person={data} detail={describe(data)}>
         {change}
       </PersonLine>
     )

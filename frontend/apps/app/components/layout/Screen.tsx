@@ -15,6 +15,7 @@ import { isolateBidi, t } from "@/lib/i18n"
 import { useFocusHome } from "@/lib/platform/focus"
 import { usePageTitle } from "@/lib/platform/title"
 import { OfflineBanner } from "./OfflineBanner"
+import { RefreshBanner } from "./RefreshBanner"
 
 export type ScreenProps = {
   title: string
@@ -73,6 +74,7 @@ export function Screen({
         {action}
       </View>
       <OfflineBanner inView={inView} withHint={!explainsOffline} />
+      {inView && <RefreshBanner />}
       {children}
     </View>
   )

@@ -14,6 +14,7 @@ import { PastDateField } from "@/components/form/PastDateField"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { Avatar } from "@/components/people/Avatar"
+import { SkillsToCome } from "@/components/people/SkillsToCome"
 import { call } from "@/lib/api/client"
 import { useSchemaForm } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
@@ -23,12 +24,14 @@ import { useNow } from "@/lib/time/useNow"
 import { shortName, type Someone } from "@/lib/users/names"
 import { EndorseField } from "./EndorseField"
 import { NoteSent } from "./NoteSent"
+import { PastNoteWarning } from "./PastNoteWarning"
 
 type NoteComposerProps = {
   target: { meeting_id: string } | { receiver_id: string } | Contact
   person: Someone
   /** The member's skills. A contact has none yet, so theirs are typed. */
   skills?: string[]
+  hasAllSkills?: boolean
   onSent?(): void
   onClose(): void
 }
@@ -37,6 +40,7 @@ export function NoteComposer({
   target,
   person,
   skills,
+  hasAllSkills = true,
   onSent,
   onClose,
 }: NoteComposerProps): ReactElement {
@@ -76,6 +80,7 @@ export function NoteComposer({
         ...POINTS,
       })}
     >
+      {needsDate && <PastNoteWarning target={target} />}
       <Notice
         thanks
         title={t("composer.notReview")}
@@ -107,6 +112,7 @@ export function NoteComposer({
           max={MAX_ENDORSEMENTS}
         />
       )}
+      {!hasAllSkills && <SkillsToCome />}
     </FormScreen>
   )
 }

@@ -4,31 +4,40 @@ import { View } from "react-native"
 import { AppText } from "@/components/base/AppText"
 import { Tappable } from "@/components/base/Tappable"
 import { t } from "@/lib/i18n"
+import type { Tone } from "@/lib/palette"
 
-const FOLDED_LINES = 6
-/** More than the folded lines hold in the widest column. */
-const LONG_NOTE = 600
+/** More characters than a line holds in the widest column. */
+const LONG_LINE = 100
 
-type NoteTextProps = { note: Note }
+type NoteTextProps = { note: Note; tone?: Tone; foldedLines?: number }
 
 /** A long note is folded, so that it does not bury the ones after it. */
-export function NoteText({ note: { id, text } }: NoteTextProps): ReactElement {
+export function NoteText({
+  note: { id, text },
+  tone,
+  foldedLines = 6,
+}: NoteTextProps): ReactElement {
   // An id, since a list reuses its rows for other notes.
   const [openId, setOpenId] = useState<string>()
   const open = openId === id
-  if (text.length <= LONG_NOTE && text.split("\n").length <= 2 * FOLDED_LINES) {
-    return <AppText>{text}</AppText>
+  if (
+    text.length <= foldedLines * LONG_LINE &&
+    text.split("\n").length <= 2 * foldedLines
+  ) {
+    return <AppText tone={tone}>{text}</AppText>
   }
 
   return (
     <View>
-      <AppText numberOfLines={open ? undefined : FOLDED_LINES}>{text}</AppText>
+      <AppText tone={tone} numberOfLines={open ? undefined : foldedLines}>
+        {text}
+      </AppText>
       <Tappable
         aria-expanded={open}
         onPress={() => setOpenId(open ? undefined : id)}
         className="-mb-2 min-h-11 justify-center self-start"
       >
-        <AppText variant="label" className="underline">
+        <AppText variant="label" tone={tone} className="underline">
           {t(open ? "notes.fold" : "notes.unfold")}
         </AppText>
       </Tappable>

@@ -13,6 +13,7 @@ import { t } from "@/lib/i18n"
 import { celebrateClaim } from "@/lib/notes/celebrate"
 import { useWaitingNotes } from "@/lib/notes/query"
 import { fullName } from "@/lib/users/names"
+import { NoteText } from "./NoteText"
 
 type WaitingNoteProps = { note: Note }
 
@@ -29,8 +30,8 @@ function WaitingNote({ note }: WaitingNoteProps): ReactElement {
         thanks
         picture={<Avatar person={note.sender} />}
         title={t("claim.waiting", { name: fullName(note.sender) })}
-        body={note.text}
       >
+        <NoteText note={note} tone="thanks-ink" foldedLines={3} />
         <Button
           writes
           label={t("claim.withPoints", { count: POINTS.received })}

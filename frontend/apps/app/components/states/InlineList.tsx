@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
+import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { t } from "@/lib/i18n"
 import { LoadingState } from "./LoadingState"
 import type { ListProps } from "./PagedList"
@@ -27,6 +28,7 @@ export function InlineList<Item>({
         <Fragment key={keyOf(item)}>{row(item)}</Fragment>
       ))}
       {list.items.length === 0 && empty}
+      <ErrorMessage message={list.error?.message} className="p-2 text-center" />
       {list.hasMore && drawn.length === list.items.length && (
         <Button
           writes

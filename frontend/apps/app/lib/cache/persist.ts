@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from "@tanstack/react-query-persist-client"
+import { isRefusal } from "@/lib/api/errors"
 import type { SavedSession } from "@/lib/session/state"
 import { storageOf } from "@/lib/session/storage"
 import type { CacheKey } from "./keys"
@@ -74,7 +75,9 @@ export function cacheOptionsFor(
     buster: cacheVersion(ROUTES),
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] !== "device" && state.data !== undefined,
+        queryKey[0] !== "device" &&
+        state.data !== undefined &&
+        !isRefusal(state.error),
     },
   }
 }

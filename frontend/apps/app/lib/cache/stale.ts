@@ -6,8 +6,13 @@ export type EventKind = MemberEvent["kind"] | "connected"
 
 // "GET /me" holds the badge.
 const MEETINGS: ReadRoute[] = ["GET /me", "GET /meetings", "GET /meetings/:id"]
-/** An introduction shows its meeting's status. */
-const STATUSES: ReadRoute[] = [...MEETINGS, "GET /intros"]
+/** A meeting's status shows on its introduction, makes a connection, and asks for thanks. */
+const STATUSES: ReadRoute[] = [
+  ...MEETINGS,
+  "GET /intros",
+  "GET /connections",
+  "GET /notes/check",
+]
 const PROFILES: ReadRoute[] = ["GET /me", "GET /users/:id", "GET /search"]
 const GROUPS: ReadRoute[] = [
   ...PROFILES,
@@ -23,7 +28,14 @@ const NOTES: ReadRoute[] = [
 ]
 const QUERIES: ReadRoute[] = ["GET /queries", "GET /queries/:id", "GET /feed"]
 /** A note gives points, endorses skills, and closes or creates a meeting. */
-const THANKS: ReadRoute[] = [...NOTES, ...MEETINGS, ...PROFILES, "GET /feed"]
+const THANKS: ReadRoute[] = [
+  ...NOTES,
+  ...MEETINGS,
+  ...PROFILES,
+  "GET /feed",
+  "GET /contacts",
+  "GET /notes/check",
+]
 /** Wherever the member's own name and photo show. */
 const NAMES: ReadRoute[] = [...PROFILES, ...NOTES, ...QUERIES, "GET /intros"]
 
@@ -59,7 +71,7 @@ export const STALE_AFTER: Record<WriteRoute | EventKind, ReadRoute[]> = {
   "POST /meetings/:id/read": ["GET /me", "GET /meetings"],
   "POST /intros": ["GET /intros"],
 
-  "POST /notes": [...THANKS, "GET /contacts"],
+  "POST /notes": THANKS,
   "POST /notes/:id/hide": [...NOTES, "GET /feed"],
   "POST /invitations/claim": THANKS,
 
@@ -67,7 +79,15 @@ export const STALE_AFTER: Record<WriteRoute | EventKind, ReadRoute[]> = {
   "POST /queries/:id/offers": QUERIES,
   "POST /queries/:id/close": QUERIES,
 
-  connected: [...STATUSES, ...NOTES, "GET /queries/:id"],
+  // Not the feed or a search, which change with no event too, and would load twice at each start.
+  connected: [
+    ...STATUSES,
+    ...NOTES,
+    "GET /users/:id",
+    "GET /contacts",
+    "GET /queries",
+    "GET /queries/:id",
+  ],
   request: [...STATUSES, "GET /queries/:id"],
   meeting: STATUSES,
   intro: STATUSES,

@@ -1,7 +1,7 @@
 import type { Group } from "@skilled-people/shared"
+import { keepPreviousData } from "@tanstack/react-query"
 import { listOptions } from "@/lib/cache/options"
 import { useList, type List } from "@/lib/cache/read"
-import { useLastResults } from "@/lib/cache/useLastResults"
 import { useDebouncedSearch } from "@/lib/useDebouncedSearch"
 
 export function useGroups(filter: {
@@ -15,6 +15,6 @@ export function useGroups(filter: {
         q: useDebouncedSearch(filter.text ?? ""),
       },
     }),
-    placeholderData: useLastResults(),
+    placeholderData: keepPreviousData,
   })
 }

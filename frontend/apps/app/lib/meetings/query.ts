@@ -85,7 +85,8 @@ export function useMeetings(box: MeetingBox): List<Meeting> {
 export function useMeeting(id: string): Detail<MeetingDetail> {
   return useDetail(meetingOptions(id), {
     list: "GET /meetings",
-    from: row => row.id === id && { ...row, shared_group: null, intro: null },
+    from: (row, whole) =>
+      row.id === id && { shared_group: null, intro: null, ...whole, ...row },
   })
 }
 

@@ -5,9 +5,9 @@ import { useDetail, useList, type Detail, type List } from "@/lib/cache/read"
 export function useHelpQuery(id: string): Detail<QueryDetail> {
   return useDetail(detailOptions("GET /queries/:id", { params: { id } }), {
     list: "GET /feed",
-    from: row =>
+    from: (row, whole) =>
       row.type === "query" &&
-      row.query.id === id && { ...row.query, offers: [] },
+      row.query.id === id && { offers: [], ...whole, ...row.query },
   })
 }
 

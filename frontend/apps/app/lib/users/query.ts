@@ -1,7 +1,11 @@
-import type { Person, Profile } from "@skilled-people/shared"
+import {
+  SKILLS_LISTED,
+  type ConnectedMember,
+  type Profile,
+} from "@skilled-people/shared"
+import { keepPreviousData } from "@tanstack/react-query"
 import { detailOptions, listOptions } from "@/lib/cache/options"
 import { useDetail, useList, type Detail, type List } from "@/lib/cache/read"
-import { useLastResults } from "@/lib/cache/useLastResults"
 import { useDebouncedSearch } from "@/lib/useDebouncedSearch"
 
 export type SearchFilters = {
@@ -14,8 +18,18 @@ export type SearchFilters = {
 export function useProfile(id: string): Detail<Profile> {
   return useDetail(detailOptions("GET /users/:id", { params: { id } }), {
     list: "GET /search",
-    from: row => row.id === id && row,
+    from: (row, whole) =>
+      row.id === id && { ...row, skills: (whole ?? row).skills },
   })
+}
+
+/** A profile that is known only from Search has its top skills alone. */
+export function hasAllSkills({
+  data,
+  isPlaceholderData,
+}: Detail<Profile>): boolean {
+  if (!data) return false
+  return !isPlaceholderData || data.skills.length < SKILLS_LISTED
 }
 
 export function useSearch(filters: SearchFilters): List<Profile> {
@@ -28,11 +42,11 @@ export function useSearch(filters: SearchFilters): List<Profile> {
         group: filters.group || undefined,
       },
     }),
-    placeholderData: useLastResults(),
+    placeholderData: keepPreviousData,
   })
 }
 
-export function useConnections(text: string): List<Person> {
+export function useConnections(text: string): List<ConnectedMember> {
   return useList({
     ...listOptions("GET /connections", {
       query: {
@@ -40,7 +54,7 @@ export function useConnections(text: string): List<Person> {
         limit: 6,
       },
     }),
-    placeholderData: useLastResults(),
+    placeholderData: keepPreviousData,
   })
 }
 
