@@ -63,6 +63,7 @@ export function callOf(route, { id, query, body }) {
 }
 
 const [OK, OUT, NO] = ["200", "401 unauthenticated", "403 forbidden"]
+const NONE = "404 not_found"
 const ANYONE = [OK, OK, OK, OK, OK]
 const MEMBERS = [OUT, OK, OK, OK, OK]
 const THE_TWO = [OUT, NO, NO, OK, OK]
@@ -162,6 +163,10 @@ export const ROUTES = {
       body: { name: "Maya", skills: ["sql"] },
     }),
   ],
+  "PATCH /users/{id}": [
+    HELPER,
+    ({ helper }) => ({ id: helper.id, body: { city: "Lyon" } }),
+  ],
   "GET /users/{id}/notes": [
     MEMBERS,
     ({ helper }) => ({ id: helper.id, query: { box: "sent" } }),
@@ -245,4 +250,5 @@ export const ROUTES = {
     ({ receiver, helper }) => ({ body: introOf(receiver, helper) }),
   ],
   "GET /intros": [MEMBERS, nothing],
+  "GET /receipts/{id}": [[OUT, NONE, NONE, OK, NONE], ownQuery],
 }

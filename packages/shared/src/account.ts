@@ -1,6 +1,11 @@
 import * as z from "zod"
 import { addressInputSchema, tokenInputSchema } from "./auth"
-import { profileInputSchema, profileSchema, userParams } from "./profiles"
+import {
+  profileChangeSchema,
+  profileInputSchema,
+  profileSchema,
+  userParams,
+} from "./profiles"
 import { emptySchema, type Routes } from "./route"
 
 export const meSchema = profileSchema.extend({
@@ -60,6 +65,12 @@ export const ACCOUNT_ROUTES = {
     summary: "Save one's own profile",
     params: userParams,
     body: profileInputSchema,
+    response: meSchema,
+  },
+  "PATCH /users/:id": {
+    summary: "Change part of one's own profile, and keep the rest",
+    params: userParams,
+    body: profileChangeSchema,
     response: meSchema,
   },
 } satisfies Routes

@@ -6,7 +6,7 @@ import { pageParamsSchema, pageSchema } from "./pages"
 import type { Routes } from "./route"
 import { personSchema } from "./users"
 
-const introSchema = z.object({
+export const introSchema = z.object({
   id: z.string(),
   introducer: personSchema,
   receiver: personSchema,

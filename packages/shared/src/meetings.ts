@@ -49,7 +49,7 @@ export type MeetingStatus = Meeting["status"]
 export type MeetingAction = Meeting["actions"][number]
 
 /** Every route but the list adds how the two people came together. */
-const meetingDetailSchema = meetingSchema.extend({
+export const meetingDetailSchema = meetingSchema.extend({
   shared_group: z.string().nullable(),
   intro: z.object({ introducer: personSchema, message: z.string() }).nullable(),
 })

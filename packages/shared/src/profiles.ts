@@ -37,6 +37,15 @@ export const profileInputSchema = z.object({
 })
 export type ProfileInput = z.output<typeof profileInputSchema>
 
+export const profileChangeSchema = z.object({
+  name: profileInputSchema.shape.name.optional(),
+  headline: lineField(LENGTHS.headline).optional(),
+  city: lineField(LENGTHS.city).optional(),
+  add_skills: tagsField.default([]),
+  remove_skills: tagsField.default([]),
+})
+export type ProfileChange = z.output<typeof profileChangeSchema>
+
 /** Claimed notes may push a member past the cap, which then stops only additions. */
 export function cappedProfileSchema(
   currentSkills: readonly string[]

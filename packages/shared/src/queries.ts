@@ -21,7 +21,7 @@ export const querySchema = z.object({
 })
 export type Query = z.infer<typeof querySchema>
 
-const offerSchema = z.object({
+export const offerSchema = z.object({
   id: z.string(),
   user: personSchema,
   created_at: z.string(),

@@ -11,6 +11,7 @@ import { NOTIFICATION_ROUTES } from "./notifications"
 import { PHOTO_ROUTES } from "./photos"
 import { PROFILE_ROUTES } from "./profiles"
 import { QUERY_ROUTES } from "./queries"
+import { RECEIPT_ROUTES } from "./receipts"
 import { SEARCH_ROUTES } from "./search"
 import { SYSTEM_ROUTES } from "./system"
 
@@ -30,6 +31,7 @@ export const ROUTES = {
   ...FEED_ROUTES,
   ...QUERY_ROUTES,
   ...INTRO_ROUTES,
+  ...RECEIPT_ROUTES,
 }
 
 type Contract = typeof ROUTES

@@ -16,6 +16,7 @@ import { photoRouter } from "./photos/routes"
 import { profileRouter } from "./profiles/routes"
 import { QUERY_REFUSALS } from "./queries/refusals"
 import { queryRouter } from "./queries/routes"
+import { receiptRouter } from "./receipts/routes"
 import { REQUEST_REFUSALS } from "./requests/refusals"
 import { requestRouter } from "./requests/routes"
 import { searchRouter } from "./search/routes"
@@ -38,6 +39,7 @@ export const ROUTERS: AnyRouter[] = [
   feedRouter,
   queryRouter,
   introRouter,
+  receiptRouter,
 ]
 
 export const REFUSALS: Refusals = {

@@ -1,11 +1,18 @@
 import { ACCOUNT_ROUTES } from "@skilled-people/shared"
 import { ApiError } from "../../http/api-error"
 import { clientIp } from "../../http/client-ip"
-import type { Router } from "../../http/router"
-import { saveProfile } from "../profiles/save"
+import type { Router, Viewer } from "../../http/router"
+import { changeProfile, saveProfile } from "../profiles/save"
 import { userIdIn } from "../profiles/view"
 import { deleteAccount, readMe, savePreferences } from "./account"
 import { askToAddAddress, confirmAddress } from "./addresses"
+
+function ownIdIn(params: { id: string }, viewer: Viewer): string {
+  if (userIdIn(params, viewer) !== viewer.id) {
+    throw new ApiError("forbidden", "You can edit only your own profile.")
+  }
+  return viewer.id
+}
 
 export const accountRouter: Router<typeof ACCOUNT_ROUTES> = {
   tag: "Members",
@@ -28,10 +35,11 @@ export const accountRouter: Router<typeof ACCOUNT_ROUTES> = {
       return readMe(db, viewer.id)
     },
     "PUT /users/:id": async ({ db }, { viewer, params, body }) => {
-      if (userIdIn(params, viewer) !== viewer.id) {
-        throw new ApiError("forbidden", "You can edit only your own profile.")
-      }
-      await saveProfile(db, viewer.id, body)
+      await saveProfile(db, ownIdIn(params, viewer), body)
+      return readMe(db, viewer.id)
+    },
+    "PATCH /users/:id": async ({ db }, { viewer, params, body }) => {
+      await changeProfile(db, ownIdIn(params, viewer), body)
       return readMe(db, viewer.id)
     },
   },

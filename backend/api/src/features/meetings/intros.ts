@@ -98,6 +98,14 @@ export function listIntros(
   )
 }
 
+export async function findOwnIntro(
+  db: Connection,
+  viewerId: string,
+  id: string
+): Promise<Intro | undefined> {
+  return (await selectOwnIntro(db, { viewerId, id }))[0]
+}
+
 export function introduce(
   db: Connection,
   introducerId: string,
@@ -105,7 +113,6 @@ export function introduce(
 ): Promise<Intro> {
   return createOnce(input.id, {
     create: id => insertIntro(db, { ...input, id, introducerId }),
-    find: async id =>
-      (await selectOwnIntro(db, { viewerId: introducerId, id }))[0],
+    find: id => findOwnIntro(db, introducerId, id),
   })
 }

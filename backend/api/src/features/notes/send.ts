@@ -92,6 +92,15 @@ const selectTimeZone = prepare((p: { id: string }) =>
   select({ time_zone: users.time_zone }).from(users).where(eq(users.id, p.id))
 )
 
+export async function findOwnNote(
+  db: Connection,
+  senderId: string,
+  id: string
+): Promise<Note | undefined> {
+  const notes = await findNote(db, senderId, id)
+  return notes.find(note => note.sender.id === senderId)
+}
+
 export function sendNote(
   db: Connection,
   senderId: string,
@@ -99,10 +108,7 @@ export function sendNote(
 ): Promise<Note> {
   return createOnce(input.id, {
     create: id => storeNote(db, { ...input, id, senderId }),
-    find: async id => {
-      const notes = await findNote(db, senderId, id)
-      return notes.find(note => note.sender.id === senderId)
-    },
+    find: id => findOwnNote(db, senderId, id),
   })
 }
 

@@ -96,3 +96,41 @@ test("each preference changes alone, and a zone must be real", async () => {
     await member.outcome("PATCH", "/me", { time_zone: "Mars/Olympus" })
   ).toBe("422 invalid time_zone")
 })
+
+test("a change to a profile keeps what it leaves out, skills included", async () => {
+  const member = await addMember(api)
+  await member.put("/users/me", {
+    name: "Maya",
+    headline: "Recruiter",
+    city: "Lyon",
+    skills: ["hiring", "knots", "pricing"],
+  })
+  const change = {
+    headline: "",
+    add_skills: ["Sailing", "knots"],
+    remove_skills: ["Hiring"],
+  }
+  const me = await member.patch("/users/me", change)
+  expect(me).toMatchObject({ name: "Maya", headline: "", city: "Lyon" })
+  const tags = me.skills.map(skill => skill.tag)
+  expect(tags).toEqual(["knots", "pricing", "sailing"])
+  expect(await member.patch("/users/me", change)).toEqual(me)
+
+  for (const skills of [
+    { remove_skills: tags },
+    { add_skills: Array.from({ length: 18 }, (_, at) => `skill ${at}`) },
+  ]) {
+    expect(
+      await member.outcome("PATCH", "/users/me", { city: "Nice", ...skills })
+    ).toBe("422 invalid skills")
+  }
+  expect(await member.get("/me")).toEqual(me)
+})
+
+test("a change cannot set up half a profile", async () => {
+  const member = await addMember(api, { name: null })
+  const outcome = body => member.outcome("PATCH", "/users/me", body)
+  expect(await outcome({ name: "Maya" })).toBe("422 invalid skills")
+  expect(await outcome({ add_skills: ["knots"] })).toBe("422 invalid name")
+  expect(await outcome({ name: "Maya", add_skills: ["knots"] })).toBe("200")
+})

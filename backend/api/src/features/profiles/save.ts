@@ -1,19 +1,32 @@
-import { cappedProfileSchema, type ProfileInput } from "@skilled-people/shared"
+import {
+  cappedProfileSchema,
+  type ProfileChange,
+  type ProfileInput,
+} from "@skilled-people/shared"
 import { and, eq, sql } from "drizzle-orm"
 import { cte, deleteFrom, select, update, withCtes } from "../../db/builder"
 import type { Database } from "../../db/database"
-import { excluded } from "../../db/expressions"
+import { excluded, orKeep } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
 import { checked } from "../../http/api-error"
 import { skills, users } from "../users/tables"
 
-const updateUser = prepare(
-  ({ id, name, headline, city }: ProfileInput & { id: string }) =>
-    update(users).set({ name, headline, city }).where(eq(users.id, id))
+const updateUser = prepare((p: Partial<ProfileInput> & { id: string }) =>
+  update(users)
+    .set({
+      name: orKeep(p.name, users.name),
+      headline: orKeep(p.headline, users.headline),
+      city: orKeep(p.city, users.city),
+    })
+    .where(eq(users.id, p.id))
+    .returning({ name: users.name })
 )
 
 const selectSkills = prepare((p: { id: string }) =>
-  select({ tag: skills.tag }).from(skills).where(eq(skills.user_id, p.id))
+  select({ tag: skills.tag })
+    .from(skills)
+    .where(eq(skills.user_id, p.id))
+    .orderBy(skills.position, skills.tag)
 )
 
 const replaceSkills = prepare((p: { id: string; skills: string[] }) => {
@@ -36,16 +49,39 @@ const replaceSkills = prepare((p: { id: string; skills: string[] }) => {
     })
 })
 
+function storeProfile(
+  db: Database,
+  id: string,
+  fields: Partial<ProfileInput>,
+  skillsAfter: (current: string[]) => string[]
+): Promise<void> {
+  return db.transaction(async tx => {
+    // First, for its lock: no claim or endorsement touches the skills meanwhile.
+    const [user] = await updateUser(tx, { ...fields, id })
+    const current = (await selectSkills(tx, { id })).map(skill => skill.tag)
+    const profile = checked(cappedProfileSchema(current), {
+      ...user,
+      skills: skillsAfter(current),
+    })
+    await replaceSkills(tx, { id, skills: profile.skills })
+  })
+}
+
 export function saveProfile(
   db: Database,
   id: string,
   profile: ProfileInput
 ): Promise<void> {
-  return db.transaction(async tx => {
-    // First, for its lock: no claim or endorsement touches the skills meanwhile.
-    await updateUser(tx, { ...profile, id })
-    const current = await selectSkills(tx, { id })
-    checked(cappedProfileSchema(current.map(skill => skill.tag)), profile)
-    await replaceSkills(tx, { id, skills: profile.skills })
-  })
+  return storeProfile(db, id, profile, () => profile.skills)
+}
+
+export function changeProfile(
+  db: Database,
+  id: string,
+  { add_skills, remove_skills, ...fields }: ProfileChange
+): Promise<void> {
+  return storeProfile(db, id, fields, current => [
+    ...current.filter(tag => !remove_skills.includes(tag)),
+    ...add_skills,
+  ])
 }

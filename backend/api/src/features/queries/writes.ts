@@ -5,7 +5,7 @@ import type {
   QueryInput,
 } from "@skilled-people/shared"
 import { and, eq, sql } from "drizzle-orm"
-import { insertInto, update } from "../../db/builder"
+import { insertInto, select, update } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { prepare } from "../../db/prepare"
 import { ApiError, found } from "../../http/api-error"
@@ -48,6 +48,18 @@ const insertOffer = prepare(
     })
 )
 
+const selectOfferedQuery = prepare((p: { id: string }) =>
+  select({ id: offers.query_id }).from(offers).where(eq(offers.id, p.id))
+)
+
+export async function findOwnQuery(
+  db: Connection,
+  authorId: string,
+  id: string
+): Promise<Query | undefined> {
+  return (await findQuery(db, id)).find(query => query.author.id === authorId)
+}
+
 export function postQuery(
   db: Connection,
   authorId: string,
@@ -55,8 +67,7 @@ export function postQuery(
 ): Promise<Query> {
   return createOnce(input.id, {
     create: id => insertQuery(db, { ...input, id, authorId }),
-    find: async id =>
-      (await findQuery(db, id)).find(query => query.author.id === authorId),
+    find: id => findOwnQuery(db, authorId, id),
   })
 }
 
@@ -72,6 +83,25 @@ export async function closeQuery(
   return query
 }
 
+async function findOfferOn(
+  db: Connection,
+  userId: string,
+  queryId: string,
+  id: string
+): Promise<Offer | undefined> {
+  const offers = await listOffers(db, userId, queryId)
+  return offers.find(offer => offer.id === id && offer.user.id === userId)
+}
+
+export async function findOwnOffer(
+  db: Connection,
+  userId: string,
+  id: string
+): Promise<Offer | undefined> {
+  const [query] = await selectOfferedQuery(db, { id })
+  return query && findOfferOn(db, userId, query.id, id)
+}
+
 export function offerHelp(
   db: Connection,
   userId: string,
@@ -83,9 +113,6 @@ export function offerHelp(
       found(await findQuery(db, queryId), "query")
       await insertOffer(db, { ...input, id, userId, queryId })
     },
-    find: async id => {
-      const offers = await listOffers(db, userId, queryId)
-      return offers.find(offer => offer.id === id && offer.user.id === userId)
-    },
+    find: id => findOfferOn(db, userId, queryId, id),
   })
 }

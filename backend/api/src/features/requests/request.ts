@@ -54,6 +54,15 @@ const insertRequest = prepare(
   }
 )
 
+export async function findOwnRequest(
+  db: Connection,
+  receiverId: string,
+  id: string
+): Promise<MeetingDetail | undefined> {
+  const meetings = await findMeeting(db, receiverId, id)
+  return meetings.find(meeting => meeting.receiver.id === receiverId)
+}
+
 export function requestMeeting(
   db: Connection,
   receiverId: string,
@@ -74,9 +83,6 @@ export function requestMeeting(
         proposed_times: times.map(inUtc),
       })
     },
-    find: async id => {
-      const meetings = await findMeeting(db, receiverId, id)
-      return meetings.find(meeting => meeting.receiver.id === receiverId)
-    },
+    find: id => findOwnRequest(db, receiverId, id),
   })
 }

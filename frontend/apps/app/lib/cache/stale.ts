@@ -54,6 +54,7 @@ export const STALE_AFTER: Record<WriteRoute | EventKind, ReadRoute[]> = {
   "POST /me/addresses": [],
   "POST /me/addresses/confirm": ["GET /me", "GET /groups", "GET /invitations"],
   "PUT /users/:id": NAMES,
+  "PATCH /users/:id": NAMES,
   "PUT /me/photo": NAMES,
   "DELETE /me/photo": NAMES,
 
