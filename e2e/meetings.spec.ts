@@ -58,6 +58,10 @@ test("a request whose answers are lost is made once, also after a restart", asyn
   pair: { lena, maya },
 }) => {
   let sent = 0
+  // Otherwise the form would learn of the first, and finish.
+  await lena.page.route("**/receipts/*", route =>
+    route.fulfill({ status: 404, json: { code: "not_found", message: "No." } })
+  )
   await lena.page.route("**/meetings", async route => {
     const response = await route.fetch()
     await (++sent < 6 ? route.abort() : route.fulfill({ response }))

@@ -72,3 +72,30 @@ export async function networkOf({ page }) {
     },
   }
 }
+
+/**
+ * Lets the write that `act` makes reach the server, and drops the connection before
+ * its answer. Gives the way to reconnect.
+ */
+export async function loseAnswer({ page, see, text }, path, act) {
+  const isApi = url => !url.pathname.startsWith("/app/")
+  let dropped = false
+  async function drop(route) {
+    const request = route.request()
+    if (dropped) return route.abort()
+    if (request.method() === "GET" || !request.url().endsWith(path))
+      return route.fallback()
+    dropped = true
+    expect((await route.fetch()).status()).toBe(200)
+    await route.abort()
+  }
+  await page.route(isApi, drop)
+  await act()
+  await see("The server did not answer.")
+
+  return async () => {
+    await page.unroute(isApi, drop)
+    await page.evaluate(() => dispatchEvent(new Event("online")))
+    await expect(text(/^Offline/)).toHaveCount(0)
+  }
+}

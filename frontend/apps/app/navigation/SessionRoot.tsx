@@ -1,5 +1,6 @@
 import { useIsRestoring, useQuery } from "@tanstack/react-query"
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client"
+import { useAtomValue } from "jotai"
 import { useEffect, useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/base/Button"
@@ -14,13 +15,14 @@ import { createQueryClient } from "@/lib/cache/queryClient"
 import { feedOptions } from "@/lib/feed/query"
 import { t } from "@/lib/i18n"
 import type { SavedSession } from "@/lib/session/state"
-import { MeContext, meOptions } from "@/lib/users/me"
+import { MeContext, meOptions, settingUpAtom } from "@/lib/users/me"
 import { Navigation } from "./Navigation"
 
 type MemberGateProps = { fromLaunch: boolean }
 
 function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
   const { data: me, error, refetch } = useQuery(meOptions)
+  const settingUp = useAtomValue(settingUpAtom)
   const stuck = !useOnline() || error !== null
   if (useIsRestoring()) return null
 
@@ -43,7 +45,7 @@ function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
   return (
     <MeContext value={me}>
       <Navigation
-        stage={me.profile_complete ? "member" : "setup"}
+        stage={me.profile_complete && !settingUp ? "member" : "setup"}
         fromLaunch={fromLaunch}
       />
     </MeContext>

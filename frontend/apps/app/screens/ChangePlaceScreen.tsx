@@ -1,12 +1,13 @@
 import type { StaticScreenProps } from "@react-navigation/native"
-import type { Meeting } from "@skilled-people/shared"
+import type { Meeting, MeetingChange } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { FormScreen } from "@/components/form/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
 import { PlaceField } from "@/components/meetings/PlaceField"
 import { DetailLoader } from "@/components/states/DetailLoader"
+import { pickFields } from "@/lib/forms/compare"
 import { t } from "@/lib/i18n"
-import { placeFormSchema } from "@/lib/meetings/forms"
+import { placeFormSchema, withPlaceAndMode } from "@/lib/meetings/forms"
 import { useMeeting } from "@/lib/meetings/query"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
 
@@ -15,9 +16,21 @@ type Params = { id: string }
 type PlaceFormProps = { meeting: Meeting }
 
 function PlaceForm({ meeting }: PlaceFormProps): ReactElement {
-  const form = useChangeForm(meeting.id, placeFormSchema, {
-    mode: meeting.mode,
-    place_or_link: meeting.place_or_link ?? "",
+  const form = useChangeForm(meeting, {
+    schema: placeFormSchema,
+    defaults: {
+      mode: meeting.mode,
+      place_or_link: meeting.place_or_link ?? "",
+    },
+    toChange({ changes, values, earlier }): MeetingChange {
+      // A field that only a change of mode emptied was not touched.
+      const hadPlace = [values, ...earlier].some(
+        ({ mode, place_or_link }) => mode === values.mode && place_or_link
+      )
+      return hadPlace
+        ? withPlaceAndMode(changes, values)
+        : pickFields(changes, ["mode"])
+    },
   })
   return (
     <FormScreen

@@ -1,13 +1,17 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { introInputSchema, LENGTHS } from "@skilled-people/shared"
-import type { ReactElement } from "react"
+import { useEffect, useState, type ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
 import { ConnectionField } from "@/components/intros/ConnectionField"
 import { call } from "@/lib/api/client"
-import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { useCreateForm } from "@/lib/forms/useCreateForm"
+import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
 import { t } from "@/lib/i18n"
+import { openIntroDraft } from "@/lib/intros/draft"
+import { writeDraft } from "@/lib/session/drafts"
+import { shortName } from "@/lib/users/names"
 
 type Params = { helperId?: string } | undefined
 
@@ -16,23 +20,48 @@ export function IntroduceScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const helperId = route.params?.helperId ?? ""
-  const form = useSchemaForm({
+  const [draft] = useState(() => openIntroDraft(helperId))
+  const [sent, setSent] = useState(false)
+  const form = useCreateForm({
     schema: introInputSchema,
     defaults: { receiver_id: "", helper_id: helperId, message: "" },
-    draft: `introduction ${helperId}`,
+    draft,
     send: (intro, id) => call("POST /intros", { body: { ...intro, id } }),
-    onDone: () =>
-      navigation.navigate(
-        "Tabs",
-        { screen: "Meetings", params: { segment: "introductions" } },
-        { pop: true }
-      ),
+    fromReceipt: ({ intro }) =>
+      intro && {
+        made: intro,
+        stored: {
+          receiver_id: intro.receiver.id,
+          helper_id: intro.helper.id,
+          message: intro.message,
+        },
+        title: t("arrived.intro", {
+          receiver: shortName(intro.receiver),
+          helper: shortName(intro.helper),
+        }),
+      },
+    distinctBy: ["receiver_id", "helper_id"],
+    onDone: () => setSent(true),
   })
   const { control } = form
   const [receiver, helper] = useWatch({
     control,
     name: ["receiver_id", "helper_id"],
   })
+
+  const strayed = helperId !== "" && helper !== helperId
+  useLeaveGuard(strayed && !sent && t("intro.notKept"), () =>
+    writeDraft(draft, null)
+  )
+
+  useEffect(() => {
+    if (!sent) return
+    navigation.navigate(
+      "Tabs",
+      { screen: "Meetings", params: { segment: "introductions" } },
+      { pop: true }
+    )
+  }, [sent, navigation])
 
   return (
     <FormScreen

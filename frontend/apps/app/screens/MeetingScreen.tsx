@@ -14,7 +14,11 @@ import { DetailLoader } from "@/components/states/DetailLoader"
 import { useWrite } from "@/lib/api/write"
 import { useEarlyHistory } from "@/lib/chat/useEarlyHistory"
 import { t } from "@/lib/i18n"
-import { sendMeetingAction, type ActionRequest } from "@/lib/meetings/api"
+import {
+  sendMeetingAction,
+  STATUS_AFTER,
+  type ActionRequest,
+} from "@/lib/meetings/api"
 import { useCacheMeeting, useMeeting } from "@/lib/meetings/query"
 import { otherPerson } from "@/lib/meetings/stage"
 import { useMarkRead } from "@/lib/meetings/useMarkRead"
@@ -45,6 +49,7 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   const write = useWrite(
     (request: ActionRequest) => sendMeetingAction(meeting.id, request),
     {
+      tookEffect: ({ action }) => meeting.status === STATUS_AFTER[action],
       onDone(result): void {
         cacheMeeting(result)
         if (result.actions.includes("thank")) openComposer()

@@ -11,16 +11,19 @@ import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
 import { ModeField } from "@/components/meetings/ModeField"
 import { call } from "@/lib/api/client"
-import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { useCreateForm } from "@/lib/forms/useCreateForm"
 import { t } from "@/lib/i18n"
 
 export function NewQueryScreen(): ReactElement {
   const navigation = useNavigation()
-  const form = useSchemaForm({
+  const form = useCreateForm({
     schema: queryInputSchema,
     defaults: { title: "", body: "", tags: [], mode: null },
     draft: "query",
     send: (query, id) => call("POST /queries", { body: { ...query, id } }),
+    fromReceipt: ({ query }) =>
+      query && { made: query, stored: query, title: t("arrived.query") },
+    distinctBy: ["title", "body", "tags", "mode"],
     onDone: () => navigation.goBack(),
   })
   const { control } = form

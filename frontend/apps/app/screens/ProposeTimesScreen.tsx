@@ -1,9 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TimesField } from "@/components/meetings/TimesField"
 import { DetailLoader } from "@/components/states/DetailLoader"
+import { isSame } from "@/lib/forms/compare"
 import { t } from "@/lib/i18n"
 import { timesFormSchema } from "@/lib/meetings/forms"
 import { useMeeting } from "@/lib/meetings/query"
@@ -20,15 +22,23 @@ type TimesFormProps = { meeting: Meeting; now: number }
 function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
   const name = shortName(meeting.helper)
   const ahead = timesAhead(meeting, now)
-  const form = useChangeForm(meeting.id, timesFormSchema, {
-    proposed_times:
-      ahead.length > 0 ? ahead : [suggestTime([], meeting.other_time_zone)],
+  const form = useChangeForm(meeting, {
+    schema: timesFormSchema,
+    defaults: {
+      proposed_times:
+        ahead.length > 0 ? ahead : [suggestTime([], meeting.other_time_zone)],
+    },
+    toChange: ({ values }) => values,
   })
+  const times = useWatch({ control: form.control, name: "proposed_times" })
   return (
     <FormScreen
       title={t("thread.proposeTimes")}
       form={form}
       submitLabel={t("times.send")}
+      blockedBy={
+        isSame(times, ahead) ? t("times.unchanged", { name }) : undefined
+      }
       footnote={t("thread.willBeTold", { name })}
     >
       <TimesField

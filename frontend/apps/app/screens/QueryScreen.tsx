@@ -18,7 +18,6 @@ import { askToConfirm } from "@/lib/feedback/confirm"
 import { t } from "@/lib/i18n"
 import { useHelpQuery } from "@/lib/queries/query"
 import { useMe } from "@/lib/users/me"
-import { shortName } from "@/lib/users/names"
 
 type Params = { id: string }
 
@@ -26,12 +25,12 @@ type OffersProps = { query: QueryDetail }
 
 function Offers({ query }: OffersProps): ReactElement {
   const me = useMe()
-  const close = useWrite(() =>
-    call("POST /queries/:id/close", { params: { id: query.id } })
-  )
   const open = query.status === "open"
   const own = query.author.id === me.id
-  const offered = query.offers.some(offer => offer.user.id === me.id)
+  const close = useWrite(
+    () => call("POST /queries/:id/close", { params: { id: query.id } }),
+    { tookEffect: () => !open }
+  )
 
   function askToClose(): void {
     askToConfirm({
@@ -45,9 +44,7 @@ function Offers({ query }: OffersProps): ReactElement {
 
   return (
     <View className="gap-4 p-4">
-      {open && !own && !offered && (
-        <OfferForm queryId={query.id} authorName={shortName(query.author)} />
-      )}
+      {!own && <OfferForm query={query} />}
       <Heading>{t("query.offers")}</Heading>
       {query.offers.map(offer => (
         <OfferRow key={offer.id} offer={offer} query={query} />

@@ -6,6 +6,7 @@ import {
 import {
   LENGTHS,
   modeField,
+  type MeetingDetail,
   type MeetingMode,
   type Profile,
 } from "@skilled-people/shared"
@@ -18,9 +19,12 @@ import { TimesField } from "@/components/meetings/TimesField"
 import { PersonLine } from "@/components/people/PersonLine"
 import { DetailLoader } from "@/components/states/DetailLoader"
 import { call } from "@/lib/api/client"
-import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { addToMessageDraft } from "@/lib/chat/useMessageDraft"
+import { showToast } from "@/lib/feedback/toast"
+import { useCreateForm } from "@/lib/forms/useCreateForm"
 import { t } from "@/lib/i18n"
-import { requestFormSchema } from "@/lib/meetings/forms"
+import { changeMeeting } from "@/lib/meetings/api"
+import { requestFormSchema, withPlaceAndMode } from "@/lib/meetings/forms"
 import { useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
 import { shortName } from "@/lib/users/names"
@@ -46,7 +50,7 @@ function RequestForm({
   const cacheMeeting = useCacheMeeting()
   const name = shortName(helper)
   const group = sharedGroupName(helper)
-  const form = useSchemaForm({
+  const form = useCreateForm({
     schema: requestFormSchema,
     defaults: {
       mode: modeField.catch("online").parse(mode),
@@ -59,6 +63,24 @@ function RequestForm({
       call("POST /meetings", {
         body: { ...request, id, helper_id: helper.id, offer_id: offerId },
       }),
+    fromReceipt: ({ meeting, message }) =>
+      meeting && {
+        made: meeting,
+        stored: { ...meeting, message },
+        title: t("arrived.request"),
+      },
+    async amend(
+      { id },
+      { message, ...changes },
+      values
+    ): Promise<MeetingDetail> {
+      const meeting = await changeMeeting(id, withPlaceAndMode(changes, values))
+      if (message) {
+        addToMessageDraft(meeting.thread_id, message)
+        showToast(t("request.messageWaits"))
+      }
+      return meeting
+    },
     onDone(meeting): void {
       cacheMeeting(meeting)
       navigation.dispatch(StackActions.replace("Meeting", { id: meeting.id }))

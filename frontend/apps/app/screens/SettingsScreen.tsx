@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
   const remove = useWrite(deleteAccount)
   const setMail = useWrite(
     (on: boolean) => call("PATCH /me", { body: { email_notifications: on } }),
-    { onDone: useCacheMe() }
+    { onDone: useCacheMe(), tookEffect: on => on === me.email_notifications }
   )
 
   function askToDelete(): void {

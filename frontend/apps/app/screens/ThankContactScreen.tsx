@@ -15,7 +15,7 @@ import { moveDraft, writeDraft } from "@/lib/session/drafts"
 export function ThankContactScreen(): ReactElement {
   const navigation = useNavigation()
   const contacts = useContacts()
-  const typedBefore = useRef<string>(null)
+  const typedBefore = useRef<Contact>(null)
 
   function openComposer(contact: Contact): void {
     // Kept until the note is sent, since it is the way back to the note's draft.
@@ -29,10 +29,15 @@ export function ThankContactScreen(): ReactElement {
     draft: CONTACT_DRAFT,
     send: async contact => contact,
     onDone(contact): void {
-      // Coming back to correct the address keeps the note.
-      const draft = noteDraftKey(contact.invitee_email)
-      if (typedBefore.current) moveDraft(typedBefore.current, draft)
-      typedBefore.current = draft
+      // The same name with another address is a correction, which keeps the note.
+      const before = typedBefore.current
+      if (before?.invitee_name === contact.invitee_name) {
+        moveDraft(
+          noteDraftKey(before.invitee_email),
+          noteDraftKey(contact.invitee_email)
+        )
+      }
+      typedBefore.current = contact
       openComposer(contact)
     },
   })

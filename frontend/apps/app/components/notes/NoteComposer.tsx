@@ -16,7 +16,7 @@ import { TextField } from "@/components/form/TextField"
 import { Avatar } from "@/components/people/Avatar"
 import { SkillsToCome } from "@/components/people/SkillsToCome"
 import { call } from "@/lib/api/client"
-import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { useCreateForm } from "@/lib/forms/useCreateForm"
 import { t } from "@/lib/i18n"
 import { noteDraftKey } from "@/lib/notes/query"
 import { toCalendarDate } from "@/lib/time/calendar"
@@ -45,24 +45,36 @@ export function NoteComposer({
   onClose,
 }: NoteComposerProps): ReactElement {
   const [sent, setSent] = useState<Note>()
-  const name = shortName(person)
+  // A name corrected after the note arrived is not the one that it carries.
+  const name = shortName(
+    sent?.invitee_name
+      ? { id: "", name: sent.invitee_name, photo_url: null }
+      : person
+  )
   const today = toCalendarDate(new Date(useNow()))
   const needsDate = !("meeting_id" in target)
   const [whom = ""] =
     "invitee_email" in target ? [target.invitee_email] : Object.values(target)
 
-  const form = useSchemaForm({
+  const form = useCreateForm({
     schema: noteContentSchema.extend({ met_on: pastDateField(today) }),
     defaults: { text: "", skills: [], met_on: today },
     draft: noteDraftKey(whom),
-    async send({ met_on, ...content }, id): Promise<Note> {
-      const date = needsDate && { met_on }
-      const note = await call("POST /notes", {
-        body: { id, ...content, ...target, ...date },
-      })
-      onSent?.()
-      return note
-    },
+    target,
+    send: ({ met_on, ...content }, id) =>
+      call("POST /notes", {
+        body: { id, ...content, ...target, ...(needsDate && { met_on }) },
+      }),
+    fromReceipt: ({ note }) =>
+      note && {
+        made: note,
+        stored: note,
+        title: t("arrived.note", {
+          whom: note.invitee_email ?? shortName(note.receiver),
+        }),
+      },
+    distinctBy: ["invitee_email"],
+    onSent,
     onDone: setSent,
   })
   const { control } = form

@@ -24,7 +24,11 @@ export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
 
   return (
     <Screen title={t("sent.title")}>
-      <ScrollView contentContainerClassName="grow items-center justify-center gap-4 p-6">
+      {/* Keeps Done away from where Send was, in case that is tapped twice. */}
+      <ScrollView
+        className="mb-32"
+        contentContainerClassName="grow items-center justify-center gap-4 p-6"
+      >
         <View className="size-24 items-center justify-center rounded-full bg-thanks">
           <Icon icon={HeartIcon} tone="thanks-ink" size={44} />
         </View>
@@ -45,10 +49,13 @@ export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
             t("sent.forYou", { count: POINTS.sent }),
           ]}
         />
+        <Button
+          variant="filled"
+          className="self-stretch"
+          label={t("sent.done")}
+          onPress={onClose}
+        />
       </ScrollView>
-      <View className="px-4 py-3">
-        <Button variant="filled" label={t("sent.done")} onPress={onClose} />
-      </View>
     </Screen>
   )
 }

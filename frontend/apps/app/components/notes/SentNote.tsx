@@ -11,8 +11,13 @@ import { NoteCard } from "./NoteCard"
 type SentNoteProps = { note: Note }
 
 export function SentNote({ note }: SentNoteProps): ReactElement {
-  const hide = useWrite((hidden: boolean) =>
-    call("POST /notes/:id/hide", { params: { id: note.id }, body: { hidden } })
+  const hide = useWrite(
+    (hidden: boolean) =>
+      call("POST /notes/:id/hide", {
+        params: { id: note.id },
+        body: { hidden },
+      }),
+    { tookEffect: hidden => hidden === note.hidden_by_sender }
   )
   return (
     <>

@@ -7,6 +7,11 @@ import { UserIcon } from "@/components/base/icons"
 import { API_ORIGIN } from "@/lib/platform/apiOrigin"
 import { initials, type Someone } from "@/lib/users/names"
 
+/** A photo that is not saved yet is its own address. */
+function photoAddress(url: string): string {
+  return url.startsWith("data:") ? url : API_ORIGIN + url
+}
+
 type AvatarProps = { person: Someone; large?: boolean }
 
 export function Avatar({ person, large }: AvatarProps): ReactElement {
@@ -33,7 +38,7 @@ export function Avatar({ person, large }: AvatarProps): ReactElement {
       )}
       {person.photo_url !== null && (
         <Image
-          source={{ uri: API_ORIGIN + person.photo_url }}
+          source={{ uri: photoAddress(person.photo_url) }}
           className="absolute size-full"
         />
       )}

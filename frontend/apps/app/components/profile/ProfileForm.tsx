@@ -1,14 +1,16 @@
 import { cappedProfileSchema, MAX_SKILLS } from "@skilled-people/shared"
-import { useState, type ReactElement, type ReactNode } from "react"
+import { useSetAtom } from "jotai"
+import { useEffect, useState, type ReactElement, type ReactNode } from "react"
+import * as z from "zod"
 import { AppText } from "@/components/base/AppText"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TagsField } from "@/components/form/TagsField"
 import { TextField } from "@/components/form/TextField"
-import { call } from "@/lib/api/client"
-import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
-import { useSchemaForm } from "@/lib/forms/useSchemaForm"
+import { useEditForm } from "@/lib/forms/useEditForm"
 import { t } from "@/lib/i18n"
-import { useCacheMe, useMe } from "@/lib/users/me"
+import { writeDraft } from "@/lib/session/drafts"
+import { meOptions, settingUpAtom, useCacheMe, useMe } from "@/lib/users/me"
+import { holdsEdit, saveProfile, toProfileEdit } from "@/lib/users/profileEdit"
 import { LocateButton } from "./LocateButton"
 import { PhotoEditor } from "./PhotoEditor"
 
@@ -20,26 +22,36 @@ export function ProfileForm({
 }: ProfileFormProps): ReactElement {
   const { name, headline, city, ...me } = useMe()
   const cacheMe = useCacheMe()
-  const [saved, setSaved] = useState(false)
+  const setSettingUp = useSetAtom(settingUpAtom)
+  // Setting up cannot be left by going back, only by closing the app.
+  const [draft] = useState(me.profile_complete ? undefined : "profile")
   const skills = me.skills.map(skill => skill.tag)
-  const form = useSchemaForm({
-    schema: cappedProfileSchema(skills),
-    defaults: { name, headline, city, skills },
-    // Setting up cannot be left by going back, only by closing the app.
-    draft: me.profile_complete ? undefined : "profile",
-    send: body => call("PUT /users/:id", { params: { id: "me" }, body }),
+  const form = useEditForm({
+    schema: cappedProfileSchema(skills).safeExtend({
+      photo: z.string().nullable(),
+    }),
+    defaults: { photo: me.photo_url, name, headline, city, skills },
+    draft,
+    source: meOptions,
+    toChange: edit => toProfileEdit(edit, me.photo_url),
+    send: edit => {
+      setSettingUp(draft !== undefined)
+      return saveProfile(edit)
+    },
+    holds: holdsEdit,
     onDone(result): void {
+      if (draft) writeDraft(draft, null)
       cacheMe(result)
-      setSaved(me.profile_complete)
+      setSettingUp(false)
     },
   })
   const { control, fields } = form
-  useLeaveGuard(control, saved)
+  useEffect(() => () => setSettingUp(false), [setSettingUp])
 
   return (
     <FormScreen {...screen} form={form} submitLabel={t("form.save")}>
       {intro !== undefined && <AppText>{intro}</AppText>}
-      <PhotoEditor />
+      <PhotoEditor control={control} name="photo" />
       <TextField
         control={control}
         name="name"

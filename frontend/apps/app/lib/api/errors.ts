@@ -27,6 +27,11 @@ export function hasCode(error: unknown, ...codes: KnownCode[]): boolean {
   return error instanceof ApiError && codes.some(code => code === error.code)
 }
 
+/** The write may have taken effect all the same. */
+export function isUnanswered(error: unknown): boolean {
+  return hasCode(error, "unreachable", "unreadable", "internal", "unavailable")
+}
+
 /** The server said no, and would say so again. */
 export function isRefusal(error: unknown): boolean {
   return hasCode(error, "forbidden", "not_found", "unauthenticated")

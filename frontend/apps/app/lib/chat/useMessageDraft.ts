@@ -5,6 +5,17 @@ import { newId } from "@/lib/newId"
 import { readDraft, sendingId, writeDraft } from "@/lib/session/drafts"
 import type { Chat } from "./useChat"
 
+function draftKey(threadId: string): string {
+  return `message ${threadId}`
+}
+
+/** Puts a text in the box of a thread that is not open. */
+export function addToMessageDraft(threadId: string, added: string): void {
+  const box = readDraft<{ text: string }>(draftKey(threadId))
+  const text = box?.text ? `${box.text}\n${added}` : added
+  writeDraft(draftKey(threadId), { ...box, text })
+}
+
 type MessageDraft = {
   text: string
   setText(text: string): void
@@ -15,7 +26,7 @@ type MessageDraft = {
 
 /** What is typed stays in the box until the server has stored it. */
 export function useMessageDraft(threadId: string, chat: Chat): MessageDraft {
-  const key = `message ${threadId}`
+  const key = draftKey(threadId)
   const savedText = (): string => readDraft<{ text: string }>(key)?.text ?? ""
   const [text, show] = useState(savedText)
 

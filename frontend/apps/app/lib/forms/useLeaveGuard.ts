@@ -1,29 +1,16 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
-import { useEffect } from "react"
-import { useFormState, type FieldValues } from "react-hook-form"
-import { askToConfirm } from "@/lib/feedback/confirm"
-import { t } from "@/lib/i18n"
-import type { FormControl } from "./useSchemaForm"
+import { askToDiscard } from "./askToDiscard"
 
-/** Asks before unsaved changes are left behind, and goes back once they are saved. */
-export function useLeaveGuard<Typed extends FieldValues, Valid>(
-  control: FormControl<Typed, Valid>,
-  saved: boolean
+/** While there is a warning, asks before the screen is left. */
+export function useLeaveGuard(
+  warning: string | false,
+  onDiscard?: () => void
 ): void {
   const navigation = useNavigation()
-  const { isDirty } = useFormState({ control })
-
-  usePreventRemove(isDirty && !saved, ({ data }) =>
-    askToConfirm({
-      title: t("form.discardTitle"),
-      body: t("form.discardBody"),
-      yes: t("form.discard"),
-      no: t("form.keepEditing"),
-      onYes: () => navigation.dispatch(data.action),
+  usePreventRemove(warning !== false, ({ data }) =>
+    askToDiscard(warning || "", () => {
+      onDiscard?.()
+      navigation.dispatch(data.action)
     })
   )
-
-  useEffect(() => {
-    if (saved && navigation.canGoBack()) navigation.goBack()
-  }, [saved, navigation])
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useEffect, useEffectEvent, useState } from "react"
+import { useEffect, useEffectEvent } from "react"
 import {
   useForm,
   type Control,
@@ -11,17 +11,31 @@ import {
 import type * as z from "zod"
 import { ApiError } from "@/lib/api/errors"
 import { useWrite } from "@/lib/api/write"
-import { newId } from "@/lib/newId"
-import { readDraft, sendingId, writeDraft } from "@/lib/session/drafts"
+import { readDraft, readSending, writeDraft } from "@/lib/session/drafts"
 
 type Options<Typed extends FieldValues, Valid, Result> = {
   schema: z.ZodType<Valid, Typed>
   defaults: NoInfer<Typed>
-  /** Keeps what is typed under this name until it has been sent. */
+  /** Keeps what is typed under this name, until the caller discards it. */
   draft?: string
-  /** `id` is the same on every try, so that a repeat creates nothing new. */
-  send(values: Valid, id: string): Promise<Result>
+  send(values: Valid, typed: Typed): Promise<Result>
+  tookEffect?(): boolean
   onDone?(result: Result): void
+}
+
+export type Choice = {
+  label: string
+  writes?: boolean
+  busy?: boolean
+  onPress(): void
+}
+
+/** Says that a send whose answer was lost did arrive. */
+export type Arrived = {
+  title: string
+  body?: string
+  /** These take the place of the form's button. */
+  choices?: Choice[]
 }
 
 export type Submission = {
@@ -29,6 +43,7 @@ export type Submission = {
   busy: boolean
   /** A failure that belongs to no single field. */
   error: Error | null
+  arrived?: Arrived
 }
 
 export type FormControl<Typed extends FieldValues, Valid> = Control<
@@ -40,6 +55,7 @@ export type FormControl<Typed extends FieldValues, Valid> = Control<
 export type SchemaForm<Typed extends FieldValues, Valid> = Submission & {
   control: FormControl<Typed, Valid>
   fields: UseFormReturn<Typed, unknown, Valid>
+  clearError(): void
 }
 
 export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
@@ -47,9 +63,9 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
   defaults,
   draft,
   send,
+  tookEffect,
   onDone,
 }: Options<Typed, Valid, Result>): SchemaForm<Typed, Valid> {
-  const [id] = useState(newId)
   const fields = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema),
     defaultValues: {
@@ -60,7 +76,8 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
 
   const keepDraft = useEffectEvent((key: string, values: Typed) => {
     const blank = JSON.stringify(values) === JSON.stringify(defaults)
-    writeDraft(key, blank ? null : values)
+    const sending = readSending(key)
+    writeDraft(key, blank && !sending ? null : values, sending)
   })
 
   useEffect(() => {
@@ -76,14 +93,8 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
     return name && name in defaults ? (name as Path<Typed>) : undefined
   }
 
-  async function sendDraft(values: Valid): Promise<Result> {
-    if (!draft) return send(values, id)
-    const result = await send(values, sendingId(draft, id))
-    writeDraft(draft, null)
-    return result
-  }
-
-  const write = useWrite(sendDraft, {
+  const write = useWrite((values: Valid) => send(values, fields.getValues()), {
+    tookEffect,
     onDone,
     onError(error): void {
       const name = fieldOf(error)
@@ -97,6 +108,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
     fields,
     submit: () => void fields.handleSubmit(values => write.run(values))(),
     busy: write.busy,
+    clearError: write.clearError,
     error: fieldOf(write.error) ? null : write.error,
   }
 }

@@ -59,7 +59,7 @@ export function useRefetchWhenDue(box: MeetingBox): void {
   }, [data, dataUpdatedAt, errorUpdatedAt, refetch])
 }
 
-function meetingOptions(id: string): DetailOptions<MeetingDetail> {
+export function meetingOptions(id: string): DetailOptions<MeetingDetail> {
   return {
     ...detailOptions("GET /meetings/:id", { params: { id } }),
     refetchInterval: ({ state }) =>

@@ -1,32 +1,28 @@
-import type { MeetingChange } from "@skilled-people/shared"
-import { useState } from "react"
+import type { Meeting, MeetingChange } from "@skilled-people/shared"
 import type { FieldValues } from "react-hook-form"
 import type * as z from "zod"
-import { call } from "@/lib/api/client"
-import { useLeaveGuard } from "@/lib/forms/useLeaveGuard"
-import { useSchemaForm, type SchemaForm } from "@/lib/forms/useSchemaForm"
-import { useCacheMeeting } from "./query"
+import { changedFields } from "@/lib/forms/compare"
+import { useEditForm, type Edit } from "@/lib/forms/useEditForm"
+import type { SchemaForm } from "@/lib/forms/useSchemaForm"
+import { changeMeeting } from "./api"
+import { meetingOptions, useCacheMeeting } from "./query"
+
+type Options<Typed, Valid> = {
+  schema: z.ZodType<Valid, Typed>
+  defaults: NoInfer<Typed>
+  toChange(edit: Edit<Typed, Valid>): MeetingChange
+}
 
 /** A form that changes part of a meeting, and then returns to its thread. */
 export function useChangeForm<
   Typed extends FieldValues,
-  Valid extends MeetingChange,
->(
-  id: string,
-  schema: z.ZodType<Valid, Typed>,
-  defaults: NoInfer<Typed>
-): SchemaForm<Typed, Valid> {
-  const cacheMeeting = useCacheMeeting()
-  const [saved, setSaved] = useState(false)
-  const form = useSchemaForm({
-    schema,
-    defaults,
-    send: body => call("PATCH /meetings/:id", { params: { id }, body }),
-    onDone(meeting): void {
-      cacheMeeting(meeting)
-      setSaved(true)
-    },
+  Valid extends FieldValues,
+>({ id }: Meeting, options: Options<Typed, Valid>): SchemaForm<Typed, Valid> {
+  return useEditForm({
+    ...options,
+    source: meetingOptions(id),
+    send: change => changeMeeting(id, change),
+    holds: (meeting, change) => changedFields(change, [meeting]).length === 0,
+    onDone: useCacheMeeting(),
   })
-  useLeaveGuard(form.control, saved)
-  return form
 }

@@ -2,8 +2,8 @@ import { MAX_PHOTO_BYTES } from "@skilled-people/shared"
 import * as ImagePicker from "expo-image-picker"
 import { t } from "@/lib/i18n"
 
-/** The picture's bytes, or null if none was picked. Its errors are fit to show. */
-export async function pickPhoto(): Promise<ArrayBuffer | null> {
+/** The picture as a `data:` address, or null if none was picked. Its errors are fit to show. */
+export async function pickPhoto(): Promise<string | null> {
   // The system's picker hands over one photo without access to the library.
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: "images",
@@ -24,5 +24,5 @@ export async function pickPhoto(): Promise<ArrayBuffer | null> {
       t("profileForm.photoTooLarge", { count: MAX_PHOTO_BYTES / 2 ** 20 })
     )
   }
-  return Uint8Array.from(bytes, byte => byte.charCodeAt(0)).buffer
+  return `data:image/jpeg;base64,${assets[0]?.base64}`
 }

@@ -5,7 +5,10 @@ import { storageOf } from "./storage"
 const FOLDER = "drafts/"
 const MAX_DRAFTS = 25
 
-type Draft = { values: object; editedAt: number; sentAs?: string }
+/** The id under which a draft was sent with no answer, and what it held each time. */
+type Sending = { sentAs: string; tries: object[] }
+
+type Draft = { values: object; editedAt: number } & Partial<Sending>
 
 // Held in memory too, oldest first, so that a form opens with its draft in place.
 let drafts = new Map<string, Draft>()
@@ -49,14 +52,24 @@ export function readDraft<Values extends object>(
   return drafts.get(key)?.values
 }
 
+export function readSending(key: string): Sending | undefined {
+  const draft = drafts.get(key)
+  if (!draft?.sentAs) return undefined
+  return { sentAs: draft.sentAs, tries: draft.tries ?? [draft.values] }
+}
+
 export function hasDrafts(): boolean {
   return drafts.size > 0
 }
 
 /** Null discards the draft. */
-export function writeDraft(key: string, values: object | null): void {
+export function writeDraft(
+  key: string,
+  values: object | null,
+  sending?: Sending
+): void {
   drafts.delete(key)
-  save(key, values && { values, editedAt: Date.now() })
+  save(key, values && { values, editedAt: Date.now(), ...sending })
   for (const old of [...drafts.keys()].slice(0, -MAX_DRAFTS)) save(old, null)
 }
 
@@ -64,7 +77,7 @@ export function writeDraft(key: string, values: object | null): void {
 export function moveDraft(from: string, to: string): void {
   const values = readDraft(from)
   if (!values || drafts.has(to)) return
-  writeDraft(to, values)
+  writeDraft(to, values, readSending(from))
   writeDraft(from, null)
 }
 

@@ -1,11 +1,15 @@
 import type { Me } from "@skilled-people/shared"
 import { useQueryClient } from "@tanstack/react-query"
+import { atom } from "jotai"
 import { createContext, use } from "react"
 import { detailOptions } from "@/lib/cache/options"
 
 export const meOptions = detailOptions("GET /me", {})
 
 export const MeContext = createContext<Me | null>(null)
+
+/** Keeps the setup form open after a lost answer, since it may have been edited since. */
+export const settingUpAtom = atom(false)
 
 export function useMe(): Me {
   const me = use(MeContext)
