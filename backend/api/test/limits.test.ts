@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import { PASSWORD, signInByMail } from "./accounts"
+import { askForLink, PASSWORD, signInByMail } from "./accounts"
 import { atOnce, expectLimited, tally, times } from "./answers"
 import { apiForFile } from "./api"
 import { subjectsTo } from "./mailbox"
@@ -169,6 +169,25 @@ test("wrong passwords stop at 10 from one IP address and 100 from all", async ()
     statusesOf(await atOnce(90, index => login(1 + (index % 9), "a guess")))
   ).toEqual({ 401: 90 })
   expectLimited(await login(10, PASSWORD), 15 * MINUTE)
+})
+
+test("wrong passwords block no reset, which lifts the block; a link has ten guesses of its own", async () => {
+  const email = uniqueAddress()
+  const login = password =>
+    from(11).call("POST", "/auth/login", { email, password })
+  const verify = (token, password) =>
+    from(11).call("POST", "/auth/magic/verify", { token, password })
+  await signInByMail(api, email, "the forgotten password")
+  await atOnce(10, () => login("a guess"))
+
+  const guessedAt = await askForLink(api, email, PASSWORD)
+  await atOnce(10, () => verify(guessedAt, "a guess"))
+  expectLimited(await verify(guessedAt, PASSWORD), 15 * MINUTE)
+
+  const token = await askForLink(api, email, PASSWORD)
+  expectLimited(await login(PASSWORD), 15 * MINUTE)
+  expect((await verify(token, PASSWORD)).status).toBe(200)
+  expect((await login(PASSWORD)).status).toBe(200)
 })
 
 test("mails to an address stop at 5 an hour from one IP address and 20 from all", async () => {

@@ -115,6 +115,12 @@ export const ROUTES = {
     ANYONE,
     () => ({ body: { email: uniqueAddress() } }),
   ],
+  "POST /auth/magic/inspect": [
+    ANYONE,
+    async ({ api }) => ({
+      body: { token: await askForLink(api, uniqueAddress()) },
+    }),
+  ],
   "POST /auth/magic/verify": [
     [OK, ...times(4, () => "401 bad_link")],
     async ({ api }) => ({

@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 import { PlatformProviders } from "@/components/layout/PlatformProviders"
 import { Toast } from "@/components/layout/Toast"
 import { useConnectionWatch } from "@/lib/api/connection"
+import { useOwedSignOuts } from "@/lib/auth/owedSignOuts"
 import { restorePendingPath } from "@/lib/links/pendingPath"
 import { PaletteContext, useThemePalette } from "@/lib/palette"
 import { FONTS } from "@/lib/platform/fonts"
@@ -25,6 +26,7 @@ export function App(): ReactElement {
   const [signInState, setSignInState] = useAtom(signInStateAtom)
   const ready = signInState !== null && (fontsLoaded || fontError !== null)
   useConnectionWatch()
+  useOwedSignOuts()
 
   useEffect(() => {
     void restorePendingPath().then(restoreSession)

@@ -49,6 +49,12 @@ export const AUTH_ROUTES = {
     body: addressInputSchema,
     response: emptySchema,
   },
+  "POST /auth/magic/inspect": {
+    summary: "The address that a link signs in, without spending it",
+    public: true,
+    body: tokenInputSchema,
+    response: z.object({ email: z.string() }),
+  },
   "POST /auth/magic/verify": {
     summary: "Exchange a link's token for a session",
     public: true,

@@ -17,6 +17,8 @@ export const groupSchema = z.object({
   joined: z.boolean(),
   /** One of the viewer's confirmed addresses is on the group's domain. */
   can_join: z.boolean(),
+  /** What keeps the viewer out even with an address on the domain. */
+  obstacle: openEnum(["removed", "mailbox_taken"]).nullable(),
 })
 export type Group = z.infer<typeof groupSchema>
 

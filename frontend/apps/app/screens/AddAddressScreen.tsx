@@ -15,8 +15,12 @@ export function AddAddressScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const domain = route.params?.domain
+  const hint = domain && t("address.onDomain", { domain })
   const form = useSchemaForm({
-    schema: addressInputSchema,
+    schema: addressInputSchema.refine(
+      ({ email }) => !domain || email.endsWith(`@${domain}`),
+      { path: ["email"], error: hint }
+    ),
     defaults: { email: "" },
     send: ({ email }) => requestMail({ kind: "address", email }),
     onDone: () => navigation.navigate("CheckMail"),
@@ -34,7 +38,7 @@ export function AddAddressScreen({
         control={form.control}
         name="email"
         label={t("form.email")}
-        hint={domain && t("address.onDomain", { domain })}
+        hint={hint}
         autoComplete="email"
         onSubmitEditing={form.submit}
       />

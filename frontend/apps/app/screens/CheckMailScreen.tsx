@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
 import * as z from "zod"
-import { AppText } from "@/components/base/AppText"
+import { AppText, Caption } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { MailIcon } from "@/components/base/icons"
@@ -44,6 +44,7 @@ export function CheckMailScreen(): ReactElement {
           ? t("checkMail.sentTo", { email: mail.email })
           : t("checkMail.sent")}
       </AppText>
+      {currentSession() === null && <Caption>{t("checkMail.noLink")}</Caption>}
       {config?.sends_mail === false && (
         <Notice
           title={t("checkMail.noMail")}

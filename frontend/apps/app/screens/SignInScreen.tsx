@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { Image, View } from "react-native"
 import { OpenInApp } from "@/components/auth/OpenInApp"
 import { SamplePeople } from "@/components/auth/SamplePeople"
+import { SignedOutNotice } from "@/components/auth/SignedOutNotice"
 import { Heading, AppText } from "@/components/base/AppText"
 import { Button } from "@/components/base/Button"
 import { ErrorMessage } from "@/components/base/ErrorMessage"
@@ -64,6 +65,7 @@ export function SignInScreen(): ReactElement {
               <AppText tone="quiet-ink">{t("app.tagline")}</AppText>
             </View>
           </View>
+          <SignedOutNotice />
           {pendingPath !== null && (
             <Notice
               title={t("signIn.first")}

@@ -40,13 +40,15 @@ async function editProfileAs(name: string) {
 test("a token store that throws gives the sign-in screen", async () => {
   launch()
   await signInAs("Lena Brandt")
-  jest
-    .mocked(SecureStore.getItemAsync)
-    .mockRejectedValueOnce(new Error("Could not decrypt"))
-  launch()
-  expect(
-    await screen.findByRole("button", { name: "Sign in" })
-  ).toBeOnTheScreen()
+  await jest.mocked(SecureStore.getItemAsync).withImplementation(
+    () => Promise.reject(new Error("Could not decrypt")),
+    async () => {
+      launch()
+      expect(
+        await screen.findByRole("button", { name: "Sign in" })
+      ).toBeOnTheScreen()
+    }
+  )
 })
 
 test("a link opened while signed out lands after sign-up and profile setup", async () => {
@@ -59,7 +61,7 @@ test("a link opened while signed out lands after sign-up and profile setup", asy
   await type("E-mail address", " Mia.Roth@Harbor.Example ")
   await type("Password", "a made-up password")
   await tap("Sign up")
-  await see(/We sent a link to mia\.roth@harbor\.example/)
+  await see(/We sent a mail to mia\.roth@harbor\.example/)
   await type(
     "Link from the mail",
     `Confirm here: <${await mailedLink("confirm")}>.`
@@ -117,6 +119,27 @@ test("a new password's link opens in the running app, and the drafts stay", asyn
   expect(await screen.findByLabelText("Title")).toHaveDisplayValue(
     "A half-written thought"
   )
+})
+
+test("another account's link asks first, and still works after a no", async () => {
+  launch()
+  await signInAs("Lena Brandt")
+  await axios.post(
+    "/auth/magic-link",
+    { email: "jun@harbor.example" },
+    { baseURL: demoServer.origin }
+  )
+  const { search } = new URL(await mailedLink("sign-in"))
+  for (const [answer, email] of [
+    ["Stay signed in", "lena@harbor.example"],
+    ["Switch account", "jun@harbor.example"],
+  ]) {
+    await openLink(`skilledpeople://sign-in${search}`)
+    await tap("Continue")
+    await answerAlert(answer)
+    await openSettings()
+    await see(`Signed in as ${email}`)
+  }
 })
 
 test("a link that arrives while the app is starting is opened", async () => {

@@ -58,7 +58,7 @@ export async function writeLinkLetter(
       to: email,
       subject: "Sign in to Skilled People with your first address",
       paragraphs: [
-        "This is a second address of your account. To sign in, use the one that you signed up with.",
+        "This is a second address of your account, so this mail has no link. To sign in or to set a new password, use the address that you signed up with.",
         IGNORE,
       ],
     }

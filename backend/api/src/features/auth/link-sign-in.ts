@@ -5,7 +5,7 @@ import type { Connection } from "../../db/database"
 import { prepare } from "../../db/prepare"
 import { found } from "../../http/api-error"
 import type { Services } from "../../services"
-import { limitGuesses } from "../limits/attempts"
+import { forgetAttempts, limitGuesses } from "../limits/attempts"
 import { ownerOf } from "../users/lookup"
 import { users } from "../users/tables"
 import { WRONG_PASSWORDS } from "./limits"
@@ -44,6 +44,17 @@ const deleteSignInLinks = prepare((p: { email: string }) =>
   )
 )
 
+/** The address that a link would sign in. Asking spends nothing. */
+export async function addressOfLink(
+  { db, standIn }: Services,
+  token: string
+): Promise<string> {
+  const link = await findLink(db, token)
+  if (!link && standIn) return standIn.addressForUnknownToken()
+  if (!link || link.purpose === "address") throw badLink()
+  return link.email
+}
+
 /** Takes a magic link, or a sign-up's link together with its password. */
 export async function signInWithLink(
   { db, standIn }: Services,
@@ -63,7 +74,8 @@ export async function signInWithLink(
     const right = await limitGuesses(
       db,
       WRONG_PASSWORDS,
-      { subject: email, ip },
+      // Counted by link, so that guesses at the old password do not block a reset.
+      { subject: link.id, ip },
       () => passwordMatches(hash, password)
     )
     if (!right)
@@ -79,6 +91,7 @@ export async function signInWithLink(
       await setPassword(tx, { id, hash })
       await deleteSessions(tx, { id })
       await deleteSignInLinks(tx, { email })
+      await forgetAttempts(tx, WRONG_PASSWORDS, email)
     }
     return openSession(tx, id)
   })

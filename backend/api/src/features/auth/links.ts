@@ -63,10 +63,7 @@ export const sweepLinks = prepare(() =>
 )
 
 export function badLink(): ApiError {
-  return new ApiError(
-    "bad_link",
-    "This link has expired or was already used. Ask for a new one."
-  )
+  return new ApiError("bad_link", "This link has expired or was already used.")
 }
 
 /** A trigger queues the mail in the same transaction. */

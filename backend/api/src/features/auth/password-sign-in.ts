@@ -62,9 +62,10 @@ export async function signInWithPassword(
   )
   if (!known) throw wrongPassword(WRONG)
   if (!account || !confirmed) {
+    // A further address gets the same answer, or anyone could learn that it is one.
     throw new ApiError(
       "unconfirmed",
-      "Confirm your address first: open the link that we mailed you."
+      "Not confirmed yet: open the link in our mail. If the mail has no link, use the address that you signed up with."
     )
   }
 

@@ -5,7 +5,7 @@ import { tokenOf } from "../../http/read-request"
 import type { Router } from "../../http/router"
 import { countAttempt } from "../limits/attempts"
 import { AUTH_CALLS } from "./limits"
-import { signInWithLink } from "./link-sign-in"
+import { addressOfLink, signInWithLink } from "./link-sign-in"
 import { mailLink } from "./links"
 import { signInWithPassword } from "./password-sign-in"
 import { hashNewPassword } from "./passwords"
@@ -36,6 +36,9 @@ export const authRouter: Router<typeof AUTH_ROUTES> = {
       standIn?.rememberLinkRequest(body.email)
       return {}
     },
+    "POST /auth/magic/inspect": async (services, { body }) => ({
+      email: await addressOfLink(services, body.token),
+    }),
     "POST /auth/magic/verify": async (services, { request, body }) =>
       replaceSession(
         services.db,

@@ -153,6 +153,15 @@ describe("a link", () => {
     })
   })
 
+  test("names its address until it is spent, and asking does not spend it", async () => {
+    const email = uniqueAddress()
+    const token = await askForLink(api, email)
+    const path = "/auth/magic/inspect"
+    expect(await api.as().post(path, { token })).toEqual({ email })
+    expect(await verify(token)).toBe("200")
+    expect(await api.as().outcome("POST", path, { token })).toBe(BAD_LINK)
+  })
+
   test("that is invented, or a session's token, is refused", async () => {
     expect(await verify("invented")).toBe(BAD_LINK)
     expect(await verify((await addMember(api)).token)).toBe(BAD_LINK)
@@ -298,6 +307,19 @@ describe("a further address", () => {
     expect(await login(email, PASSWORD)).toBe(WRONG)
     expect(await askForLink(api, email)).toBeUndefined()
     expect(await askForLink(api, email, PASSWORD)).toBeUndefined()
+  })
+
+  test("cannot be told from an unknown address by a stranger who signs up with it", async () => {
+    const further = await addAddress(api, await addMember(api))
+    const [one, other] = await Promise.all(
+      [further, uniqueAddress()].map(async email => {
+        const credentials = { email, password: PASSWORD }
+        await api.as().post("/auth/signup", credentials)
+        return (await api.as().call("POST", "/auth/login", credentials)).body
+      })
+    )
+    expect(one).toEqual(other)
+    expect(one.message).toContain("the address that you signed up with")
   })
 
   test("is at most the fifth, however many links wait", async () => {

@@ -37,7 +37,7 @@ test.each([
   const group = await addGroup(api, { domain: ` ${domain.toUpperCase()} ` })
   const member = await addMember(api, { email: uniqueAddress(vary(domain)) })
   expect((await member.get(`/groups?q=${domain}`)).items).toMatchObject([
-    { can_join: outcome === "200", joined: false },
+    { can_join: outcome === "200", joined: false, obstacle: null },
   ])
   expect(await join(member, group)).toBe(outcome)
 })
@@ -65,7 +65,7 @@ test("one mailbox admits one member by domain, and its aliases by code", async (
   const refused = accounts[outcomes.indexOf("403 cannot_join")]
   expect(
     (await refused.get(`/groups?q=${group.email_domain}`)).items
-  ).toMatchObject([{ can_join: false }])
+  ).toMatchObject([{ can_join: false, obstacle: "mailbox_taken" }])
   expect(await join(refused, group, "OPEN")).toBe("200")
 })
 
@@ -161,7 +161,9 @@ describe("a member whom the operator removed", () => {
     const { group, member, work } = await removed()
     expect(
       (await member.get(`/groups?q=${group.email_domain}`)).items
-    ).toMatchObject([{ joined: false, can_join: false, member_count: 0 }])
+    ).toMatchObject([
+      { joined: false, can_join: false, obstacle: "removed", member_count: 0 },
+    ])
     expect(await join(member, group)).toBe("403 cannot_join")
     expect(await join(member, group, "OPEN")).toBe("403 cannot_join")
     expect(
@@ -177,6 +179,18 @@ describe("a member whom the operator removed", () => {
     ).toBe("200")
     await operate("allow_member", group, work)
     expect(await join(member, group)).toBe("200")
+  })
+
+  test("is told so by a group with no domain, and nobody else is", async () => {
+    const group = await addGroup(api, { name: randomUUID(), code: "OPEN" })
+    const member = await addMember(api, { groups: [group] })
+    const obstacleFor = async viewer =>
+      (await viewer.get(`/groups?q=${group.name}`)).items[0].obstacle
+    await operate("remove_member", group, member.email)
+    expect(await obstacleFor(member)).toBe("removed")
+    expect(await obstacleFor(await addMember(api))).toBeNull()
+    await operate("allow_member", group, member.email)
+    expect(await obstacleFor(member)).toBeNull()
   })
 
   test("cannot rejoin under a +suffix, while look-alike addresses join", async () => {

@@ -5,7 +5,7 @@ import {
   type Page,
   PAGE_SIZE,
 } from "@skilled-people/shared"
-import { and, eq, getTableColumns, sql } from "drizzle-orm"
+import { and, eq, exists, getTableColumns, sql } from "drizzle-orm"
 import { unionAll } from "drizzle-orm/pg-core"
 import * as z from "zod"
 import { select } from "../../db/builder"
@@ -16,7 +16,7 @@ import { found } from "../../http/api-error"
 import { type Order, readPage, type Slice, textKey } from "../../http/paging"
 import { addresses } from "../users/tables"
 import { groupIdsOf } from "./lookup"
-import { groups } from "./tables"
+import { groups, removedAddresses } from "./tables"
 
 function ownDomains(viewerId: Id): Rows<{ domain: string }> {
   return select({ domain: sql<string>`split_part(${addresses.email}, '@', 2)` })
@@ -26,6 +26,14 @@ function ownDomains(viewerId: Id): Rows<{ domain: string }> {
 
 function groupFields(viewerId: Id): Fields<Group> {
   const { id, name, kind, email_domain, member_count } = groups
+  const joined = isAnyOf(id, groupIdsOf(viewerId))
+  const onDomain = isAnyOf(email_domain, ownDomains(viewerId))
+  // Spares most groups the call of a function.
+  const hasRemovals = exists(
+    select({ id: removedAddresses.group_id })
+      .from(removedAddresses)
+      .where(eq(removedAddresses.group_id, id))
+  )
   return {
     id,
     name,
@@ -33,9 +41,12 @@ function groupFields(viewerId: Id): Fields<Group> {
     email_domain,
     member_count,
     has_code: sql`${groups.invite_code} is not null`,
-    joined: isAnyOf(id, groupIdsOf(viewerId)),
-    can_join: sql`case when ${isAnyOf(email_domain, ownDomains(viewerId))}
+    joined,
+    can_join: sql`case when ${onDomain}
       then domain_admits(${id}, ${viewerId}) and not was_removed(${id}, ${viewerId}) else false end`,
+    obstacle: sql`case when ${joined} then null
+      when ${hasRemovals} and was_removed(${id}, ${viewerId}) then 'removed'
+      when ${onDomain} is true and not domain_admits(${id}, ${viewerId}) then 'mailbox_taken' end`,
   }
 }
 

@@ -66,6 +66,12 @@ const removeHit = prepare((p: Counter) =>
     .where(isCounter(p))
 )
 
+const deleteCounters = prepare((p: { scope: string; subject: string }) =>
+  deleteFrom(rateCounters).where(
+    and(eq(rateCounters.subject, p.subject), eq(rateCounters.scope, p.scope))
+  )
+)
+
 export const sweepCounters = prepare(() =>
   deleteFrom(rateCounters).where(sql`now() - interval '1 hour' > all (${hits})`)
 )
@@ -100,6 +106,15 @@ export async function countAttempt(
     const [wait] = await selectWait(db, counter)
     throw rateLimited(limit.reason, Math.max(wait?.seconds ?? 1, 1))
   }
+}
+
+/** Starts the subject's count afresh, from every IP address. */
+export async function forgetAttempts(
+  db: Connection,
+  { scope }: Limit,
+  subject: string
+): Promise<void> {
+  await deleteCounters(db, { scope, subject: hashText(subject) })
 }
 
 /** Only wrong guesses count. Counting first keeps parallel guesses within the limit. */

@@ -7,7 +7,6 @@ import { prepare } from "../../db/prepare"
 import { ApiError, found } from "../../http/api-error"
 import { mapPage, newestFirst, readPage } from "../../http/paging"
 import { hashText, newToken } from "../../tokens"
-import { badLink } from "../auth/links"
 import { lockedUserId } from "../users/lookup"
 import { addresses } from "../users/tables"
 import { invitations, notes } from "./tables"
@@ -70,6 +69,13 @@ export async function mintInvitationToken(
   return token
 }
 
+function closedInvitation(): ApiError {
+  return new ApiError(
+    "bad_link",
+    "This invitation is no longer open. Any note that still waits for you is at the top of your Feed."
+  )
+}
+
 /** Claiming one's own note again returns it unchanged. */
 export async function claimNote(
   db: Connection,
@@ -78,13 +84,13 @@ export async function claimNote(
 ): Promise<Note> {
   const id =
     note_id ?? (await selectByToken(db, { hash: hashText(token) }))[0]?.note_id
-  if (!id) throw badLink()
+  if (!id) throw closedInvitation()
 
   await setReceiver(db, { userId, id })
   const note = found(await findNote(db, userId, id), "note")
   if (note.receiver.id !== userId) {
     throw token
-      ? badLink()
+      ? closedInvitation()
       : new ApiError("forbidden", "This note thanks someone else.")
   }
   return note

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { StackActions, useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/base/AppText"
@@ -11,6 +11,7 @@ import type { Submission } from "@/lib/forms/useSchemaForm"
 import { t } from "@/lib/i18n"
 import type { LinkKind } from "@/lib/links/mailLink"
 import { IS_PHONE_BROWSER } from "@/lib/platform/browser"
+import { currentSession } from "@/lib/session/state"
 import { OpenInApp } from "./OpenInApp"
 
 type MailLinkScreenProps = {
@@ -20,6 +21,21 @@ type MailLinkScreenProps = {
   children?: ReactNode
 }
 
+/** Where a dead link leads. Another is offered only where one can be had. */
+function useWayOn(kind: LinkKind): { label: string; go(): void } {
+  const navigation = useNavigation()
+  if (kind === "address") {
+    return {
+      label: t("link.askAgain"),
+      go: () => navigation.dispatch(StackActions.replace("AddAddress")),
+    }
+  }
+  return {
+    label: t(currentSession() ? "nav.close" : "link.startAgain"),
+    go: navigation.goBack,
+  }
+}
+
 /** Mail scanners open links, so nothing is spent until Continue is pressed. */
 export function MailLinkScreen({
   kind,
@@ -27,24 +43,29 @@ export function MailLinkScreen({
   form,
   children,
 }: MailLinkScreenProps): ReactElement {
-  const navigation = useNavigation()
+  const wayOn = useWayOn(kind)
   const dead = hasCode(form.error, "bad_link", "invalid")
   return (
     <Screen title={t(`linkTitle.${kind}`)}>
       <KeyboardScroll>
         <View className="gap-4 p-4">
-          <AppText>{t(`linkBody.${kind}`)}</AppText>
           {!dead && (
-            <OpenInApp path={`${kind}?token=${encodeURIComponent(token)}`} />
+            <>
+              <AppText>{t(`linkBody.${kind}`)}</AppText>
+              <OpenInApp path={`${kind}?token=${encodeURIComponent(token)}`} />
+              {children}
+            </>
           )}
-          {!dead && children}
-          <ErrorMessage message={form.error?.message} />
+          <ErrorMessage
+            variant={dead ? "body" : "small"}
+            message={form.error?.message}
+          />
           <Button
             writes={!dead}
             variant={IS_PHONE_BROWSER && !dead ? "outline" : "filled"}
-            label={t(dead ? "link.startAgain" : "link.continue")}
+            label={dead ? wayOn.label : t("link.continue")}
             busy={form.busy}
-            onPress={dead ? navigation.goBack : form.submit}
+            onPress={dead ? wayOn.go : form.submit}
           />
         </View>
       </KeyboardScroll>

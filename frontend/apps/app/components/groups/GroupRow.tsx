@@ -22,8 +22,10 @@ function describe(group: Group): string {
       t("groups.members", { count: group.member_count })
     )
   }
+  if (group.obstacle === "removed") return t("groups.removed")
   if (!domain) return t(has_code ? "groups.needsCode" : "groups.closed")
   if (group.can_join) return t("groups.onDomain", { domain })
+  if (group.obstacle === "mailbox_taken") return t("groups.taken", { domain })
   return t(has_code ? "groups.needsEither" : "groups.needsAddress", { domain })
 }
 
@@ -39,6 +41,7 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
       : call("POST /groups/:id/join", { params: { id }, body: {} })
   )
   const locked = !joined && !can_join
+  const mayUnlock = locked && group.obstacle !== "removed"
 
   function askToLeave(): void {
     askToConfirm({
@@ -73,8 +76,8 @@ export function GroupRow({ group }: GroupRowProps): ReactElement {
           />
         )}
       </View>
-      {locked && enteringCode && <InviteCodeForm group={group} />}
-      {locked && (has_code || domain !== null) && (
+      {mayUnlock && enteringCode && <InviteCodeForm group={group} />}
+      {mayUnlock && (has_code || domain !== null) && (
         <View className="flex-row flex-wrap gap-2">
           {has_code && !enteringCode && (
             <Button

@@ -13,14 +13,14 @@ export function ConfirmDialog(): null {
       confirmation.title,
       confirmation.body,
       [
-        { text: confirmation.no, style: "cancel" },
+        { text: confirmation.no, style: "cancel", onPress: confirmation.onNo },
         {
           text: confirmation.yes,
           style: "destructive",
           onPress: confirmation.onYes,
         },
       ],
-      { cancelable: true }
+      { cancelable: true, onDismiss: confirmation.onNo }
     )
   }, [confirmation, setQuestion])
 

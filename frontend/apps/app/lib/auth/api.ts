@@ -1,23 +1,23 @@
+import { useNavigation } from "@react-navigation/native"
 import type {
   Config,
   Credentials,
+  Session,
   VerifyLinkInput,
 } from "@skilled-people/shared"
 import { useQuery } from "@tanstack/react-query"
 import { use } from "react"
 import { call } from "@/lib/api/client"
 import { detailOptions } from "@/lib/cache/options"
+import { isConfirmed } from "@/lib/feedback/confirm"
 import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
-import { rememberLink } from "@/lib/links/pendingPath"
-import { endSession, startSession } from "@/lib/session/lifecycle"
-import {
-  awaitedMailAtom,
-  currentSession,
-  type MailRequest,
-} from "@/lib/session/state"
+import { hasDrafts } from "@/lib/session/drafts"
+import { leaveSession, startSession } from "@/lib/session/lifecycle"
+import { awaitedMailAtom, type MailRequest } from "@/lib/session/state"
 import { store } from "@/lib/store"
 import { MeContext } from "@/lib/users/me"
+import { signOutOnServer } from "./owedSignOuts"
 
 export function useServerConfig(): Config | undefined {
   return useQuery(detailOptions("GET /config", {})).data
@@ -27,24 +27,33 @@ export function signIn(credentials: Credentials): Promise<void> {
   return startSession(call("POST /auth/login", { body: credentials }))
 }
 
-async function belongsTo(token: string, memberId: string): Promise<boolean> {
-  // The link is spent by now, so a failure here must not fail the sign-in.
-  const me = await call("GET /me", { token }).catch(() => null)
-  return me?.id === memberId
+function agreesToSwitch(from: string, to: string): Promise<boolean> {
+  return isConfirmed({
+    title: t("link.switchTitle"),
+    body: t(hasDrafts() ? "link.switchWipes" : "link.switchBody", { from, to }),
+    yes: t("link.switchYes"),
+    no: t("settings.staySignedIn"),
+  })
 }
 
-/** A link may be opened while someone is signed in, as it is to change a password. */
+/** A link may be opened while someone is signed in: theirs, to change a password, or another account's. */
 export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
+  const navigation = useNavigation()
   const member = use(MeContext)
+
   return async link => {
-    const grant = call("POST /auth/magic/verify", { body: link }).then(
-      async ({ token }) => ({
-        token,
-        sameMember: member !== null && (await belongsTo(token, member.id)),
-      })
-    )
-    await startSession(grant)
-    const { sameMember } = await grant
+    const spend = (): Promise<Session> =>
+      call("POST /auth/magic/verify", { body: link })
+    if (!member) return startSession(spend())
+
+    const { email } = await call("POST /auth/magic/inspect", {
+      body: { token: link.token },
+    })
+    const sameMember = email === member.email
+    if (!sameMember && !(await agreesToSwitch(member.email, email))) {
+      return navigation.goBack()
+    }
+    await startSession(spend().then(session => ({ ...session, sameMember })))
     if (sameMember && link.password) showToast(t("link.passwordSet"))
   }
 }
@@ -68,21 +77,11 @@ export async function requestMail(request: MailRequest): Promise<void> {
   store.set(awaitedMailAtom, request)
 }
 
-async function signOutAfter(tellServer: () => Promise<unknown>): Promise<void> {
-  const session = currentSession()
-  // Whoever signs in next is not to land where this member's link led.
-  rememberLink(null)
-  await tellServer()
-  if (session) await endSession(session.token)
-}
-
-/** The device is wiped even when the server cannot be told. */
+/** The device is wiped even when the server can only be told later. */
 export function signOut(): Promise<void> {
-  return signOutAfter(() =>
-    Promise.allSettled([call("POST /auth/logout", { timeout: 3000 })])
-  )
+  return leaveSession("signedOut", signOutOnServer)
 }
 
 export function deleteAccount(): Promise<void> {
-  return signOutAfter(() => call("DELETE /me"))
+  return leaveSession("deleted", () => call("DELETE /me"))
 }

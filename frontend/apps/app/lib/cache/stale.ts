@@ -44,6 +44,7 @@ export const STALE_AFTER: Record<WriteRoute | EventKind, ReadRoute[]> = {
   // Each session has a cache of its own.
   "POST /auth/signup": [],
   "POST /auth/magic-link": [],
+  "POST /auth/magic/inspect": [],
   "POST /auth/magic/verify": [],
   "POST /auth/login": [],
   "POST /auth/logout": [],

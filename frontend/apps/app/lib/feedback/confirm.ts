@@ -7,6 +7,8 @@ type Confirmation = {
   yes: string
   no: string
   onYes(): void
+  /** Dismissing the question counts as no. */
+  onNo?(): void
 }
 
 export const confirmationAtom = atom<Confirmation | null>(null)
@@ -14,4 +16,17 @@ export const confirmationAtom = atom<Confirmation | null>(null)
 /** Asks before something that cannot be undone. */
 export function askToConfirm(confirmation: Confirmation): void {
   store.set(confirmationAtom, confirmation)
+}
+
+/** For a question in the middle of a task. */
+export function isConfirmed(
+  question: Omit<Confirmation, "onYes" | "onNo">
+): Promise<boolean> {
+  return new Promise(answer =>
+    askToConfirm({
+      ...question,
+      onYes: () => answer(true),
+      onNo: () => answer(false),
+    })
+  )
 }

@@ -9,6 +9,7 @@ import {
   currentSession,
   savedSessionSchema,
   signInStateAtom,
+  type Ending,
   type SavedSession,
 } from "./state"
 import { clearStorageExcept } from "./storage"
@@ -25,10 +26,14 @@ async function readSavedSession(): Promise<SavedSession | null> {
   }
 }
 
-function enter(session: SavedSession | null, fromLaunch: boolean): void {
+function enter(
+  session: SavedSession | null,
+  fromLaunch: boolean,
+  ending?: Ending
+): void {
   store.set(awaitedMailAtom, null)
   store.set(toastAtom, null)
-  store.set(signInStateAtom, { session, fromLaunch })
+  store.set(signInStateAtom, { session, fromLaunch, ending })
 }
 
 export async function restoreSession(): Promise<void> {
@@ -57,30 +62,52 @@ async function switchSession({ token, sameMember }: Grant): Promise<void> {
   await Promise.allSettled([stored, clearStorageExcept(session)])
 }
 
-let signingIn: Promise<void> | undefined
-
-export function startSession(grant: Promise<Grant>): Promise<void> {
-  signingIn = grant.then(switchSession)
-  return signingIn
-}
-
-/**
- * Does nothing if a newer session has taken this token's place.
- * `lapsed` means that it had ended earlier, unknown to this device.
- */
-export async function endSession(token: string, lapsed = false): Promise<void> {
-  // A new password ends the old session before the new one has arrived.
-  await Promise.allSettled([signingIn])
+/** Does nothing if a newer session has taken this token's place. */
+async function dropSession(
+  token: string,
+  ending: Ending,
+  lapsed = false
+): Promise<void> {
   const saved = await readSavedSession()
   if (currentSession()?.token !== token) return
 
   // Another browser tab may have signed in since this one did.
   const successor = saved?.token === token ? null : saved
   await loadDrafts(successor)
-  enter(successor, false)
+  enter(successor, false, ending)
   if (lapsed) postponeLastLink()
   await Promise.allSettled([
     successor ?? tokenStore.removeItem(SESSION_KEY),
     clearStorageExcept(successor),
   ])
+}
+
+let ownChange: Promise<void> | undefined
+
+export function startSession(grant: Promise<Grant>): Promise<void> {
+  ownChange = grant.then(switchSession)
+  return ownChange
+}
+
+/** Ends the session at the member's wish, unless `tellServer` fails. */
+export async function leaveSession(
+  ending: Ending,
+  tellServer: (token: string) => Promise<unknown>
+): Promise<void> {
+  const token = currentSession()?.token
+  if (!token) return
+  // Whoever signs in next is not to land where this member's link led.
+  rememberLink(null)
+  ownChange = tellServer(token).then(() => dropSession(token, ending))
+  await ownChange
+}
+
+/**
+ * For a session that the server says is over.
+ * `lapsed` means that it had ended earlier, unknown to this device.
+ */
+export async function endSession(token: string, lapsed = false): Promise<void> {
+  // When this device is the cause, the news can outrun the answer to its call.
+  await Promise.allSettled([ownChange])
+  await dropSession(token, "elsewhere", lapsed)
 }

@@ -17,10 +17,14 @@ export const savedSessionSchema = z.codec(
 )
 export type SavedSession = z.infer<typeof savedSessionSchema>
 
+/** How a session ended: by this device's sign-out or deletion, or without it. */
+export type Ending = "signedOut" | "deleted" | "elsewhere"
+
 type SignInState = {
   session: SavedSession | null
   /** False once someone has signed in or out since the app was opened. */
   fromLaunch: boolean
+  ending?: Ending
 }
 
 /** Null until the stored session has been read. */
