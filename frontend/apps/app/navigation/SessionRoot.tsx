@@ -15,6 +15,7 @@ import { createQueryClient } from "@/lib/cache/queryClient"
 import { feedOptions } from "@/lib/feed/query"
 import { t } from "@/lib/i18n"
 import type { SavedSession } from "@/lib/session/state"
+import { setAccountZone } from "@/lib/time/zone"
 import { MeContext, meOptions, settingUpAtom } from "@/lib/users/me"
 import { Navigation } from "./Navigation"
 
@@ -41,6 +42,9 @@ function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
       </View>
     )
   }
+
+  // An effect would run only after the screens have drawn their times.
+  setAccountZone(me.time_zone)
 
   return (
     <MeContext value={me}>

@@ -15,6 +15,7 @@ import { MenuRow } from "@/components/base/MenuRow"
 import { Notice } from "@/components/base/Notice"
 import { SwitchRow } from "@/components/base/SwitchRow"
 import { Screen } from "@/components/layout/Screen"
+import { ZoneSetting } from "@/components/profile/ZoneSetting"
 import { call } from "@/lib/api/client"
 import { useOnline } from "@/lib/api/connection"
 import { useWrite } from "@/lib/api/write"
@@ -73,6 +74,7 @@ export function SettingsScreen(): ReactElement {
             </>
           )}
         </View>
+        <ZoneSetting />
         <View className="gap-1 border-b border-line p-4 pb-2">
           <Heading tone="quiet-ink" className="pb-2">
             {t("settings.account")}

@@ -140,15 +140,14 @@ describe("a note for a past meeting", () => {
     expect((await helper.get("/meetings?box=incoming")).items).toHaveLength(1)
   })
 
-  test.each(["Pacific/Honolulu", "Pacific/Auckland"])(
-    "may be dated today in %s, and keeps its date",
+  test.each(["Pacific/Honolulu", "Pacific/Auckland", "Pacific/Kiritimati"])(
+    "may be dated today in %s, whatever the account's zone, and keeps its date",
     async timeZone => {
       const [sender, helper] = await atOnce(2, () => addMember(api))
-      await sender.patch("/me", { time_zone: timeZone })
-      const dayIn = hours =>
-        new Date(inHours(hours)).toLocaleDateString("sv", { timeZone })
+      await sender.patch("/me", { time_zone: "Pacific/Pago_Pago" })
+      const todayNowhere = new Date(inHours(14 + 24)).toISOString().slice(0, 10)
       for (const met_on of [
-        dayIn(26),
+        todayNowhere,
         "2023-02-29",
         "2024-03-01T00:00:00Z",
         undefined,
@@ -157,7 +156,7 @@ describe("a note for a past meeting", () => {
           await sender.outcome("POST", "/notes", pastNoteTo(helper, { met_on }))
         ).toBe("422 invalid met_on")
       }
-      const met_on = dayIn(0)
+      const met_on = new Date().toLocaleDateString("sv", { timeZone })
       await sender.post("/notes", pastNoteTo(helper, { met_on }))
       expect((await helper.get("/notes?box=received")).items).toMatchObject([
         { met_on },

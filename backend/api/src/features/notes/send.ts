@@ -88,10 +88,6 @@ const selectMemberByAddress = prepare((p: { email: string }) =>
     .where(and(signsInWith(p.email), HAS_PROFILE))
 )
 
-const selectTimeZone = prepare((p: { id: string }) =>
-  select({ time_zone: users.time_zone }).from(users).where(eq(users.id, p.id))
-)
-
 export async function findOwnNote(
   db: Connection,
   senderId: string,
@@ -121,11 +117,7 @@ async function storeNote(db: Connection, note: NewNote): Promise<unknown> {
     })
   }
 
-  checked(
-    pastDateField(await todayFor(db, note.senderId)),
-    note.met_on,
-    "met_on"
-  )
+  checked(pastDateField(latestToday()), note.met_on, "met_on")
   if (!note.invitee_email)
     return insertPastMeetingNote(db, { ...note, invitee_name: undefined })
 
@@ -141,11 +133,10 @@ async function storeNote(db: Connection, note: NewNote): Promise<unknown> {
   })
 }
 
-/** Without a known zone, the date where the day begins first. */
-async function todayFor(db: Connection, id: string): Promise<string> {
-  const [user] = await selectTimeZone(db, { id })
+/** The date where the day begins first: the sender's device may be ahead of their account's zone. */
+function latestToday(): string {
   // Swedish dates are YYYY-MM-DD.
   return new Date().toLocaleDateString("sv", {
-    timeZone: user?.time_zone ?? "Pacific/Kiritimati",
+    timeZone: "Pacific/Kiritimati",
   })
 }

@@ -15,7 +15,12 @@ export function DatePicker(props: PickerProps): ReactElement {
       onValueChange:
         props.kind === "moment"
           ? (_, value) =>
-              DateTimePickerAndroid.open({ mode: "time", value, onValueChange })
+              DateTimePickerAndroid.open({
+                mode: "time",
+                value,
+                timeZoneName: range.timeZoneName,
+                onValueChange,
+              })
           : onValueChange,
     })
   }

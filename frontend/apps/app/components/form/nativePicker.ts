@@ -1,8 +1,10 @@
 import { fromCalendarDate, toCalendarDate } from "@/lib/time/calendar"
+import { deviceZone, viewerZone } from "@/lib/time/zone"
 import type { PickerProps } from "./pickerProps"
 
 type DateOptions = {
   value: Date
+  timeZoneName?: string
   minimumDate?: Date
   maximumDate?: Date
   onValueChange(event: unknown, picked: Date): void
@@ -14,15 +16,18 @@ export function dateOptions({
   value,
   onChange,
 }: PickerProps): DateOptions {
+  const timeZoneName = deviceZone() ? undefined : viewerZone()
   return kind === "moment"
     ? {
         value: new Date(value),
+        timeZoneName,
         minimumDate: new Date(),
         onValueChange: (_, picked) =>
           onChange(new Date(new Date(picked).setSeconds(0, 0)).toISOString()),
       }
     : {
         value: fromCalendarDate(value),
+        timeZoneName,
         maximumDate: new Date(),
         onValueChange: (_, picked) => onChange(toCalendarDate(picked)),
       }

@@ -6,8 +6,9 @@ import { PlusIcon } from "@/components/base/icons"
 import { LabelledField } from "@/components/form/LabelledField"
 import { useField, type FieldProps } from "@/lib/forms/useField"
 import { t } from "@/lib/i18n"
-import { deviceZoneName, type OtherClock } from "@/lib/time/format"
+import type { OtherClock } from "@/lib/time/format"
 import { suggestTime } from "@/lib/time/suggest"
+import { zoneName } from "@/lib/time/zone"
 import { TimeInput } from "./TimeInput"
 
 type TimesFieldProps<Typed extends FieldValues, Valid> = FieldProps<
@@ -30,7 +31,7 @@ export function TimesField<Typed extends FieldValues, Valid>({
     <LabelledField
       revealsError
       label={t("times.label")}
-      aside={deviceZoneName()}
+      aside={zoneName()}
       error={error}
     >
       {times.map((time, index) => (

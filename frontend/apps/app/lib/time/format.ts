@@ -1,7 +1,7 @@
-import { isTimeZone } from "@skilled-people/shared"
 import { getCalendars } from "expo-localization"
 import { t } from "@/lib/i18n"
-import { daysLater, toCalendarDate } from "./calendar"
+import { daysLater, toCalendarDate, toWallClock } from "./calendar"
+import { deviceZone, isKnownZone, viewerZone, zoneName } from "./zone"
 
 const MINUTE = 60_000
 const HOUR = 60 * MINUTE
@@ -27,23 +27,13 @@ const STYLES = {
   momentOfYear: { ...DAY, year: "numeric", ...CLOCK },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
-let zone = { name: "", readAt: 0 }
-
-/** Asking the device is slow, so one answer serves all the times drawn within a second. */
-export function deviceTimeZone(): string {
-  if (Math.abs(Date.now() - zone.readAt) > 1000) {
-    zone = { name: getCalendars()[0].timeZone ?? "UTC", readAt: Date.now() }
-  }
-  return zone.name
-}
-
 // Building a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
 function format(
   style: keyof typeof STYLES,
   instant: string,
-  timeZone = deviceTimeZone()
+  timeZone = viewerZone()
 ): string {
   const key = `${style} ${timeZone}`
   const formatter =
@@ -54,15 +44,22 @@ function format(
 }
 
 function isThisYear(instant: string): boolean {
-  return new Date(instant).getFullYear() === new Date().getFullYear()
+  return toWallClock(instant).startsWith(toWallClock(Date.now()).slice(0, 4))
+}
+
+/** Names the zone wherever it may not be that of the device's own clock. */
+function withZone(time: string): string {
+  return deviceZone() ? time : t("time.inZone", { time, zone: zoneName() })
 }
 
 export function formatClock(instant: string): string {
-  return format("clock", instant)
+  return withZone(format("clock", instant))
 }
 
 export function formatMoment(instant: string): string {
-  return format(isThisYear(instant) ? "moment" : "momentOfYear", instant)
+  return withZone(
+    format(isThisYear(instant) ? "moment" : "momentOfYear", instant)
+  )
 }
 
 export function formatDate(instant: string): string {
@@ -76,9 +73,9 @@ export function formatCalendarDate(date: string): string {
 
 export function formatDay(instant: string, now: number): string {
   const day = toCalendarDate(new Date(instant))
-  const today = new Date(now)
-  if (day === toCalendarDate(today)) return t("time.today")
-  if (day === toCalendarDate(daysLater(today, -1))) return t("time.yesterday")
+  const today = toCalendarDate(new Date(now))
+  if (day === today) return t("time.today")
+  if (day === daysLater(today, -1)) return t("time.yesterday")
   return formatDate(instant)
 }
 
@@ -90,11 +87,6 @@ export function formatAge(instant: string, now: number): string {
   return formatDay(instant, now)
 }
 
-/** Checking a zone builds a formatter, so one that has been drawn is not checked again. */
-function isKnownZone(timeZone: string): boolean {
-  return formatters.has(`moment ${timeZone}`) || isTimeZone(timeZone)
-}
-
 export type OtherClock = { name: string; timeZone: string | null }
 
 /** "18:00 for Lena", with the weekday if hers differs. Null if the clocks agree. */
@@ -102,15 +94,10 @@ export function formatForOther(
   instant: string,
   { name, timeZone }: OtherClock
 ): string | null {
-  if (!instant || !timeZone || !isKnownZone(timeZone)) return null
+  if (!instant || !isKnownZone(timeZone)) return null
   const agreesOn = (style: keyof typeof STYLES): boolean =>
     format(style, instant, timeZone) === format(style, instant)
   if (agreesOn("moment")) return null
   const style = agreesOn("day") ? "clock" : "weekdayClock"
   return t("time.forOther", { time: format(style, instant, timeZone), name })
-}
-
-export function deviceZoneName(): string {
-  const city = deviceTimeZone().replace(/.*\//, "").replace(/_/g, " ")
-  return t("time.zone", { city })
 }

@@ -1,5 +1,11 @@
-import { isTimeZone } from "@skilled-people/shared"
-import { daysLater } from "./calendar"
+import {
+  DAY_MS,
+  daysLater,
+  fromWallClock,
+  toCalendarDate,
+  toWallClock,
+} from "./calendar"
+import { isKnownZone } from "./zone"
 
 const WORKDAY = { firstHour: 9, lastHour: 17 }
 const USUAL_HOUR = 10
@@ -11,8 +17,14 @@ function strain(hour: number): number {
   return Math.max(WORKDAY.firstHour - hour, hour - WORKDAY.lastHour, 0) ** 2
 }
 
+/** The next day at HH:MM, or 24 hours on if a clock change skips that. */
+function dayAfter(time: number, clock: string): Date {
+  const date = daysLater(toCalendarDate(new Date(time)), 1)
+  return new Date(fromWallClock(`${date}T${clock}`) || time + DAY_MS)
+}
+
 function tomorrowAt(hour: number): Date {
-  return new Date(daysLater(new Date(), 1).setHours(hour, 0, 0, 0))
+  return dayAfter(Date.now(), `${String(hour).padStart(2, "0")}:00`)
 }
 
 function bestForBoth(timeZone: string): Date {
@@ -31,7 +43,9 @@ function bestForBoth(timeZone: string): Date {
 /** A time to start from: a day after the latest one, or tomorrow by day for both people. */
 export function suggestTime(times: string[], theirZone: string | null): string {
   const latest = Math.max(...times.map(Date.parse).filter(Boolean))
-  if (latest > Date.now()) return daysLater(new Date(latest), 1).toISOString()
-  const known = theirZone !== null && isTimeZone(theirZone)
+  if (latest > Date.now()) {
+    return dayAfter(latest, toWallClock(latest).slice(11)).toISOString()
+  }
+  const known = isKnownZone(theirZone)
   return (known ? bestForBoth(theirZone) : tomorrowAt(USUAL_HOUR)).toISOString()
 }
