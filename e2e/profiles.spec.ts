@@ -12,7 +12,7 @@ function photosOn({ page }, url = "/photos/") {
   return page.locator(`[style*="${url}"]`).filter({ visible: true })
 }
 
-test("a photo shows with its person, and a bad or oversized file leaves it be", async ({
+test("a photo shows with its person, and a bad file leaves it be", async ({
   pair: { lena, maya, requested },
 }) => {
   await requested()
@@ -32,11 +32,9 @@ test("a photo shows with its person, and a bad or oversized file leaves it be", 
 
   await pick(lena, "Change photo", Buffer.from("%PDF"), "application/pdf")
   await lena.see("That could not be opened.")
+  await lena.open("profile/edit")
   await pick(lena, "Change photo", Buffer.from("not a picture"))
-  await lena.tap("Save")
-  await lena.see(/not a picture/)
-  await pick(lena, "Change photo", Buffer.alloc(10 * 2 ** 20 + 1))
-  await lena.see("That picture is too large.")
+  await lena.see("That could not be opened.")
   expect((await lena.api("GET", "/me")).photo_url).toBe(photo_url)
 
   await lena.api("PUT", "/users/me", { name: "Lena Brandt", skills: ["knots"] })
@@ -56,6 +54,62 @@ test("a photo shows with its person, and a bad or oversized file leaves it be", 
     await maya.tap(...step)
     await expect(photo).toBeVisible()
   }
+})
+
+test("a Samsung JPEG and one of 50 megapixels are shrunk on the device, and saved upright", async ({
+  server,
+  request,
+  newMember,
+}) => {
+  const sidewaysRedOnTop = (width, height) =>
+    sharp({
+      create: { width: width / 2, height, channels: 3, background: "blue" },
+    })
+      .extend({ left: width / 2, background: "red" })
+      .withMetadata({ orientation: 6 })
+      .jpeg({ optimiseCoding: false })
+      .toBuffer()
+  const samsung = await sidewaysRedOnTop(800, 600)
+  const scanHeader = samsung.indexOf("ffda000c", "hex")
+  samsung.fill(0, scanHeader + 11, scanHeader + 14)
+
+  const lena = await newMember("Lena Brandt")
+  const savedPhoto = async () => (await lena.api("GET", "/me")).photo_url
+  for (const jpeg of [samsung, await sidewaysRedOnTop(8192, 6144)]) {
+    const before = await savedPhoto()
+    await lena.open("profile/edit")
+    await pick(lena, /^(Add a|Change) photo$/, jpeg, "image/jpeg")
+    await expect(photosOn(lena, "data:image")).toHaveCount(1)
+    await lena.tap("Save")
+    await expect.poll(savedPhoto).not.toBe(before)
+    const saved = await request.get(server.url + (await savedPhoto()))
+    const [topRightRed] = await sharp(await saved.body())
+      .flop()
+      .raw()
+      .toBuffer()
+    expect(topRightRed).toBeGreaterThan(200)
+  }
+})
+
+test("a blank name is refused, hashtags become skills, and a title is not taken for the name", async ({
+  pair: { lena, maya },
+}) => {
+  await maya.open("profile/edit")
+  await maya.type("Name", "\u2800\u2800")
+  await maya.type("Skills", "#fundraising #grants #seo")
+  await expect(maya.control("Remove seo")).toBeVisible()
+  await maya.field("Skills").pressSequentially("#c# #law #tax")
+  await maya.tap("Save")
+  await maya.see("Fill this in.")
+  await maya.type("Name", "Prof Ade Okoro")
+  await maya.tap("Save")
+  await expect(maya.control("Feed", "tab")).toBeVisible()
+  const { skills } = await maya.api("GET", "/me")
+  expect(skills.map(({ tag }) => tag)).toEqual(
+    expect.arrayContaining(["fundraising", "grants", "seo", "c#", "law", "tax"])
+  )
+  await lena.open(`users/${maya.id}/thank`)
+  await expect(lena.control("Thank Prof Ade Okoro", "heading")).toBeVisible()
 })
 
 test("someone who wrote and then deleted their account is a former member everywhere", async ({

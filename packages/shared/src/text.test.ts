@@ -30,6 +30,11 @@ test.each([
   ["Mia\u0085Roth", "Mia Roth"],
   ["Mia\u009bRoth", undefined],
   ["Mia\u0000Roth", undefined],
+  ["\u2800\u2800", undefined],
+  ["\u3164 \uffa0\u115f\u1160", undefined],
+  ["\u034f\u180e\u200d\ufe0f\u{e0020}", undefined],
+  ["\ufffc\u{1d159}", undefined],
+  ["⠁⠙⠁\u2800⠟", "⠁⠙⠁\u2800⠟"],
 ])("the name %j is %j", (typed, name) => {
   expect(lineField(LENGTHS.name).safeParse(typed).data).toBe(name)
 })
@@ -44,13 +49,35 @@ test("a pasted list gives its distinct tags", () => {
 })
 
 test.each([
+  ["#fundraising #grants #seo", ["fundraising", "grants", "seo"]],
+  ["#SEO#grants, ＃設計 #3d", ["seo", "grants", "設計", "3d"]],
+  ["#C# #F#", ["c#", "f#"]],
+  ["grant writing #seo", ["grant writing", "seo"]],
+  ["c#.net, c# tooling, #1 seller", ["c#.net", "c# tooling", "#1 seller"]],
+  ["SQL · UI/UX | col·laboració", ["sql", "ui/ux", "col·laboració"]],
+  ["1. SQL\n2) 3.5 mm audio\n▪\ufe0f Go", ["sql", "3.5 mm audio", "go"]],
+  ["#", []],
+])("the list %j is %j", (pasted, tags) => {
+  expect(splitTags(pasted)).toEqual(tags)
+})
+
+test.each([
   [" Mia.Roth@Harbor.Example ", "mia.roth@harbor.example"],
   ["o'brien+help@harbor.example", "o'brien+help@harbor.example"],
   ["mia", undefined],
   ["mia@harbor", undefined],
   ["a@harbor.example, b@harbor.example", undefined],
   ["a@harbor.example\r\nBcc: b@harbor.example", undefined],
-  ["Mia <mia@harbor.example>", undefined],
+  ["Ada Quill <ada@harbor.example>", "ada@harbor.example"],
+  ['"Quill, Ada (Sales)" <Ada@Harbor.Example>; ', "ada@harbor.example"],
+  ["ada@harbor.example <ada@harbor.example>", "ada@harbor.example"],
+  ["Ada Quill (ada@harbor.example)", "ada@harbor.example"],
+  ["Ada Quill [mailto:ada@harbor.example]", "ada@harbor.example"],
+  ["mailto:ada@harbor.example?subject=Hello", "ada@harbor.example"],
+  ["ada@harbor.example.", "ada@harbor.example"],
+  ["ada quill@harbor.example", undefined],
+  ["Ada <a@harbor.example>, Bo <b@harbor.example>", undefined],
+  ["a@harbor.example <b@other.example>", undefined],
   ['"a@harbor.example"@other.example', undefined],
 ])("the address %j is %j", (typed, address) => {
   expect(addressField.safeParse(typed).data).toBe(address)

@@ -199,7 +199,7 @@ test("with photos denied, the old photo stays and the profile still saves", asyn
   jest
     .mocked(ImagePicker.launchImageLibraryAsync)
     .mockResolvedValueOnce({
-      assets: [{ base64: jpeg.toString("base64") }],
+      assets: [{ uri: jpeg.toString("base64") }],
     } as never)
     .mockRejectedValueOnce(new Error("User rejected permissions"))
   await editProfileAs("Daniel Kovács")

@@ -95,3 +95,6 @@ jest.mock("expo-linking", () => {
 jest.mock("expo-haptics")
 jest.mock("expo-location")
 jest.mock("expo-image-picker")
+jest.mock("expo-image-manipulator", () =>
+  jest.requireActual("./imageManipulator")
+)

@@ -38,6 +38,16 @@ test("a photo is made small and upright, loses its metadata, and shows with the 
   ).toBe(photo_url)
 })
 
+test("a JPEG whose scan header ends in zeros, as some Samsung cameras write, is taken", async () => {
+  const jpeg = await blankPicture(600, 600).jpeg().toBuffer()
+  const header = jpeg.indexOf("ffda", "hex") + 2
+  const end = header + jpeg.readUInt16BE(header)
+  const member = await addMember(api)
+  expect(
+    await member.outcome("PUT", "/me/photo", jpeg.fill(0, end - 3, end))
+  ).toBe("200")
+})
+
 test("a replaced or removed photo is no longer served", async () => {
   const member = await addMember(api)
   const first = await member.put(

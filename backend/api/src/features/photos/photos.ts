@@ -92,7 +92,8 @@ async function shrink(upload: ArrayBuffer): Promise<Buffer> {
   })
 
   try {
-    const picture = sharp(upload, { limitInputPixels: false })
+    // Some Samsung cameras write a header that draws a harmless warning.
+    const picture = sharp(upload, { limitInputPixels: false, failOn: "error" })
     const { width, height } = await picture.metadata()
     if (width * height > MAX_PIXELS) {
       throw new ApiError(

@@ -33,9 +33,13 @@ export function TagsField<Typed extends FieldValues, Valid>({
   const [typing, setTyping] = useState("")
 
   function update(tags: string[], text: string): void {
-    const all = [...new Set([...tags, ...splitTags(text)])]
-    // A further letter would start a second tag, so a separator has been typed.
-    const finished = splitTags(`${text}#`).length > 1
+    const typed = splitTags(text)
+    const all = [...new Set([...tags, ...typed])]
+    // A further character would start another tag, so a separator has been typed.
+    const separated = splitTags(`${text}_`).length > Math.max(typed.length, 1)
+    const pastedList =
+      typed.length > 1 && Math.abs(text.length - typing.length) > 1
+    const finished = separated || pastedList
     setAdded(finished ? all : tags)
     setTyping(finished ? "" : text.trimStart())
     onChange(all)

@@ -1,5 +1,6 @@
 import type { Person, Profile } from "@skilled-people/shared"
 import { t } from "@/lib/i18n"
+import { isOpener, nameWords } from "./nameWords"
 
 const SHORT_LENGTH = 20
 
@@ -11,17 +12,35 @@ export function fullName(person: Someone): string {
   return t(person.kind === "former" ? "people.former" : "people.invited")
 }
 
-/** For use inside a sentence. A title or an initial is no name by itself. */
+function standsAlone(word: string): boolean {
+  return !isOpener(word) && !word.endsWith(".") && [...word].length > 1
+}
+
+/** The first word, unless that is a title, an initial or a surname before a comma. */
+function callingName(name: string): string {
+  const words = nameWords(name)
+  const [first] = words
+  if (!first || name.includes(`${first},`)) return name
+  if (standsAlone(first)) return first
+  const whole = words.join(" ")
+  return whole.length > SHORT_LENGTH
+    ? (words.find(standsAlone) ?? whole)
+    : whole
+}
+
+/** For use inside a sentence. */
 export function shortName(person: Someone): string {
-  const [first = ""] = person.name?.split(" ") ?? []
-  const name = [...(first && !/[.,]$/.test(first) ? first : fullName(person))]
-  return name.length > SHORT_LENGTH && person.name !== null
+  if (person.name === null) return fullName(person)
+  const name = [...callingName(person.name)]
+  return name.length > SHORT_LENGTH
     ? `${name.slice(0, SHORT_LENGTH - 1).join("")}…`
     : name.join("")
 }
 
 export function initials(name: string): string {
-  const letters = name.split(" ").flatMap(word => word.match(/\p{L}/u) ?? [])
+  const words = nameWords(name)
+  const proper = words.filter(word => !isOpener(word))
+  const letters = (proper.length > 0 ? proper : words).map(([letter]) => letter)
   const last = letters.length > 1 ? letters[letters.length - 1] : ""
   // Arabic letters would join into a word.
   const gap = /[\u0600-\u06ff]/.test(last ?? "") ? "\u200c" : ""
