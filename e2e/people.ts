@@ -100,7 +100,7 @@ export const test = base.extend({
           origins: [{ origin: server.url, localStorage }],
         },
       })
-      return { ...phone, ...account }
+      return { ...account, ...phone }
     }),
 
   /** A made-up member with the Feed open. */
