@@ -20,5 +20,6 @@ ignoredBuiltDependencies:
 
 patchedDependencies:
   # FlashList leaves its rows in the order of their reuse, which the Tab key and screen
-  # readers follow. e2e/accessibility.spec.ts shows when a release no longer needs this.
+  # readers follow, and throws when a row is measured after its list has shrunk.
+  # e2e/accessibility.spec.ts and PagedList.test.tsx show when a release no longer needs this.
   "@shopify/flash-list@2.0.2": patches/flash-list.patch

@@ -4,7 +4,7 @@ export const LENGTHS = {
   headline: { min: 0, max: 120 },
   city: { min: 0, max: 80 },
   tag: { min: 1, max: 40 },
-  placeOrLink: { min: 0, max: 500 },
+  placeOrLink: { min: 0, max: 2000 },
   requestMessage: { min: 1, max: 1000 },
   chatMessage: { min: 1, max: 2000 },
   note: { min: 20, max: 2000 },

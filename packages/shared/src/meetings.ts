@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { idField, instantField, lineField, paragraphField } from "./fields"
+import { idField, instantField, paragraphField } from "./fields"
 import { LENGTHS, MAX_PROPOSED_TIMES } from "./limits"
 import { openEnum } from "./open-enum"
 import { pageParamsSchema, pageSchema } from "./pages"
@@ -91,7 +91,7 @@ export const meetingRequestSchema = z.object({
   mode: modeField,
   proposed_times: timesField,
   message: paragraphField(LENGTHS.requestMessage),
-  place_or_link: lineField(LENGTHS.placeOrLink).nullish(),
+  place_or_link: paragraphField(LENGTHS.placeOrLink).nullish(),
   offer_id: idField.nullish(),
 })
 export type MeetingRequest = z.infer<typeof meetingRequestSchema>
@@ -99,11 +99,21 @@ export type MeetingRequest = z.infer<typeof meetingRequestSchema>
 const meetingChangeSchema = z.object({
   proposed_times: upcomingTimesField.optional(),
   mode: modeField.optional(),
-  place_or_link: lineField(LENGTHS.placeOrLink).nullish(),
+  place_or_link: paragraphField(LENGTHS.placeOrLink).nullish(),
 })
 export type MeetingChange = z.infer<typeof meetingChangeSchema>
 
 const acceptSchema = z.object({ time: instantField })
+
+const SEQ_HINT = "Give the seq of the last message that was seen, or 0."
+
+const readParamsSchema = z.object({
+  seq: z.coerce
+    .number(SEQ_HINT)
+    .check(z.int32(SEQ_HINT))
+    .min(0, SEQ_HINT)
+    .optional(),
+})
 
 export const REQUEST_ROUTES = {
   "POST /meetings": {
@@ -148,7 +158,8 @@ export const MEETING_ROUTES = {
     ...oneMeeting,
   },
   "POST /meetings/:id/read": {
-    summary: "Mark a meeting's news as seen",
+    summary: "Mark a meeting's news as seen, unless a message follows `seq`",
     ...oneMeeting,
+    query: readParamsSchema,
   },
 } satisfies Routes

@@ -17,6 +17,18 @@ export type Letter = {
   optional?: boolean
 }
 
+const FORMER_MEMBER = "a former member"
+
 export function displayName(name: string | null): string {
-  return name || "A former member"
+  return name || FORMER_MEMBER
+}
+
+/** "a former member" takes a capital where it opens a sentence. A real name stays as it is. */
+export function asSentence(text: string): string {
+  return text.startsWith(FORMER_MEMBER) ? `A${text.slice(1)}` : text
+}
+
+/** Line by line, so that a member's words cannot pass for our own. */
+export function quote(text: string): string {
+  return text.replace(/^/gm, "> ")
 }

@@ -2,7 +2,7 @@ import { mkdir, rename, writeFile } from "node:fs/promises"
 import { join } from "node:path"
 import { createTransport, type SendMailOptions } from "nodemailer"
 import type { Settings } from "../env"
-import type { Letter } from "./letter"
+import { asSentence, type Letter } from "./letter"
 
 export type Postbox = {
   /** `id` is the same on every try, so that a mail client can fold a double. */
@@ -64,7 +64,7 @@ function toMessage(
   { to, subject, paragraphs, link, calendar, optional }: Letter
 ): SendMailOptions {
   const text = [
-    ...paragraphs,
+    ...paragraphs.map(asSentence),
     link && `${link.label}:\n${urlOf(settings, link.path)}`,
     optional &&
       "-- \nSkilled People. You can turn these mails off in Settings.",
@@ -73,7 +73,7 @@ function toMessage(
     from: settings.mailFrom,
     // As an object, the address is never parsed as a list.
     to: { name: "", address: to },
-    subject,
+    subject: asSentence(subject),
     text: `${text.filter(Boolean).join("\n\n")}\n`,
     icalEvent: calendar && { ...calendar, filename: "meeting.ics" },
     messageId: `<${id}@${new URL(settings.publicUrl).hostname}>`,

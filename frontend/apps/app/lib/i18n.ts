@@ -14,15 +14,22 @@ export function isolateBidi(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text
 }
 
+/** "a former member" takes a capital where it opens a sentence. A real name stays as it is. */
+export function asOpening(name: string): string {
+  return name === en.people.aFormer
+    ? name.charAt(0).toUpperCase() + name.slice(1)
+    : name
+}
+
 const i18n = new I18n({ en })
 
 // One pass, so that a name which looks like a placeholder stays a name.
 i18n.interpolate = (_, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => {
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string, at: number) => {
     const value: unknown = values[name] ?? placeholder
     return typeof value === "number"
       ? numbers.format(value)
-      : isolateBidi(String(value))
+      : isolateBidi(at === 0 ? asOpening(String(value)) : String(value))
   })
 
 export function t(

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { MeetingDetail } from "@skilled-people/shared"
-import type { ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { Caption } from "@/components/base/AppText"
 import { MessageBox } from "@/components/chat/MessageBox"
@@ -36,7 +36,9 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
   const now = Math.max(useNow(), fetchedAt)
   const other = otherPerson(meeting, useMe().id)
   const chat = { threadId: meeting.thread_id, otherName: shortName(other) }
-  useMarkRead(meeting, fetchedAt)
+  const hasThread = meeting.source !== "past"
+  const [seen, setSeen] = useState(hasThread ? null : 0)
+  useMarkRead(meeting, seen, fetchedAt)
 
   function openComposer(): void {
     if (other.id === null) return
@@ -76,11 +78,11 @@ function Thread({ meeting, fetchedAt }: ThreadProps): ReactElement {
           write={write}
           onThank={openComposer}
         />
-        {meeting.source !== "past" && (
+        {hasThread && (
           <>
             {/* However much the banner has to say, some messages stay in view. */}
             <View className="min-h-[25%] flex-1">
-              <MessageList {...chat} />
+              <MessageList {...chat} seen={seen} onSeen={setSeen} />
             </View>
             {other.kind === "member" ? (
               <MessageBox {...chat} />
@@ -103,7 +105,13 @@ export function MeetingScreen({
   useEarlyHistory(route.params.id, detail.data?.thread_id)
   return (
     <DetailLoader detail={detail} title={t("thread.title")}>
-      {meeting => <Thread meeting={meeting} fetchedAt={detail.dataUpdatedAt} />}
+      {meeting => (
+        <Thread
+          key={meeting.id}
+          meeting={meeting}
+          fetchedAt={detail.dataUpdatedAt}
+        />
+      )}
     </DetailLoader>
   )
 }

@@ -1,5 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query"
-import { act, fireEvent, render, screen } from "@testing-library/react-native"
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native"
 import { MessageBox } from "@/components/chat/MessageBox"
 import { MessageList } from "@/components/chat/MessageList"
 import { call } from "@/lib/api/client"
@@ -16,11 +22,18 @@ jest.mock("@/lib/api/client", () => ({
 }))
 jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }))
 
+const onSeen = jest.fn()
+
 function showThread() {
   render(
     <QueryClientProvider client={createQueryClient()}>
       <MeContext value={{ id: "me" } as never}>
-        <MessageList threadId="thread" otherName="Maya" />
+        <MessageList
+          threadId="thread"
+          otherName="Maya"
+          seen={1}
+          onSeen={onSeen}
+        />
         <MessageBox threadId="thread" otherName="Maya" />
       </MeContext>
     </QueryClientProvider>
@@ -61,13 +74,17 @@ test("messages sent during a drop appear once, in order", async () => {
   })
 
   await screen.findByText("line 4")
+  // The list is inverted.
   expect(
-    screen.getAllByText(/^line/).map(line => line.props.children[0])
+    screen
+      .getAllByText(/^line/)
+      .map(line => line.props.children[0])
+      .reverse()
   ).toEqual(["line 1", "line 2", "line 3", "line 4"])
   expect(screen.queryByText("Reconnecting")).toBeNull()
 })
 
-test("a message whose echo is lost stays typed, and is not doubled when the thread is opened again", async () => {
+test("a message whose echo is lost stays typed, until the reopened thread shows it", async () => {
   const chat = await openThread()
   fireEvent.changeText(screen.getByLabelText("Message"), "line 2")
   chat.goQuiet()
@@ -79,12 +96,31 @@ test("a message whose echo is lost stays typed, and is not doubled when the thre
   screen.unmount()
   chat.restore()
   await showThread()
-  await send()
   await screen.findByDisplayValue("")
   expect(chat.stored.map(message => message.text)).toEqual(["line 1", "line 2"])
 })
 
-test("a connection that has gone quiet is replaced", async () => {
+test("a message that arrives below the fold is offered, and not seen until it is reached", async () => {
+  const chat = await openThread()
+  const scrollTo = (y: number) =>
+    fireEvent.scroll(screen.getByLabelText("Messages"), {
+      nativeEvent: {
+        contentOffset: { x: 0, y },
+        contentSize: { width: 390, height: 2000 },
+        layoutMeasurement: { width: 390, height: 400 },
+      },
+    })
+  scrollTo(300)
+  act(() => chat.store("maya", "line 2"))
+  await screen.findByText("New messages")
+  expect(onSeen).toHaveBeenLastCalledWith(1)
+
+  scrollTo(0)
+  expect(onSeen).toHaveBeenLastCalledWith(2)
+  expect(screen.queryByText("New messages")).toBeNull()
+})
+
+test("a connection that has gone quiet is replaced, and shows that the message arrived", async () => {
   const chat = await openThread()
   fireEvent.changeText(screen.getByLabelText("Message"), "line 2")
   chat.goQuiet()
@@ -93,7 +129,10 @@ test("a connection that has gone quiet is replaced", async () => {
   await act(() => jest.advanceTimersByTimeAsync(11_000))
   jest.useRealTimers()
 
-  await screen.findByText(/may not have arrived/)
+  await screen.findByDisplayValue("")
+  await waitFor(() =>
+    expect(screen.queryByText(/may not have arrived/)).toBeNull()
+  )
   chat.store("maya", "line 3")
   expect(await screen.findByText("line 3")).toBeOnTheScreen()
 })

@@ -217,3 +217,13 @@ test("the 121st message in a minute is refused", async () => {
     rate_limited: 1,
   })
 })
+
+test("a meeting stays unread while a message follows the last one seen", async () => {
+  const { helper, meeting, lena, maya } = await conversation()
+  const read = seq => helper.post(`/meetings/${meeting.id}/read?seq=${seq}`)
+  lena.say("One more thing")
+  const [{ seq }] = await maya.received(1)
+
+  expect((await read(seq - 1)).unread).toBe(true)
+  expect((await read(seq)).unread).toBe(false)
+})

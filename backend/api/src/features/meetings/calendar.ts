@@ -5,8 +5,8 @@ import ical, {
 } from "ical-generator"
 import addressparser from "nodemailer/lib/addressparser"
 import type { Settings } from "../../env"
-import { displayName, type Letter } from "../../mail/letter"
-import type { MeetingFacts } from "./letter-facts"
+import { asSentence, displayName, type Letter } from "../../mail/letter"
+import { type MeetingFacts, placeOf } from "./letter-facts"
 
 const LENGTH_MS = 30 * 60 * 1000
 
@@ -24,6 +24,7 @@ export function calendarEntry(
   if (!start) return undefined
 
   const [sender] = addressparser(mailFrom, { flatten: true })
+  const place = placeOf(meeting)
   const calendar = ical({
     method: ICalCalendarMethod[method],
     prodId: "//Skilled People//Meetings//EN",
@@ -33,8 +34,9 @@ export function calendarEntry(
     sequence,
     start,
     end: new Date(start.getTime() + LENGTH_MS),
-    summary: `${displayName(meeting.other_name)} and you`,
-    location: meeting.place_or_link,
+    summary: asSentence(`${displayName(meeting.other_name)} and you`),
+    location: place.line,
+    description: place.details,
     url: `${publicUrl}/app/meetings/${meeting.id}`,
     status:
       method === "CANCEL"

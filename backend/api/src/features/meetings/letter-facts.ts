@@ -1,3 +1,4 @@
+import { briefPlace, cleanLine } from "@skilled-people/shared"
 import { and, eq, sql } from "drizzle-orm"
 import { alias } from "drizzle-orm/pg-core"
 import { select } from "../../db/builder"
@@ -52,3 +53,16 @@ export const selectMeetingFacts = prepare(
 export type MeetingFacts = Awaited<
   ReturnType<typeof selectMeetingFacts>
 >[number]
+
+/** The place on one line, and all of it where that line leaves something out. */
+export function placeOf({ place_or_link: place, mode }: MeetingFacts): {
+  line?: string
+  details?: string
+} {
+  if (!place) return {}
+  const brief = briefPlace(place, mode)
+  return {
+    line: cleanLine(brief),
+    details: brief === place ? undefined : place,
+  }
+}

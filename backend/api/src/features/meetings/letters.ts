@@ -1,8 +1,13 @@
 import { POINTS } from "@skilled-people/shared"
-import { displayName, type Letter, type Occasion } from "../../mail/letter"
+import {
+  displayName,
+  type Letter,
+  type Occasion,
+  quote,
+} from "../../mail/letter"
 import type { Services } from "../../services"
 import { calendarEntry } from "./calendar"
-import { type MeetingFacts, selectMeetingFacts } from "./letter-facts"
+import { type MeetingFacts, placeOf, selectMeetingFacts } from "./letter-facts"
 
 type Wording = {
   subject: string
@@ -123,8 +128,10 @@ export async function writeMeetingLetter(
   }
 }
 
-function how({ mode, place_or_link }: MeetingFacts): string {
-  return place_or_link ? `${MODES[mode]}: ${place_or_link}` : `${MODES[mode]}.`
+function how(meeting: MeetingFacts): string {
+  const { line, details } = placeOf(meeting)
+  const summary = MODES[meeting.mode] + (line ? `: ${line}` : ".")
+  return details ? `${summary}\n\n${quote(details)}` : summary
 }
 
 function proposedTimes(meeting: MeetingFacts): string {

@@ -25,8 +25,8 @@ export const meetingRouter: Router<typeof MEETING_ROUTES> = {
       endMeeting(db, viewer.id, params.id, "cancelled"),
     "POST /meetings/:id/done": ({ db }, { viewer, params }) =>
       endMeeting(db, viewer.id, params.id, "done"),
-    "POST /meetings/:id/read": async ({ db }, { viewer, params }) => {
-      await markRead(db, viewer.id, params.id)
+    "POST /meetings/:id/read": async ({ db }, { viewer, params, query }) => {
+      await markRead(db, viewer.id, params.id, query.seq)
       return readMeeting(db, viewer.id, params.id)
     },
   },

@@ -1,8 +1,9 @@
-import { and, eq, ne, or, sql, type SQL } from "drizzle-orm"
+import { and, eq, lte, ne, or, sql, type SQL } from "drizzle-orm"
 import { update } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { countOf, type Id } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
+import { LAST_INTEGER } from "../../http/paging"
 import { meetings } from "./tables"
 import { IS_STALE } from "./turn"
 
@@ -20,7 +21,7 @@ export function countUnread(role: Role, userId: Id): SQL<number> {
   return countOf(meetings, and(hasRole(role, userId), isUnread(role)))
 }
 
-const clearUnread = prepare((p: { userId: string; id: string }) =>
+const clearUnread = prepare((p: { userId: string; id: string; seq: number }) =>
   update(meetings)
     .set({
       receiver_unread: and(
@@ -35,6 +36,7 @@ const clearUnread = prepare((p: { userId: string; id: string }) =>
     .where(
       and(
         eq(meetings.id, p.id),
+        lte(meetings.message_count, p.seq),
         or(
           and(meetings.receiver_unread, hasRole("receiver", p.userId)),
           and(meetings.helper_unread, hasRole("helper", p.userId))
@@ -47,10 +49,12 @@ const clearUnread = prepare((p: { userId: string; id: string }) =>
     })
 )
 
+/** A message after `seq` has not been seen, so its meeting stays unread. */
 export async function markRead(
   db: Connection,
   userId: string,
-  id: string
+  id: string,
+  seq: number = LAST_INTEGER
 ): Promise<void> {
-  await clearUnread(db, { userId, id })
+  await clearUnread(db, { userId, id, seq })
 }

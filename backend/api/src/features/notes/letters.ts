@@ -3,7 +3,12 @@ import { and, eq, isNotNull, or, sql } from "drizzle-orm"
 import { alias } from "drizzle-orm/pg-core"
 import { select } from "../../db/builder"
 import { prepare } from "../../db/prepare"
-import { displayName, type Letter, type Occasion } from "../../mail/letter"
+import {
+  displayName,
+  type Letter,
+  type Occasion,
+  quote,
+} from "../../mail/letter"
 import type { Services } from "../../services"
 import { ownerOf } from "../users/lookup"
 import { users } from "../users/tables"
@@ -51,11 +56,7 @@ export async function writeNoteLetter(
   if (!note) return undefined
 
   const name = displayName(note.sender_name)
-  // Quoted line by line, so that the note cannot pass for our own words.
-  const opening = [
-    `${name} wrote you a thank-you note:`,
-    note.text.replace(/^/gm, "> "),
-  ]
+  const opening = [`${name} wrote you a thank-you note:`, quote(note.text)]
   const letter = {
     to: note.email,
     subject: `${name} thanked you`,

@@ -117,6 +117,40 @@ describe("a meeting's mail", () => {
     ])
   })
 
+  test("leads with a pasted invitation's link, and carries the rest whole", async () => {
+    const { receiver, helper } = await addPair(api)
+    const link = "https://call.example/j/812?pwd=made.up"
+    const lines = [
+      "Join the call",
+      link,
+      ...times(70, () => "+1 202 555 0143 US"),
+    ]
+    await acceptedMeeting(receiver, helper, {
+      place_or_link: lines.join("\r\n"),
+    })
+
+    const mail = await api.mail.next(receiver.email, /accepted/)
+    expect(mail.text).toContain(
+      `Online: ${link}\n\n> ${lines.join("\n> ")}\n\n`
+    )
+    expect(calendarIn(mail)).toEqual(
+      expect.arrayContaining([
+        `LOCATION:${link}`,
+        `DESCRIPTION:${lines.join("\\n")}`,
+      ])
+    )
+  })
+
+  test("words someone who left as part of its sentence", async () => {
+    const { receiver, helper } = await addPair(api)
+    await acceptedMeeting(receiver, helper)
+    await helper.delete("/me")
+
+    const mail = await api.mail.next(receiver.email, /cancelled/)
+    expect(mail.subject).toBe("Your meeting with a former member is cancelled")
+    expect(calendarIn(mail)).toContain("SUMMARY:A former member and you")
+  })
+
   test("is not sent again for a repeated action", async () => {
     const { receiver, helper } = await addPair(api)
     const request = requestTo(helper, {

@@ -7,12 +7,15 @@ import { AppText } from "./AppText"
 
 type LinkedTextProps = Pick<
   ComponentProps<typeof AppText>,
-  "tone" | "className" | "numberOfLines"
+  "variant" | "tone" | "className" | "numberOfLines" | "selectable"
 > & {
   text: string
 }
 
-/** Someone's own words, with web and phone links made tappable. */
+/**
+ * Someone's own words, with web and phone links made tappable.
+ * Turn `selectable` off in a card: on Android it would take the card's taps.
+ */
 export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
   return (
     <AppText selectable {...props}>
@@ -21,6 +24,7 @@ export function LinkedText({ text, ...props }: LinkedTextProps): ReactElement {
           <AppText
             key={index}
             role="link"
+            variant={props.variant}
             tone={props.tone}
             className="underline"
             // The address makes it a real link in a browser.

@@ -6,8 +6,10 @@ import { Button } from "@/components/base/Button"
 import { ErrorMessage } from "@/components/base/ErrorMessage"
 import { ArrowUpIcon } from "@/components/base/icons"
 import { Input } from "@/components/form/Input"
+import { Footer } from "@/components/layout/Footer"
 import { useChat } from "@/lib/chat/useChat"
 import { useMessageDraft } from "@/lib/chat/useMessageDraft"
+import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { announce } from "@/lib/platform/announce"
 import { enterKeyProps } from "@/lib/platform/keys"
@@ -17,11 +19,14 @@ type MessageBoxProps = { threadId: string; otherName: string }
 
 export function MessageBox({
   threadId,
-  otherName,
+  otherName: name,
 }: MessageBoxProps): ReactElement {
   const me = useMe()
-  const chat = useChat(threadId, ({ sender_id, text }) => {
-    if (sender_id !== me.id) announce(t("chat.said", { name: otherName, text }))
+  const chat = useChat(threadId, {
+    onMessage({ sender_id, text }): void {
+      if (sender_id !== me.id) announce(t("chat.said", { name, text }))
+    },
+    onLateFailure: () => showToast(t("chat.notSentTo", { name })),
   })
   const draft = useMessageDraft(threadId, chat)
   const box = useRef<TextInput>(null)
@@ -33,12 +38,13 @@ export function MessageBox({
   }
 
   return (
-    <View className="gap-2 border-t border-line px-4 py-3">
+    <Footer>
       {chat.status === "reconnecting" && (
         <Caption role="status" aria-live="polite">
           {t("chat.reconnecting")}
         </Caption>
       )}
+      {draft.isLeftOver && <Caption role="status">{t("chat.arrived")}</Caption>}
       <ErrorMessage message={draft.error?.message} />
       <View className="flex-row items-end gap-2">
         <Input
@@ -66,6 +72,6 @@ export function MessageBox({
           }}
         />
       </View>
-    </View>
+    </Footer>
   )
 }

@@ -1,40 +1,47 @@
-import type { Message } from "@skilled-people/shared"
 import { clsx } from "clsx"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { View } from "react-native"
 import { Caption } from "@/components/base/AppText"
 import { LinkedText } from "@/components/base/LinkedText"
 import { joinFacts, t } from "@/lib/i18n"
 import { formatClock, formatDay } from "@/lib/time/format"
 import { useNow } from "@/lib/time/useNow"
-import { useMe } from "@/lib/users/me"
 
 /** After a pause this long, a message is headed by its time. */
 const PAUSE_MS = 30 * 60_000
 
+type TimeHeadingProps = { time: string }
+
+function TimeHeading({ time }: TimeHeadingProps): ReactElement {
+  const now = useNow()
+  return (
+    <Caption className="py-2 text-center">
+      {joinFacts(formatDay(time, now), formatClock(time))}
+    </Caption>
+  )
+}
+
 type MessageBubbleProps = {
-  message: Message
-  previous: Message | undefined
+  text: string
+  own: boolean
+  sentAt: string
+  previousAt: string | undefined
   otherName: string
 }
 
-export function MessageBubble({
-  message: { sender_id, sent_at, text },
-  previous,
+export const MessageBubble = memo(function MessageBubble({
+  text,
+  own,
+  sentAt,
+  previousAt,
   otherName,
 }: MessageBubbleProps): ReactElement {
-  const now = useNow()
-  const own = useMe().id === sender_id
   const afterPause =
-    !previous || Date.parse(sent_at) - Date.parse(previous.sent_at) > PAUSE_MS
+    !previousAt || Date.parse(sentAt) - Date.parse(previousAt) > PAUSE_MS
 
   return (
     <View className="px-4 pb-2">
-      {afterPause && (
-        <Caption className="py-2 text-center">
-          {joinFacts(formatDay(sent_at, now), formatClock(sent_at))}
-        </Caption>
-      )}
+      {afterPause && <TimeHeading time={sentAt} />}
       <View
         role="group"
         aria-label={
@@ -49,4 +56,4 @@ export function MessageBubble({
       </View>
     </View>
   )
-}
+})

@@ -1,27 +1,52 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactElement } from "react"
+import { useEffect, useRef, useState, type ReactElement } from "react"
 import { View } from "react-native"
+import { Button } from "@/components/base/Button"
+import { ChevronDownIcon } from "@/components/base/icons"
 import { EmptyState } from "@/components/states/EmptyState"
 import { LoadingState } from "@/components/states/LoadingState"
-import { idOf } from "@/components/states/PagedList"
 import { useAfterPaint } from "@/components/states/useAfterPaint"
 import { useList } from "@/lib/cache/read"
 import { historyOptions } from "@/lib/chat/history"
 import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/users/me"
 import { MessageBubble } from "./MessageBubble"
+import { ThreadScroll } from "./ThreadScroll"
+import { NEWEST_IN_VIEW, type ThreadScrollHandle } from "./threadScrollProps"
 
-type MessageListProps = { threadId: string; otherName: string }
+type MessageListProps = {
+  threadId: string
+  otherName: string
+  /** The `seq` of the last message that has been in view; null until the thread shows. */
+  seen: number | null
+  onSeen(seq: number): void
+}
 
 export function MessageList({
   threadId,
   otherName,
+  seen,
+  onSeen,
 }: MessageListProps): ReactElement {
+  const me = useMe()
   const { items, error, refresh, loadMore } = useList(historyOptions(threadId))
-  const isScreenShown = useAfterPaint(true, false)
+  const isShown = useAfterPaint(true, false) && items !== undefined
+  const scroll = useRef<ThreadScrollHandle>(null)
+  const [atNewest, setAtNewest] = useState(true)
+  const newest = items?.[0]?.seq ?? 0
+  const unseen = items?.filter(({ seq }) => seq > (seen ?? newest)) ?? []
+  const hasJustWritten = unseen.some(({ sender_id }) => sender_id === me.id)
 
-  if (!isScreenShown || !items?.length) {
+  useEffect(() => {
+    if (isShown && atNewest) onSeen(newest)
+  }, [isShown, atNewest, newest, onSeen])
+
+  useEffect(() => {
+    if (hasJustWritten) scroll.current?.showNewest()
+  }, [hasJustWritten])
+
+  if (!isShown || items.length === 0) {
     return (
-      <View className="flex-1 justify-end overflow-hidden">
+      <View className="flex-1 overflow-hidden">
         {items ? (
           items.length === 0 && <EmptyState text={t("chat.empty")} />
         ) : (
@@ -31,28 +56,36 @@ export function MessageList({
     )
   }
 
-  const messages = [...items].reverse()
   return (
-    <FlashList
-      role="region"
-      aria-label={t("chat.messages")}
-      // So that a keyboard can scroll it.
-      tabIndex={0}
-      data={messages}
-      keyExtractor={idOf}
-      renderItem={({ item, index }) => (
-        <MessageBubble
-          message={item}
-          previous={messages[index - 1]}
-          otherName={otherName}
+    <>
+      <ThreadScroll
+        ref={scroll}
+        aria-label={t("chat.messages")}
+        rows={items}
+        drawRow={({ sender_id, sent_at, text }, index) => (
+          <MessageBubble
+            text={text}
+            own={sender_id === me.id}
+            sentAt={sent_at}
+            previousAt={items[index + 1]?.sent_at}
+            otherName={otherName}
+          />
+        )}
+        onOldestReached={loadMore}
+        scrollEventThrottle={16}
+        // A browser counts the offset down from zero, and a phone up.
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setAtNewest(Math.abs(contentOffset.y) <= NEWEST_IN_VIEW)
+        }
+      />
+      {!atNewest && unseen.length > 0 && !hasJustWritten && (
+        <Button
+          icon={ChevronDownIcon}
+          label={t("chat.newMessages")}
+          onPress={() => scroll.current?.showNewest()}
+          className="absolute bottom-2 self-center"
         />
       )}
-      onStartReached={loadMore}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: 0.5,
-      }}
-    />
+    </>
   )
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
+import { Footer } from "@/components/layout/Footer"
 import { KeyboardScroll } from "@/components/layout/KeyboardScroll"
 import { Screen } from "@/components/layout/Screen"
 import { SubmitButton, type SubmitProps } from "./SubmitButton"
@@ -23,9 +24,9 @@ export function FormScreen({
     <Screen title={title} picture={picture} action={action} explainsOffline>
       <KeyboardScroll
         footer={
-          <View className="border-t border-line bg-page px-4 py-3">
+          <Footer>
             <SubmitButton {...submit} />
-          </View>
+          </Footer>
         }
       >
         <View className="gap-4 p-4">{children}</View>

@@ -1,15 +1,19 @@
-import { useAtom } from "jotai"
+import { useAtom, useAtomValue } from "jotai"
 import { useEffect, type ReactElement } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "@/components/base/AppText"
-import { toastAtom } from "@/lib/feedback/toast"
+import { footerHeightAtom, toastAtom } from "@/lib/feedback/toast"
+import { KeyboardFrame } from "./KeyboardFrame"
 
 const SHOWN_FOR_MS = 4000
+const TAB_BAR_HEIGHT = 61
 
+/** Floats above the tabs, a footer and the keyboard, clear of what a screen says first. */
 export function Toast(): ReactElement | null {
   const [toast, setToast] = useAtom(toastAtom)
-  const { top } = useSafeAreaInsets()
+  const footer = Math.max(useAtomValue(footerHeightAtom), TAB_BAR_HEIGHT)
+  const { bottom } = useSafeAreaInsets()
 
   useEffect(() => {
     if (!toast) return
@@ -22,14 +26,21 @@ export function Toast(): ReactElement | null {
     <View
       // It has been announced already.
       aria-hidden
-      className="absolute inset-x-4 mt-16 items-center"
-      style={{ top, pointerEvents: "none" }}
+      className="absolute inset-0"
+      style={{ pointerEvents: "none" }}
     >
-      <View className="max-w-full rounded-md bg-main px-3.5 py-2.5">
-        <AppText variant="label" tone="main-ink">
-          {toast.text}
-        </AppText>
-      </View>
+      <KeyboardFrame>
+        <View
+          className="flex-1 items-center justify-end px-4 pb-3"
+          style={{ marginBottom: bottom + footer }}
+        >
+          <View className="max-w-full rounded-md border border-page bg-main px-3.5 py-2.5">
+            <AppText variant="label" tone="main-ink">
+              {toast.text}
+            </AppText>
+          </View>
+        </View>
+      </KeyboardFrame>
     </View>
   )
 }

@@ -17,6 +17,7 @@ import { shortName } from "@/lib/users/names"
 import { AnswerRequest } from "./AnswerRequest"
 import { MeetingFacts } from "./MeetingFacts"
 import { NextStep } from "./NextStep"
+import { StageHint } from "./StageHint"
 import { StatusTag } from "./StatusTag"
 import { TimeChoice } from "./TimeChoice"
 import { useTimeChoice } from "./useTimeChoice"
@@ -38,7 +39,8 @@ export function MeetingBanner({
   const me = useMe()
   const { status, scheduled_at } = meeting
   const stage = stageOf(meeting, me.id)
-  const name = shortName(otherPerson(meeting, me.id))
+  const person = otherPerson(meeting, me.id)
+  const name = shortName(person)
   const other = { name, timeZone: meeting.other_time_zone }
   const ahead = timesAhead(meeting, now)
   const settled =
@@ -85,7 +87,11 @@ export function MeetingBanner({
             other={other}
           />
         )}
-        <Caption>{t(`stageNext.${stage}`, { name })}</Caption>
+        <StageHint
+          stage={stage}
+          other={person}
+          helping={meeting.helper.id === me.id}
+        />
         {canAccept && <TimeChoice {...choice} other={other} />}
       </ScrollView>
       {meeting.actions.includes("decline") && (

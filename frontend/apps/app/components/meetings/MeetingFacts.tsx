@@ -1,18 +1,14 @@
 import type { MeetingDetail } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { Caption } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { CalendarIcon, HandshakeIcon } from "@/components/base/icons"
 import { LinkedText } from "@/components/base/LinkedText"
 import { t } from "@/lib/i18n"
 import type { OtherClock } from "@/lib/time/format"
-import { fullName } from "@/lib/users/names"
-import { MODE_ICONS } from "./modes"
+import { nameInSentence } from "@/lib/users/names"
+import { MeetingPlace } from "./MeetingPlace"
 import { TimeLabel } from "./TimeLabel"
-
-/** A call's link can run to hundreds of characters, and is tapped, not read. */
-const BARE_LINK = /^https?:\S+$/i
 
 type MeetingFactsProps = {
   meeting: MeetingDetail
@@ -31,12 +27,15 @@ export function MeetingFacts({
       {intro && (
         <View className="flex-row items-center gap-2.5">
           <Icon icon={HandshakeIcon} tone="quiet-ink" />
-          <Caption className="flex-1">
-            {t("thread.introduced", {
-              name: fullName(intro.introducer),
+          <LinkedText
+            variant="small"
+            tone="quiet-ink"
+            className="flex-1"
+            text={t("thread.introduced", {
+              name: nameInSentence(intro.introducer),
               message: intro.message,
             })}
-          </Caption>
+          />
         </View>
       )}
       {times.map(time => (
@@ -46,14 +45,7 @@ export function MeetingFacts({
         </View>
       ))}
       {place_or_link ? (
-        <View className="flex-row items-center gap-2.5">
-          <Icon icon={MODE_ICONS[mode]} tone="quiet-ink" />
-          <LinkedText
-            text={place_or_link}
-            numberOfLines={BARE_LINK.test(place_or_link) ? 1 : undefined}
-            className="flex-1"
-          />
-        </View>
+        <MeetingPlace place={place_or_link} mode={mode} />
       ) : null}
     </>
   )

@@ -45,6 +45,9 @@ export function PlaceField<Typed extends FieldValues, Valid>({
     <TextField
       {...field}
       {...KEYBOARDS[mode]}
+      // A whole invitation may be pasted.
+      multiline
+      className="max-h-40 min-h-12"
       label={t(`placeLabel.${mode}`)}
       placeholder={t("request.placeLater")}
     />

@@ -2,6 +2,7 @@ import type { Note } from "@skilled-people/shared"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { AppText } from "@/components/base/AppText"
+import { LinkedText } from "@/components/base/LinkedText"
 import { Tappable } from "@/components/base/Tappable"
 import { t } from "@/lib/i18n"
 import type { Tone } from "@/lib/palette"
@@ -24,14 +25,17 @@ export function NoteText({
     text.length <= foldedLines * LONG_LINE &&
     text.split("\n").length <= 2 * foldedLines
   ) {
-    return <AppText tone={tone}>{text}</AppText>
+    return <LinkedText text={text} tone={tone} selectable={false} />
   }
 
   return (
     <View>
-      <AppText tone={tone} numberOfLines={open ? undefined : foldedLines}>
-        {text}
-      </AppText>
+      <LinkedText
+        text={text}
+        tone={tone}
+        selectable={false}
+        numberOfLines={open ? undefined : foldedLines}
+      />
       <Tappable
         aria-expanded={open}
         onPress={() => setOpenId(open ? undefined : id)}

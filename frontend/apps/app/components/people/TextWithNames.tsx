@@ -1,8 +1,8 @@
 import { useLinkProps } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { AppText } from "@/components/base/AppText"
-import { isolateBidi, t, type TextKey } from "@/lib/i18n"
-import { fullName, type Someone } from "@/lib/users/names"
+import { asOpening, isolateBidi, t, type TextKey } from "@/lib/i18n"
+import { nameInSentence, type Someone } from "@/lib/users/names"
 
 type NameLinkProps = { id: string; name: string }
 
@@ -31,12 +31,17 @@ export function TextWithNames({
   people,
   linked,
 }: TextWithNamesProps): ReactElement {
+  const parts = t(text).split(/%\{(\w+)\}/)
+
   function draw(
     person: Someone | string = "",
     key: number
   ): ReactElement | string {
     if (typeof person === "string") return isolateBidi(person)
-    if (person.id === null) return fullName(person)
+    if (person.id === null) {
+      const words = nameInSentence(person)
+      return key === 1 && !parts[0] ? asOpening(words) : words
+    }
     return linked ? (
       <NameLink key={key} id={person.id} name={person.name} />
     ) : (
@@ -48,11 +53,9 @@ export function TextWithNames({
 
   return (
     <AppText>
-      {t(text)
-        .split(/%\{(\w+)\}/)
-        .map((part, index) =>
-          index % 2 === 1 ? draw(people[part], index) : part
-        )}
+      {parts.map((part, index) =>
+        index % 2 === 1 ? draw(people[part], index) : part
+      )}
     </AppText>
   )
 }

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { Caption, Heading, AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { HeartIcon } from "@/components/base/icons"
+import { LinkedText } from "@/components/base/LinkedText"
 import { Tag } from "@/components/base/Tag"
 import { groupIcon } from "@/components/groups/groupIcons"
 import { NoteBoxes } from "@/components/notes/NoteBoxes"
@@ -38,7 +39,9 @@ export function ProfileView({
         <Avatar large person={profile} />
         <View className="min-h-18 flex-1 items-start justify-center gap-1">
           <AppText variant="title">{isolateBidi(profile.name)}</AppText>
-          {about ? <Caption>{about}</Caption> : null}
+          {about ? (
+            <LinkedText variant="small" tone="quiet-ink" text={about} />
+          ) : null}
           <Tag
             surface="thanks"
             icon={HeartIcon}

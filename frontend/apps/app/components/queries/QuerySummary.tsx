@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { AppText } from "@/components/base/AppText"
 import { Icon } from "@/components/base/Icon"
 import { CircleQuestionMarkIcon } from "@/components/base/icons"
+import { LinkedText } from "@/components/base/LinkedText"
 import { Tag, TagList } from "@/components/base/Tag"
 import { PersonLine } from "@/components/people/PersonLine"
 import { TextWithNames } from "@/components/people/TextWithNames"
@@ -12,7 +13,7 @@ import { useNow } from "@/lib/time/useNow"
 
 type QuerySummaryProps = {
   query: Query
-  /** Adds the body, and a link to the author. */
+  /** Adds the body, and links. A card is one button, and can hold none. */
   full?: boolean
 }
 
@@ -40,8 +41,12 @@ export function QuerySummary({ query, full }: QuerySummaryProps): ReactElement {
       >
         {!open && <Tag label={t("query.closed")} />}
       </PersonLine>
-      <AppText variant={full ? "header" : "strong"}>{query.title}</AppText>
-      {full && query.body ? <AppText selectable>{query.body}</AppText> : null}
+      {full ? (
+        <LinkedText variant="header" text={query.title} />
+      ) : (
+        <AppText variant="strong">{query.title}</AppText>
+      )}
+      {full && query.body ? <LinkedText text={query.body} /> : null}
       <TagList tags={query.tags} />
     </>
   )

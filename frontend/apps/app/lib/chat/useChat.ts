@@ -14,26 +14,35 @@ const ECHO_TIMEOUT_MS = 10_000
 
 export type Chat = {
   status: "connecting" | "open" | "reconnecting"
-  /** Settles when the server has stored the message, or has not. */
-  deliver(id: string, text: string): Promise<void>
+  /** Gives what the server holds under this id, which is the first text sent with it. */
+  deliver(id: string, text: string): Promise<Message>
 }
 
-type Awaited = { id: string; settle(failure?: string): void }
+type Awaited = { id: string; settle(outcome: Message | Error): void }
+
+type ChatListener = {
+  onMessage(message: Message): void
+  /** A send failed after the thread had been left. */
+  onLateFailure(): void
+}
 
 export function useChat(
   threadId: string,
-  onMessage: (message: Message) => void
+  { onMessage, onLateFailure }: ChatListener
 ): Chat {
   const client = useQueryClient()
   const [status, setStatus] = useState<Chat["status"]>("connecting")
   const socket = useRef<Socket<OutgoingFrame>>(null)
   const awaited = useRef<Awaited>(null)
+  const delivery = useRef<Promise<Message>>(null)
+  const failLate = useEffectEvent(onLateFailure)
 
   const receive = useEffectEvent((frame: IncomingFrame) => {
-    if (frame.type === "error") return awaited.current?.settle(frame.message)
+    if (frame.type === "error")
+      return awaited.current?.settle(new Error(frame.message))
     const { type: _, ...message } = frame
     addMessage(client, threadId, message)
-    if (message.id === awaited.current?.id) awaited.current.settle()
+    if (message.id === awaited.current?.id) awaited.current.settle(message)
     onMessage(message)
   })
 
@@ -46,29 +55,34 @@ export function useChat(
       },
       onDrop(): void {
         setStatus("reconnecting")
-        awaited.current?.settle(t("chat.notSent"))
+        awaited.current?.settle(new Error(t("chat.notSent")))
       },
     })
     socket.current = opened
-    return () => opened.close()
+    return () => {
+      if (!awaited.current) return opened.close()
+      // Someone who sends and goes Back at once still needs the answer.
+      void delivery.current?.catch(() => failLate()).finally(opened.close)
+    }
   }, [client, threadId])
 
-  function deliver(id: string, text: string): Promise<void> {
-    return new Promise((resolve, reject) => {
+  function deliver(id: string, text: string): Promise<Message> {
+    delivery.current = new Promise((resolve, reject) => {
       // The drop settles it.
       const timer = setTimeout(
         () => socket.current?.reconnect(),
         ECHO_TIMEOUT_MS
       )
-      function settle(failure?: string): void {
+      function settle(outcome: Message | Error): void {
         clearTimeout(timer)
         awaited.current = null
-        if (failure) reject(new Error(failure))
-        else resolve()
+        if (outcome instanceof Error) reject(outcome)
+        else resolve(outcome)
       }
       awaited.current = { id, settle }
       socket.current?.send({ type: "message", id, text })
     })
+    return delivery.current
   }
 
   return { status, deliver }

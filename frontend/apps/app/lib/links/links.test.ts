@@ -52,6 +52,41 @@ test.each([
     ["https://call.example/l/19%3ameeting_x@thread.v2/0?pwd=a.1"],
   ],
   [
+    "Meet.example/abc-def, www.plan.md (notes.org) or 资料在c.example/plan，明天见。",
+    [
+      "https://Meet.example/abc-def",
+      "https://www.plan.md",
+      "https://notes.org",
+      "https://c.example/plan",
+    ],
+  ],
+  [
+    "README.md, main.py, Node.js/React, ASP.NET, first.me@b.org. Thanks.It helped",
+    [],
+  ],
+  ["+1 202 555 0143", ["tel:+12025550143"]],
+  ["555 0143", ["tel:5550143"]],
+  [
+    "Call (202) 555-0143, 020 7946 0958, 07700900123 or +44 (0)20 7946 0958.",
+    [
+      "tel:2025550143",
+      "tel:02079460958",
+      "tel:07700900123",
+      "tel:+442079460958",
+    ],
+  ],
+  [
+    "+12025550143,,81234567890#,,,,*123456# US",
+    ["tel:+12025550143,,81234567890%23,,,,*123456%23"],
+  ],
+  ["https://call.example/202-555-0143", ["https://call.example/202-555-0143"]],
+  [
+    "Meeting ID: 202 555 0143, PIN: 012 345 678#, 812 3456 7890, +10 points, $120 000 000",
+    [],
+  ],
+  ["01-03-2027 10:00, 09.00-10.00, 0900-1000 or 2027-03-16", []],
+  ["16.03.2027", []],
+  [
     "ftp://a.example //a.example mailto:a@b.org a@b.org file:///a skilledpeople://settings tel:",
     [],
   ],

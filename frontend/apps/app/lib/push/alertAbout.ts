@@ -3,7 +3,7 @@ import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { otherPerson } from "@/lib/meetings/stage"
 import { alertsAllowed } from "@/lib/platform/alerts"
-import { fullName } from "@/lib/users/names"
+import { nameInSentence } from "@/lib/users/names"
 import type { PushEvent } from "./localPush"
 
 /** Shows an alert for news, unless it is about the meeting or query on screen. */
@@ -20,6 +20,8 @@ export async function alertAbout(
   // Both people get each event; it is news only to the one who did not cause it.
   const meeting = await call("GET /meetings/:id", { params: { id } })
   if (!meeting.unread) return
-  const name = fullName(otherPerson(meeting, viewerId))
-  showToast(t(`alert.${event.kind}`, { name }))
+  const name = nameInSentence(otherPerson(meeting, viewerId))
+  // An introduction reaches its two people as a request that neither made.
+  const isIntro = event.kind === "request" && meeting.source === "intro"
+  showToast(t(`alert.${isIntro ? "intro" : event.kind}`, { name }))
 }

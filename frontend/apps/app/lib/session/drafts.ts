@@ -80,13 +80,3 @@ export function moveDraft(from: string, to: string): void {
   writeDraft(to, values, readSending(from))
   writeDraft(from, null)
 }
-
-/**
- * The id to send a draft under. Until the draft is edited it keeps its first,
- * so a send whose answer was lost is not doubled, even after a restart.
- */
-export function sendingId(key: string, fresh: string): string {
-  const draft = drafts.get(key)
-  if (draft) save(key, { sentAs: fresh, ...draft })
-  return draft?.sentAs ?? fresh
-}

@@ -12,6 +12,12 @@ export function fullName(person: Someone): string {
   return t(person.kind === "former" ? "people.former" : "people.invited")
 }
 
+/** The full name, or words that can stand for it in the middle of a sentence. */
+export function nameInSentence(person: Someone): string {
+  const hasLeft = person.name === null && person.kind === "former"
+  return hasLeft ? t("people.aFormer") : fullName(person)
+}
+
 function standsAlone(word: string): boolean {
   return !isOpener(word) && !word.endsWith(".") && [...word].length > 1
 }
@@ -30,7 +36,7 @@ function callingName(name: string): string {
 
 /** For use inside a sentence. */
 export function shortName(person: Someone): string {
-  if (person.name === null) return fullName(person)
+  if (person.name === null) return nameInSentence(person)
   const name = [...callingName(person.name)]
   return name.length > SHORT_LENGTH
     ? `${name.slice(0, SHORT_LENGTH - 1).join("")}…`
