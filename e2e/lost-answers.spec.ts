@@ -2,7 +2,7 @@ import { expect } from "@playwright/test"
 import { NOTE, PASSWORD, test, thank } from "./people"
 import { loseAnswer } from "./phone"
 
-const FIRST = "Could we talk about my first offer?"
+const FIRST = "Could we go over my rowing plan?"
 const EDITED = `${FIRST} It is urgent.`
 const NOT_SENT = "Your changes since then were not sent"
 const NO_ANSWER = "The server did not answer."
@@ -105,6 +105,7 @@ for (const [name, open] of Object.entries(FORMS)) {
     await lena.page.reload()
     await lena.see(NOT_SENT)
     await expect(lena.field(field)).toHaveValue(EDITED)
+    await expect(lena.text("cannot be sent")).toHaveCount(0)
     await lena.tap("Keep it as sent")
     await lena.tap("Discard")
     await expect(lena.field(field)).toHaveCount(0)
@@ -297,8 +298,22 @@ test("each form from sign-up to a group goes on with an edit made after a lost a
   await server.mailedLink("confirm")
   await phone.tap("Sign up")
   await phone.page.goto(await server.mailedLink("confirm"))
-  await phone.type("Password", PASSWORD)
+  await editAfterLoss(
+    "Continue",
+    "/verify",
+    "Password",
+    PASSWORD,
+    "a third one"
+  )
   await phone.tap("Continue")
+  await phone.see("your earlier try probably arrived")
+  await phone.tap("Start again")
+
+  await phone.type("E-mail address", "ines@lost.example")
+  await editAfterLoss("Sign in", "/login", "Password", PASSWORD, "another one")
+  await phone.tap("Sign in")
+  await phone.see("That address and password do not match.")
+  await phone.signIn("ines@lost.example")
 
   await phone.type("Name", "Ines Duarte")
   await phone.type("Skills", "knots")
@@ -347,9 +362,4 @@ test("each form from sign-up to a group goes on with an edit made after a lost a
 
   await phone.open("settings")
   await phone.see("Also confirmed: ines@work.example")
-  await phone.tap("Sign out")
-  await phone.type("E-mail address", "ines@lost.example")
-  await editAfterLoss("Sign in", "/login", "Password", PASSWORD, "another one")
-  await phone.tap("Sign in")
-  await phone.see("That address and password do not match.")
 })

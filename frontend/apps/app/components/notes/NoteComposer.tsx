@@ -92,7 +92,7 @@ export function NoteComposer({
         ...POINTS,
       })}
     >
-      {needsDate && <PastNoteWarning target={target} />}
+      {needsDate && !form.arrived && <PastNoteWarning target={target} />}
       <Notice
         thanks
         title={t("composer.notReview")}
