@@ -35,6 +35,27 @@ test("an untouched place keeps the other person's link, which does not outlive i
   await lena.see("Maya will be told.")
 })
 
+test("a form that opens from an old copy takes the newer one", async ({
+  pair: { lena, maya, requested },
+}) => {
+  const path = `meetings/${(await requested()).id}`
+  await lena.open(`${path}/place`)
+  await expect(lena.field("Link")).toHaveValue("")
+  await maya.api("PATCH", `/${path}`, {
+    mode: "in_person",
+    place_or_link: "Room 4",
+  })
+  await expect(lena.field("Place")).toHaveValue("Room 4")
+
+  await lena.saved(lena.email)
+  await lena.api("PATCH", "/users/me", { city: "Lyon", add_skills: ["rowing"] })
+  await lena.open("profile/edit")
+  await expect(lena.field("City")).toHaveValue("Lyon")
+  await expect(lena.control("Remove rowing")).toBeVisible()
+  await lena.tap("Back")
+  await expect(lena.field("City")).toHaveCount(0)
+})
+
 test("Edit profile keeps the city and the skill that another device set", async ({
   pair: { lena },
 }) => {

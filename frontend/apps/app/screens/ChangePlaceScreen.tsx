@@ -39,7 +39,12 @@ function PlaceForm({ meeting }: PlaceFormProps): ReactElement {
       submitLabel={t("form.save")}
     >
       <ModeField control={form.control} name="mode" />
-      <PlaceField control={form.control} name="place_or_link" modeName="mode" />
+      <PlaceField
+        key={form.opened.mode}
+        control={form.control}
+        name="place_or_link"
+        modeName="mode"
+      />
     </FormScreen>
   )
 }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
-import { useFormState, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TimesField } from "@/components/meetings/TimesField"
 import { DetailLoader } from "@/components/states/DetailLoader"
@@ -31,17 +31,12 @@ function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
     toChange: ({ values }) => values,
   })
   const times = useWatch({ control: form.control, name: "proposed_times" })
-  const { isDirty, isSubmitted } = useFormState({ control: form.control })
-  // Another device may have sent newer times than an untouched form shows.
-  const untouched = ahead.length > 0 && !isDirty && !isSubmitted
   return (
     <FormScreen
       title={t("thread.proposeTimes")}
       form={form}
       submitLabel={t("times.send")}
-      blockedBy={
-        untouched || isSame(times, ahead) ? t("times.unchanged") : undefined
-      }
+      blockedBy={isSame(times, ahead) ? t("times.unchanged") : undefined}
       footnote={t("thread.willBeTold", { name })}
     >
       <TimesField

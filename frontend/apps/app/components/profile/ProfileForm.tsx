@@ -75,6 +75,7 @@ export function ProfileForm({
         onCity={found => fields.setValue("city", found, { shouldDirty: true })}
       />
       <TagsField
+        key={form.opened.skills.join()}
         control={control}
         name="skills"
         label={t("profile.skills")}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query"
-import { useEffect, useState } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 import { useWatch, type FieldValues } from "react-hook-form"
 import type * as z from "zod"
 import { isUnanswered } from "@/lib/api/errors"
@@ -50,7 +50,6 @@ export function useEditForm<
   ...options
 }: Options<Typed, Valid, Change, Result>): SchemaForm<Typed, Valid> {
   const navigation = useNavigation()
-  const [opened] = useState(options.defaults)
   const [tries, setTries] = useState<Typed[]>([])
   const [unanswered, setUnanswered] = useState<Unanswered<Typed, Change>>()
   const [saved, setSaved] = useState(false)
@@ -63,7 +62,7 @@ export function useEditForm<
 
   const form = useSchemaForm({
     ...options,
-    send(values, typed): Promise<Result> {
+    send(values, typed, opened): Promise<Result> {
       const earlier = [opened, ...tries]
       const changes = pickFields(values, changedFields(typed, earlier))
       const change = toChange({ values, changes, earlier })
@@ -81,12 +80,24 @@ export function useEditForm<
     },
   })
 
+  const { opened } = form
   const typed = useWatch({ control: form.control })
   const edited = changedFields(typed, [unanswered?.typed ?? opened]).length > 0
   const unsure = form.busy || (unanswered !== undefined && !arrived)
   useLeaveGuard(
     !saved && (unsure ? t("form.maybeSaved") : edited && t("form.discardBody"))
   )
+
+  // A form may open from the cache, so it takes newer data until it is touched.
+  const outdated =
+    !options.draft &&
+    !edited &&
+    tries.length === 0 &&
+    changedFields(options.defaults, [opened]).length > 0
+  const reopen = useEffectEvent(() => form.fields.reset(options.defaults))
+  useEffect(() => {
+    if (outdated) reopen()
+  }, [outdated])
 
   useEffect(() => {
     if (saved && navigation.canGoBack()) navigation.goBack()

@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 import {
   useForm,
+  useFormState,
   type Control,
   type DefaultValues,
   type FieldValues,
@@ -18,7 +19,8 @@ type Options<Typed extends FieldValues, Valid, Result> = {
   defaults: NoInfer<Typed>
   /** Keeps what is typed under this name, until the caller discards it. */
   draft?: string
-  send(values: Valid, typed: Typed): Promise<Result>
+  /** `typed` is `values` before cleaning. */
+  send(values: Valid, typed: Typed, opened: Typed): Promise<Result>
   tookEffect?(): boolean
   onDone?(result: Result): void
 }
@@ -55,6 +57,8 @@ export type FormControl<Typed extends FieldValues, Valid> = Control<
 export type SchemaForm<Typed extends FieldValues, Valid> = Submission & {
   control: FormControl<Typed, Valid>
   fields: UseFormReturn<Typed, unknown, Valid>
+  /** What editing began from. A field with state of its own takes its `key` from this. */
+  opened: Typed
   clearError(): void
 }
 
@@ -73,6 +77,10 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
       ...(draft && readDraft<Typed>(draft)),
     } as DefaultValues<Typed>,
   })
+
+  const [beforeDraft] = useState(defaults)
+  const { defaultValues } = useFormState({ control: fields.control })
+  const opened = draft ? beforeDraft : (defaultValues as Typed)
 
   const keepDraft = useEffectEvent((key: string, values: Typed) => {
     const blank = JSON.stringify(values) === JSON.stringify(defaults)
@@ -93,19 +101,23 @@ export function useSchemaForm<Typed extends FieldValues, Valid, Result>({
     return name && name in defaults ? (name as Path<Typed>) : undefined
   }
 
-  const write = useWrite((values: Valid) => send(values, fields.getValues()), {
-    tookEffect,
-    onDone,
-    onError(error): void {
-      const name = fieldOf(error)
-      if (!name) return
-      fields.setError(name, { message: error.message }, { shouldFocus: true })
-    },
-  })
+  const write = useWrite(
+    (values: Valid) => send(values, fields.getValues(), opened),
+    {
+      tookEffect,
+      onDone,
+      onError(error): void {
+        const name = fieldOf(error)
+        if (!name) return
+        fields.setError(name, { message: error.message }, { shouldFocus: true })
+      },
+    }
+  )
 
   return {
     control: fields.control,
     fields,
+    opened,
     submit: () => void fields.handleSubmit(values => write.run(values))(),
     busy: write.busy,
     clearError: write.clearError,
