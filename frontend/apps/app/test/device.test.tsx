@@ -237,7 +237,9 @@ test.each([
     await screen.findByRole("tab", { name: `Meetings, ${maya.badge + 1} new` })
     await waitFor(() =>
       expect(
-        screen.queryAllByText(/^New request/, { includeHiddenElements: true })
+        screen.queryAllByText(/asks for your help$/, {
+          includeHiddenElements: true,
+        })
       ).toHaveLength(alerts)
     )
     await openSettings()
