@@ -30,11 +30,11 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: "shared", include: ["packages/*/src/**/*.test.ts"] } },
-      apiProject("embedded", ["embedded"], {
+      apiProject("embedded", ["build", "embedded"], {
         include: [API_TESTS],
         exclude: ["**/*.postgres.test.ts", ...PROCESS_TESTS],
       }),
-      apiProject("postgres", ["postgres"], {
+      apiProject("postgres", ["build", "postgres"], {
         include: [API_TESTS],
         exclude: PROCESS_TESTS,
       }),

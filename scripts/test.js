@@ -4,7 +4,11 @@ import os from "node:os"
 import path from "node:path"
 import { parseArgs } from "node:util"
 import { install } from "./lib/install.js"
-import { findChromium, findPostgresFolder } from "./lib/programs.js"
+import {
+  findChromium,
+  findPgBouncer,
+  findPostgresFolder,
+} from "./lib/programs.js"
 import { fail, run, say } from "./lib/shell.js"
 import { listSuites } from "./lib/suites.js"
 
@@ -16,7 +20,11 @@ const { values: flags, positionals: names } = parseArgs({
   allowPositionals: true,
 })
 const report = path.join(os.tmpdir(), `skilled-people-${process.pid}.json`)
-const programs = { Chromium: findChromium(), PostgreSQL: findPostgresFolder() }
+const programs = {
+  Chromium: findChromium(),
+  PostgreSQL: findPostgresFolder(),
+  PgBouncer: findPgBouncer(),
+}
 
 /** @returns {Suite[]} */
 function chooseSuites() {

@@ -16,8 +16,11 @@ export function buildServer() {
       fs.readFileSync(path.join(ROOT, "package.json"), "utf8")
     )
     await build({
-      entryPoints: [path.join(ROOT, "backend/api/src/cli.ts")],
-      outfile: SERVER_BUNDLE,
+      entryPoints: ["cli.ts", "db/embedded/thread-main.ts"].map(file =>
+        path.join(ROOT, "backend/api/src", file)
+      ),
+      entryNames: "[name]",
+      outdir: output,
       absWorkingDir: ROOT,
       bundle: true,
       platform: "node",

@@ -25,3 +25,10 @@ export function findPostgresFolder() {
     ...versions.map(version => path.join(DEBIAN_POSTGRES, version, "bin")),
   ].find(folder => fs.existsSync(path.join(folder, "initdb")))
 }
+
+/** @returns {string | undefined} */
+export function findPgBouncer() {
+  return [...PATH_FOLDERS, "/usr/sbin"]
+    .map(folder => path.join(folder, "pgbouncer"))
+    .find(fs.existsSync)
+}

@@ -6,7 +6,7 @@ import { APP_DIR, EXPO_ENV } from "./build-app.js"
  * @property {string[]} command
  * @property {string} [cwd]
  * @property {NodeJS.ProcessEnv} [env]
- * @property {("Chromium" | "PostgreSQL")[]} [needs]
+ * @property {("Chromium" | "PostgreSQL" | "PgBouncer")[]} [needs]
  */
 
 const TYPED_PROJECTS = {
@@ -59,7 +59,7 @@ export function listSuites(report) {
     {
       name: "operations:postgres",
       command: vitest("operations-postgres"),
-      needs: ["PostgreSQL"],
+      needs: ["PostgreSQL", "PgBouncer"],
     },
     { name: "package", command: vitest("package") },
     {

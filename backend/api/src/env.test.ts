@@ -43,6 +43,14 @@ test.each([
   ["MAIL_FROM", { MAIL_FROM: "a@example.com\nBcc: secret@example.com" }],
   ["OPERATOR_EMAIL", { OPERATOR_EMAIL: "secret" }],
   ["TRUST_PROXY", { TRUST_PROXY: "secret" }],
+  [
+    "TRUST_PROXY",
+    {
+      PUBLIC_URL: "https://people.example.com",
+      SMTP_URL: "smtps://mail.example.com",
+      MAIL_FROM: "people@example.com",
+    },
+  ],
   ["LOG_LEVEL", { LOG_LEVEL: "secret" }],
 ])("%s is named in one line, without its value: %j", (name, env) => {
   expect(() => readSettings(env)).toThrow(

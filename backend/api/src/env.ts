@@ -62,7 +62,7 @@ const variablesSchema = z.object({
     .regex(MAILBOX, "must be an address, or a name and <address>")
     .optional(),
   OPERATOR_EMAIL: z.email("must be an e-mail address").optional(),
-  TRUST_PROXY: z.stringbool("must be true or false").default(false),
+  TRUST_PROXY: z.stringbool("must be true or false").optional(),
   LOG_LEVEL: z
     .enum(
       ["info", "warn", "error", "silent"],
@@ -89,9 +89,15 @@ export function readSettings(env: Environment): Settings {
   if (variables.SMTP_URL && !variables.MAIL_FROM) {
     throw new OperatorError("MAIL_FROM is required when SMTP_URL is set.")
   }
-  if (variables.PUBLIC_URL?.startsWith("https:") && !variables.SMTP_URL) {
+  const isLive = variables.PUBLIC_URL?.startsWith("https:")
+  if (isLive && !variables.SMTP_URL) {
     throw new OperatorError(
       "SMTP_URL is required with an https PUBLIC_URL: without it, sign-in links would be printed to the log."
+    )
+  }
+  if (isLive && variables.TRUST_PROXY === undefined) {
+    throw new OperatorError(
+      "TRUST_PROXY is required with an https PUBLIC_URL: true if your proxy sets X-Forwarded-For, or false to let everyone share one address's sign-in limits."
     )
   }
 
@@ -104,7 +110,7 @@ export function readSettings(env: Environment): Settings {
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM ?? OUTBOX_SENDER,
     operatorEmail: variables.OPERATOR_EMAIL,
-    trustProxy: variables.TRUST_PROXY,
+    trustProxy: variables.TRUST_PROXY ?? false,
     logLevel: variables.LOG_LEVEL,
   }
 }

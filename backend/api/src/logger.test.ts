@@ -21,3 +21,29 @@ test("a logged error has its code and stack, and none of the values it quotes", 
     frames: expect.arrayContaining([expect.any(String)]),
   })
 })
+
+function logOf(fail) {
+  const lines = []
+  try {
+    fail()
+  } catch (err) {
+    createLogger("info", { write: line => lines.push(line) }).error(
+      { err },
+      "failed"
+    )
+  }
+  return lines[0]
+}
+
+test("a fault of the program keeps its message", () => {
+  expect(logOf(() => [].at(0).name)).toContain("Cannot read properties")
+})
+
+test.each([
+  () => JSON.parse("ana's secret"),
+  () => new Intl.DateTimeFormat("en", { timeZone: "secret" }),
+  () => Buffer.alloc("secret"),
+])("the message of %s, which quotes its input, is left out", fail => {
+  expect(fail).toThrow("secret")
+  expect(logOf(fail)).not.toContain("secret")
+})

@@ -4,17 +4,19 @@ import os from "node:os"
 import path from "node:path"
 import { promisify } from "node:util"
 import { findPostgresFolder } from "../../../scripts/lib/programs.js"
+import { createCertificate } from "./certificate"
 import { findFreePort } from "./free-port"
 
 type Cluster = {
   url: string
+  certificate?: string
   start: () => Promise<unknown>
   stop: (mode?: string) => Promise<unknown>
   remove: () => Promise<void>
 }
 
 /** A throwaway PostgreSQL cluster on loopback. */
-export async function startCluster(): Promise<Cluster> {
+export async function startCluster({ tls = false } = {}): Promise<Cluster> {
   const programs = findPostgresFolder()
   if (!programs) throw new Error("PostgreSQL's initdb was not found.")
 
@@ -50,14 +52,24 @@ export async function startCluster(): Promise<Cluster> {
     unix_socket_directories = ''
     max_connections = 300
     fsync = off
+    ssl = ${tls}
     # Far from UTC, so that a statement that leans on the server's zone fails.
     timezone = 'Pacific/Chatham'
     `
   )
+  const certificate = tls ? createCertificate(data, owner).cert : undefined
+  if (tls) {
+    // Channel binding needs a password.
+    fs.writeFileSync(
+      path.join(data, "pg_hba.conf"),
+      "host all postgres all trust\nhost all all all scram-sha-256\n"
+    )
+  }
   await start()
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    certificate,
     start,
     stop,
     async remove() {

@@ -2,7 +2,8 @@ import { PGlite } from "@electric-sql/pglite"
 import { randomUUID } from "node:crypto"
 import { openAsBlob } from "node:fs"
 import postgres from "postgres"
-import { connectEmbedded } from "../src/db/embedded"
+import { connectEmbedded } from "../src/db/embedded/connect"
+import { createEngine } from "../src/db/embedded/engine"
 import { openDatabase, openMemoryDatabase } from "../src/db/open"
 
 /**
@@ -55,6 +56,8 @@ async function openInMemory() {
   const snapshot = process.env.TEST_DATABASE_SNAPSHOT
   if (!snapshot) return openMemoryDatabase()
   return connectEmbedded(
-    await PGlite.create({ loadDataDir: await openAsBlob(snapshot) })
+    createEngine(
+      await PGlite.create({ loadDataDir: await openAsBlob(snapshot) })
+    )
   )
 }

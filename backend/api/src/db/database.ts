@@ -13,6 +13,7 @@ export type Listener = {
   onResume: () => void
 }
 
+/** Each statement has a deadline, past which it fails as unavailable. */
 export type Database = Connection & {
   /** Use only `tx` inside: the embedded database has one connection. */
   transaction: <Result>(

@@ -13,10 +13,14 @@ export type ScriptConnection = Connection & {
   runScript: (script: string) => Promise<ScriptResult[]>
 }
 
-/** A `Database` whose transactions also run scripts, for migrations and the operator. */
-export type Driver = Omit<Database, "transaction"> & {
-  transaction: <Result>(
-    work: (tx: ScriptConnection) => Promise<Result>
+export type Driver = Database & {
+  /**
+   * For migrations and the operator: it has no deadline, and runs scripts. `interrupt`
+   * ends it on the embedded database, where everything else waits for it.
+   */
+  longTransaction: <Result>(
+    work: (tx: ScriptConnection) => Promise<Result>,
+    interrupt?: AbortSignal
   ) => Promise<Result>
 }
 

@@ -13,12 +13,20 @@ const UNAVAILABLE_CODES = new Set([
   "CONNECTION_DESTROYED",
   "CONNECTION_ENDED",
   "CONNECT_TIMEOUT",
-  // PostgreSQL: too many connections, shutting down, crashed, starting up
-  "53300",
-  "57P01",
-  "57P02",
-  "57P03",
+  "QUERY_TIMEOUT",
+  "QUEUE_TIMEOUT",
+  // PostgreSQL: read-only, a lock or a statement timed out
+  "25006",
+  "55P03",
+  "57014",
 ])
+
+// PostgreSQL and PgBouncer: no connection, no disk or memory, shutting down, failed I/O.
+const UNAVAILABLE_CLASSES = /^(08|53|57P|58)/
+
+export class UnavailableError extends Error {
+  readonly code = "UNAVAILABLE"
+}
 
 /** The constraint that was violated, or named by `RAISE … USING CONSTRAINT`. */
 export function constraintOf(
@@ -29,9 +37,14 @@ export function constraintOf(
   return name ? { name, detail: textField(error, "detail") } : undefined
 }
 
-/** Whether the database could not be reached, so that trying later may work. */
+/** Whether the database could not do its work, so that trying later may succeed. */
 export function isUnavailable(error: unknown): boolean {
-  return UNAVAILABLE_CODES.has(textField(error, "code") ?? "")
+  const code = textField(error, "code") ?? ""
+  return (
+    error instanceof UnavailableError ||
+    UNAVAILABLE_CODES.has(code) ||
+    UNAVAILABLE_CLASSES.test(code)
+  )
 }
 
 export function textField(error: unknown, name: string): string | undefined {

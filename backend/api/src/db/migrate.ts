@@ -1,10 +1,23 @@
-import { readMigrationFiles } from "drizzle-orm/migrator"
+import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator"
 import { OperatorError } from "../operator-error"
 import { MIGRATIONS_DIR } from "../paths"
 import { hasTable } from "./catalog"
 import type { Connection } from "./database"
 import { type ScriptConnection, selectRows } from "./driver"
-import { applyRules, dropRules, findAppliedRules, readRules } from "./rules"
+import {
+  type AppliedRules,
+  applyRules,
+  dropRules,
+  findAppliedRules,
+  readRules,
+  type Rules,
+} from "./rules"
+
+type Standing = {
+  migrations: MigrationMeta[]
+  applied: number
+  oldRules?: AppliedRules
+}
 
 const OLDEST_POSTGRESQL = 15
 
@@ -25,6 +38,32 @@ export async function migrate(
   schemaVersion = Infinity,
   rules = readRules()
 ): Promise<void> {
+  const { migrations, applied, oldRules } = await inspect(tx, rules)
+  const missing = migrations.slice(applied, schemaVersion)
+  if (missing.length === 0 && oldRules?.hash === rules.hash) return
+
+  if (applied === 0) await tx.runScript(CREATE_JOURNAL)
+  // Migrations run without the rules, so that they do the same from whichever release.
+  if (oldRules) await dropRules(tx, oldRules)
+  for (const migration of missing) {
+    for (const script of migration.sql) await tx.runScript(script)
+    await tx.query(
+      "insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)",
+      [migration.hash, migration.folderMillis]
+    )
+  }
+  if (applied + missing.length === migrations.length)
+    await applyRules(tx, rules)
+}
+
+/** Never upgrades, since an older release may be serving this database. */
+export async function setUpIfNew(tx: ScriptConnection): Promise<void> {
+  const { applied } = await inspect(tx, readRules())
+  if (applied === 0) await migrate(tx)
+}
+
+/** Takes the migrations' lock, and refuses a database that this program must not touch. */
+async function inspect(tx: ScriptConnection, rules: Rules): Promise<Standing> {
   await tx.runScript(
     "select pg_advisory_xact_lock(hashtext('skilled-people migrations'))"
   )
@@ -41,22 +80,7 @@ export async function migrate(
       "The database was written by a newer release. Upgrade this program; nothing was changed."
     )
   }
-
-  const missing = migrations.slice(applied, schemaVersion)
-  if (missing.length === 0 && oldRules?.hash === rules.hash) return
-
-  if (applied === 0) await tx.runScript(CREATE_JOURNAL)
-  // Migrations run without the rules, so that they do the same from whichever release.
-  if (oldRules) await dropRules(tx, oldRules)
-  for (const migration of missing) {
-    for (const script of migration.sql) await tx.runScript(script)
-    await tx.query(
-      "insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)",
-      [migration.hash, migration.folderMillis]
-    )
-  }
-  if (applied + missing.length === migrations.length)
-    await applyRules(tx, rules)
+  return { migrations, applied, oldRules }
 }
 
 /** How many migrations the database has had. */

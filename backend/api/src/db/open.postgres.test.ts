@@ -52,12 +52,11 @@ test.each(["during", "between"])(
   }
 )
 
-test("a transaction at the end of a full pipeline still has its own connection", async () => {
+test("a transaction behind a thousand statements still has its own connection", async () => {
   const db = await scratchDatabase()
   const select = connection => connection.query("select 1 as one", [])
   await Promise.all(Array.from({ length: 30 }, () => select(db)))
 
-  // Ten connections take 101 statements each before they count as full.
   const reads = Array.from({ length: 1000 }, () => select(db).then())
   const transactions = Array.from({ length: 30 }, () => db.transaction(select))
 

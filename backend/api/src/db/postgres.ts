@@ -1,4 +1,5 @@
 import postgres from "postgres"
+import { isLoopback } from "../loopback"
 import type { Connection } from "./database"
 import type { Driver, ScriptConnection, ScriptResult } from "./driver"
 
@@ -28,26 +29,21 @@ const TYPES = {
   },
 }
 
+// In seconds. Kept by the client, since PgBouncer refuses settings for the server.
+const DEADLINES = { queue_timeout: 4, query_timeout: 4.5, cancel_timeout: 1 }
+
 export function connectPostgres(url: string): Driver {
-  const sql = postgres(url, {
-    types: TYPES,
-    connect_timeout: 5,
-    // The default wait grows to 20 s, and requests would hang for as long.
-    backoff: () => 0.05,
-    onnotice: () => {},
-    connection: {
-      application_name:
-        new URL(url).searchParams.get("application_name") ?? "skilled-people",
-      TimeZone: "UTC",
-      DateStyle: "ISO",
-      // Compiling a plan takes far longer than any of our statements.
-      jit: "off",
-    },
-  })
+  const options = optionsFor(new URL(url))
+  // Pipelined, a statement could wait behind another member's lock.
+  const sql = postgres(url, { ...options, ...DEADLINES, max_pipeline: 1 })
 
   return {
     query: queryOn(sql),
     transaction: work => runTransaction(sql, work),
+    longTransaction(work) {
+      const own = postgres(url, { ...options, max: 1 })
+      return runTransaction(own, work).finally(() => own.end({ timeout: 1 }))
+    },
     async listen(channel, { onPayload, onResume }) {
       let hasListened = false
       await sql.listen(channel, onPayload, () => {
@@ -56,6 +52,25 @@ export function connectPostgres(url: string): Driver {
       })
     },
     close: () => sql.end({ timeout: 1 }),
+  }
+}
+
+function optionsFor(url: URL): postgres.Options<typeof TYPES> {
+  const { PGSSLMODE, PGSSL } = process.env
+  const isTlsChosen = /[?&]ssl/.test(url.search) || PGSSLMODE || PGSSL
+  return {
+    types: TYPES,
+    ssl: isTlsChosen || isLoopback(url) ? undefined : "prefer",
+    connect_timeout: 5,
+    // The default wait grows to 20 s, and requests would fail for as long.
+    backoff: () => 0.05,
+    onnotice: () => {},
+    connection: {
+      application_name:
+        url.searchParams.get("application_name") ?? "skilled-people",
+      TimeZone: "UTC",
+      DateStyle: "ISO",
+    },
   }
 }
 

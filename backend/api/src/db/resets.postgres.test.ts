@@ -1,35 +1,10 @@
 import { randomInt } from "node:crypto"
-import { once } from "node:events"
-import { connect, createServer } from "node:net"
 import { setImmediate as nextTurn } from "node:timers/promises"
 import { expect, onTestFinished, test } from "vitest"
+import { startRelay } from "../../test/relay"
 import { scratchLocation } from "../../test/scratch"
 import { isUnavailable } from "./failure"
 import { connectPostgres } from "./postgres"
-
-/** A relay to the database that can reset its connections, as a failing network does. */
-async function startRelay(databaseUrl) {
-  const url = new URL(databaseUrl)
-  const target = { host: url.hostname, port: Number(url.port) }
-  const clients = new Set()
-  const relay = createServer(client => {
-    const server = connect(target).on("error", () => client.destroy())
-    clients.add(client)
-    client
-      .on("error", () => {})
-      .pipe(server)
-      .pipe(client)
-    client.on("close", () => clients.delete(client) && server.destroy())
-  }).listen(0, "127.0.0.1")
-  onTestFinished(() => relay.close())
-  await once(relay, "listening")
-
-  url.host = `127.0.0.1:${relay.address().port}`
-  return {
-    url: url.href,
-    resetAll: () => clients.forEach(client => client.resetAndDestroy()),
-  }
-}
 
 test("through connection resets, each statement gets its own answer or fails as unavailable", async () => {
   const relay = await startRelay((await scratchLocation()).databaseUrl)

@@ -16,7 +16,7 @@ const addGroup = db =>
 
 function startWith(db, addition, revision = rules.revision) {
   const changed = { script: rules.script + addition, hash: addition, revision }
-  return db.transaction(tx => migrate(tx, Infinity, changed))
+  return db.longTransaction(tx => migrate(tx, Infinity, changed))
 }
 
 test("changed rules have a new revision; run vitest with --update to give them one", async () => {
@@ -34,7 +34,7 @@ test("a rule that is added, changed or deleted is so in the database", async () 
   await expect(addGroup(db)).rejects.toThrow("first")
   await startWith(db, noGroups("second"))
   await expect(addGroup(db)).rejects.toThrow("second")
-  await db.transaction(migrate)
+  await db.longTransaction(migrate)
   expect(await readCatalog(db)).toEqual(original)
 })
 
@@ -42,7 +42,7 @@ test("unchanged rules are left alone", async () => {
   const db = await scratchDatabase()
   const readIds = () => db.query("select oid from pg_trigger order by oid", [])
   const before = await readIds()
-  await db.transaction(async tx => {
+  await db.longTransaction(async tx => {
     await tx.runScript("set transaction read only")
     await migrate(tx)
   })
@@ -54,7 +54,7 @@ test("rules with a fault, or older than the database's, change nothing", async (
   await startWith(db, noGroups("newer"), rules.revision + 1)
   const before = await readCatalog(db)
 
-  await expect(db.transaction(migrate)).rejects.toThrow("newer release")
+  await expect(db.longTransaction(migrate)).rejects.toThrow("newer release")
   await expect(
     startWith(db, "select 1 / 0", rules.revision + 2)
   ).rejects.toThrow("division")
@@ -70,15 +70,15 @@ test("servers that start together apply new rules once", async () => {
 
 test("an operator's own trigger outlives changes of the rules", async () => {
   const db = await scratchDatabase()
-  await db.transaction(tx => tx.runScript(noGroups("theirs")))
+  await db.longTransaction(tx => tx.runScript(noGroups("theirs")))
   await startWith(db, "-- changed")
-  await db.transaction(migrate)
+  await db.longTransaction(migrate)
   await expect(addGroup(db)).rejects.toThrow("theirs")
 })
 
 test("migrations leave no trigger, and only functions that tables depend on", async () => {
   const db = await scratchDatabase()
-  await db.transaction(tx =>
+  await db.longTransaction(tx =>
     migrate(tx, Infinity, { ...rules, script: "select", hash: "none" })
   )
 

@@ -14,7 +14,7 @@ import stamp from "./rules-revision.json"
 /** The hash tells two texts apart, and the revision says which is newer. */
 type Version = { revision: number; hash: string }
 export type Rules = Version & { script: string }
-type AppliedRules = Version & { drops: string[] }
+export type AppliedRules = Version & { drops: string[] }
 
 // Outside `public`, so that backups leave it out.
 const CREATE_JOURNAL = `

@@ -23,6 +23,7 @@ export function explainError(
     return invalid(error.valueError ? [error.valueError as never] : [])
   }
   if (isUnavailable(error)) {
+    logger.warn({ err: error }, "the database is unavailable")
     return new ApiError(
       "unavailable",
       "The server is busy. Try again in a moment."

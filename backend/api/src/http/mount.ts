@@ -13,6 +13,7 @@ import { answerError, type ExplainError } from "./answer-error"
 import { readJson, readQueryString, tokenOf } from "./read-request"
 import type { AnyRouter, Authenticate, Viewer } from "./router"
 import type { FetchHandler } from "./serve-api"
+import { createWriteQueue } from "./write-queue"
 
 type Parts = {
   routers: AnyRouter[]
@@ -41,6 +42,7 @@ export function mountRouters(
   services: Services,
   { routers, authenticate, explain }: Parts
 ): FetchHandler {
+  const queueWrite = createWriteQueue()
   const app = new Elysia({ adapter: node() })
     .onError(async ({ error, token }: { error: unknown } & Caller) => {
       const refusal = explain(error)
@@ -67,6 +69,8 @@ export function mountRouters(
       }: Route = ROUTES[name as RouteName]
       const [method = "", path = ""] = name.split(" ")
       const handle = "withToken" in handler ? handler.withToken : handler
+      // An upload has a queue of its own.
+      const isQueued = method !== "GET" && !upload
 
       async function identify(request: Request): Promise<Caller> {
         if (isPublic) {
@@ -85,15 +89,14 @@ export function mountRouters(
           .route(
             method,
             path,
-            async ({ request, params, query, body, viewer, token }) =>
-              await handle(services, {
-                request,
-                params,
-                query,
-                body,
-                viewer,
-                token,
-              } as never),
+            async ({ request, params, query, body, viewer, token }) => {
+              const call = { request, params, query, body, viewer, token }
+              const answer = (): Promise<unknown> =>
+                handle(services, call as never)
+              return await (isQueued && viewer
+                ? queueWrite(viewer.id, answer)
+                : answer())
+            },
             {
               ...schemas,
               // "json" is never reached, but names the media type in the OpenAPI document.

@@ -10,7 +10,11 @@ import { writeBackupFile } from "./backup-file"
 const ROWS_PER_BATCH = 500
 
 /** Writes the database as it was at one instant. Returns how many rows that is. */
-export async function backUp(db: Driver, file: string): Promise<number> {
+export async function backUp(
+  db: Driver,
+  file: string,
+  interrupt?: AbortSignal
+): Promise<number> {
   if (existsSync(file)) {
     throw new OperatorError(`${file} exists already. Choose another name.`)
   }
@@ -30,7 +34,7 @@ export async function backUp(db: Driver, file: string): Promise<number> {
     }
   }
 
-  await db.transaction(async tx => {
+  await db.longTransaction(async tx => {
     await tx.runScript(
       "set transaction isolation level repeatable read, read only"
     )
@@ -41,7 +45,7 @@ export async function backUp(db: Driver, file: string): Promise<number> {
       )
     }
     await writeBackupFile(file, schemaVersion, readEveryTable(tx))
-  })
+  }, interrupt)
   return count
 }
 

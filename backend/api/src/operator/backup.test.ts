@@ -124,7 +124,7 @@ test("a backup of an older schema is upgraded as it loads", async () => {
   const newer = await connectDatabase(await scratchLocation())
   onTestFinished(() => older.close().then(newer.close))
   const file = path.join(scratchFolder(), "older.backup")
-  await older.transaction(tx => migrate(tx, 1))
+  await older.longTransaction(tx => migrate(tx, 1))
   await older.query(
     "insert into groups (name, kind) values ('Old', 'school')",
     []

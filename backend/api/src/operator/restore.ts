@@ -8,10 +8,14 @@ import { readBatches, verifyBackupFile } from "./backup-file"
  * Loads the rows into the schema they came from, then upgrades them as a start would.
  * It is one transaction, so a refusal changes nothing. Returns how many rows it loaded.
  */
-export async function restore(db: Driver, file: string): Promise<number> {
+export async function restore(
+  db: Driver,
+  file: string,
+  interrupt?: AbortSignal
+): Promise<number> {
   const backupVersion = await verifyBackupFile(file)
 
-  return db.transaction(async tx => {
+  return db.longTransaction(async tx => {
     await migrate(tx, backupVersion)
     const databaseVersion = await readSchemaVersion(tx)
     if (databaseVersion !== backupVersion) {
@@ -22,5 +26,5 @@ export async function restore(db: Driver, file: string): Promise<number> {
       )
     }
     return bulkLoad(tx, readBatches(file))
-  })
+  }, interrupt)
 }

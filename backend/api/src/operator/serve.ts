@@ -1,3 +1,4 @@
+import type { Job } from "../repeat"
 import { startServer } from "../server"
 import type { Services } from "../services"
 
@@ -6,7 +7,8 @@ const SHUTDOWN_DEADLINE_MS = 4500
 /** Runs the server until the process is asked to end. */
 export async function serveUntilSignal(
   services: Services,
-  greet: (url: string) => string
+  greet: (url: string) => string,
+  consoleTasks?: Job
 ): Promise<void> {
   const server = await startServer(services)
   // `on`, not `once`: Ctrl-C reaches us twice when a parent passes it on as well.
@@ -20,5 +22,6 @@ export async function serveUntilSignal(
     services.logger.warn("stopped without waiting for everything to finish")
     process.exit(1)
   }, SHUTDOWN_DEADLINE_MS).unref()
-  await server.stop()
+  // Together, since requests may be waiting behind a task.
+  await Promise.all([consoleTasks?.stop(), server.stop()])
 }

@@ -15,20 +15,33 @@ type Reply = { output: string } | { failure: string }
 
 // The system cuts a longer path short without a word.
 const MAX_SOCKET_PATH_BYTES = 103
+const PROBE_EVERY_MS = 200
 
 /** Call it only while holding the data folder's lock. */
 export async function serveTasks(
   db: Driver,
   dataDir: string
 ): Promise<{ stop: () => Promise<void> }> {
+  const consoles = new Set<Socket>()
+
   async function answer(socket: Socket): Promise<void> {
+    const interruption = new AbortController()
+    // The console has closed its half already, so only a write shows that it is gone.
+    const probe = setInterval(() => socket.write(" "), PROBE_EVERY_MS)
+    consoles.add(socket)
     socket.on("error", () => socket.destroy())
+    socket.on("close", () => {
+      consoles.delete(socket)
+      interruption.abort()
+    })
+
     const reply: Reply = await json(socket.iterator({ destroyOnReturn: false }))
-      .then(task => runTask(db, task as Task))
+      .then(task => runTask(db, task as Task, interruption.signal))
       .then(
         output => ({ output }),
         error => ({ failure: describeFailure(error) })
       )
+    clearInterval(probe)
     socket.end(JSON.stringify(reply))
   }
 
@@ -38,7 +51,8 @@ export async function serveTasks(
   await once(server.listen(file), "listening")
   return {
     async stop() {
-      await once(server.close(), "close")
+      for (const socket of consoles) socket.destroy()
+      if (server.listening) await once(server.close(), "close")
     },
   }
 }

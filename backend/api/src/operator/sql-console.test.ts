@@ -1,5 +1,7 @@
-import { expect, test } from "vitest"
-import { scratchDatabase } from "../../test/scratch"
+import { expect, onTestFinished, test } from "vitest"
+import { scratchDatabase, scratchLocation } from "../../test/scratch"
+import { migrate, readSchemaVersion } from "../db/migrate"
+import { connectDatabase } from "../db/open"
 import { runSql } from "./sql-console"
 
 const ADD_GROUP = "insert into groups (name, kind) values ('Harbor', 'company')"
@@ -72,4 +74,16 @@ test.each([
   expect(await runSql(db, "select 'a copy from stdin' as text")).toContain(
     "(1 row)"
   )
+})
+
+test("the console sets up a new database, and never upgrades one", async () => {
+  const older = await connectDatabase(await scratchLocation())
+  onTestFinished(older.close)
+  await older.longTransaction(tx => migrate(tx, 14))
+  expect(await runSql(older, ADD_GROUP)).toBe("INSERT 1")
+  expect(await readSchemaVersion(older)).toBe(14)
+
+  const empty = await connectDatabase(await scratchLocation())
+  onTestFinished(empty.close)
+  expect(await runSql(empty, ADD_GROUP)).toBe("INSERT 1")
 })

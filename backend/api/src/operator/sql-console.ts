@@ -1,5 +1,5 @@
 import type { Driver, ScriptResult } from "../db/driver"
-import { migrate } from "../db/migrate"
+import { setUpIfNew } from "../db/migrate"
 import { OperatorError } from "../operator-error"
 
 // The embedded database would wait for the rows for ever, and the server with it.
@@ -7,14 +7,18 @@ const COPY_THROUGH_CLIENT =
   /(?:^|;|\*\/)\s*copy\b[^;]*\b(?:from\s+stdin|to\s+stdout)\b/im
 
 /** Runs a script as one transaction, unless it says otherwise, and describes each result. */
-export async function runSql(db: Driver, script: string): Promise<string> {
+export async function runSql(
+  db: Driver,
+  script: string,
+  interrupt?: AbortSignal
+): Promise<string> {
   if (COPY_THROUGH_CLIENT.test(script)) {
     throw new OperatorError(
       "The console cannot COPY from stdin or to stdout. Use INSERT and SELECT, or backup and restore."
     )
   }
-  await db.transaction(migrate)
-  const results = await db.transaction(async tx => {
+  await db.longTransaction(setUpIfNew)
+  const results = await db.longTransaction(async tx => {
     try {
       const results = await tx.runScript(script)
       await tx.runScript("commit")
@@ -23,7 +27,7 @@ export async function runSql(db: Driver, script: string): Promise<string> {
       // The embedded database's one connection goes back to the server.
       await tx.runScript("rollback; reset role; reset all")
     }
-  })
+  }, interrupt)
   return results.map(describeResult).join("\n\n")
 }
 

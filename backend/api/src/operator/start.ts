@@ -25,7 +25,9 @@ export async function start(
 
     await serveUntilSignal(
       { db, settings, logger: createLogger(settings.logLevel) },
-      url => [`Skilled People is running at ${url}/app/`, ...notices].join("\n")
+      url =>
+        [`Skilled People is running at ${url}/app/`, ...notices].join("\n"),
+      tasks
     )
   } finally {
     await tasks?.stop()

@@ -9,14 +9,15 @@ export type Task = { name: "sql" | "backup" | "restore"; argument: string }
 /** Returns what to tell the operator. */
 export async function runTask(
   db: Driver,
-  { name, argument }: Task
+  { name, argument }: Task,
+  interrupt?: AbortSignal
 ): Promise<string> {
   switch (name) {
     case "sql":
-      return runSql(db, argument)
+      return runSql(db, argument, interrupt)
     case "backup":
-      return `Wrote ${countRows(await backUp(db, argument))} to ${argument}`
+      return `Wrote ${countRows(await backUp(db, argument, interrupt))} to ${argument}`
     case "restore":
-      return `Restored ${countRows(await restore(db, argument))} from ${argument}`
+      return `Restored ${countRows(await restore(db, argument, interrupt))} from ${argument}`
   }
 }

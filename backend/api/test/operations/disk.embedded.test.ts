@@ -1,13 +1,18 @@
 import fs from "node:fs"
 import path from "node:path"
 import { expect, onTestFinished, test, vi } from "vitest"
+import { startOnDisk } from "../../src/db/embedded/files"
 import { openDatabase } from "../../src/db/open"
-import { scratchLocation } from "../scratch"
+import { scratchFolder, scratchLocation } from "../scratch"
 import { PATIENCE } from "./installation"
 
 test("each commit is synced to disk before it is confirmed", async () => {
-  const db = await openDatabase(await scratchLocation())
-  onTestFinished(db.close)
+  // On this thread, where the calls can be counted.
+  const db = await startOnDisk(
+    path.join(scratchFolder(), "database"),
+    expect.unreachable
+  )
+  onTestFinished(() => db.close())
   const fsync = vi.spyOn(fs, "fsyncSync")
   onTestFinished(() => fsync.mockRestore())
 

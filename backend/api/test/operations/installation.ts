@@ -72,7 +72,7 @@ export async function createInstallation(settings = {}, bin = SERVER_BUNDLE) {
     return JSON.parse(table.split("\n")[2])
   }
 
-  return { folder, dataDir, databaseUrl, run, start, sql, rows }
+  return { folder, dataDir, databaseUrl, launch, run, start, sql, rows }
 }
 
 /** The process failed, and said why in one line. */

@@ -2,14 +2,15 @@ import { PGlite } from "@electric-sql/pglite"
 import fs from "node:fs/promises"
 import os from "node:os"
 import path from "node:path"
-import { connectEmbedded } from "../../src/db/embedded"
+import { connectEmbedded } from "../../src/db/embedded/connect"
+import { createEngine } from "../../src/db/embedded/engine"
 import { migrate } from "../../src/db/migrate"
 
 /** Migrates once and saves the result: loading it is much quicker than initdb. */
 export default async function setUp(project) {
   const pglite = await PGlite.create()
-  const db = connectEmbedded(pglite)
-  await db.transaction(migrate)
+  const db = connectEmbedded(createEngine(pglite))
+  await db.longTransaction(migrate)
   const archive = await pglite.dumpDataDir("none")
   await db.close()
 

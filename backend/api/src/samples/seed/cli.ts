@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util"
-import { openDatabase } from "../../db/open"
+import { connectDatabase } from "../../db/open"
 import { loadEnvironment, readSettings } from "../../env"
 import { describeFailure, OperatorError } from "../../operator-error"
 import { seed } from "./seed"
@@ -15,7 +15,7 @@ async function run(): Promise<void> {
     )
   }
 
-  const db = await openDatabase(readSettings(loadEnvironment()))
+  const db = await connectDatabase(readSettings(loadEnvironment()))
   try {
     const rows = await seed(db, members)
     process.stdout.write(`Seeded ${members} made-up members (${rows} rows).\n`)

@@ -1,5 +1,6 @@
 import { type Batch, bulkLoad } from "../../operator/bulk-load"
 import { type Driver, type ScriptConnection, selectRows } from "../../db/driver"
+import { migrate } from "../../db/migrate"
 import { makeHistory } from "./history"
 
 /** The same `members` and `now` give the same rows. Returns how many it loaded. */
@@ -8,7 +9,8 @@ export async function seed(
   members: number,
   now = Date.now()
 ): Promise<number> {
-  const count = await db.transaction(async tx => {
+  const count = await db.longTransaction(async tx => {
+    await migrate(tx)
     const loaded = await bulkLoad(
       tx,
       indexAfterwards(tx, makeHistory(members, now))
@@ -18,7 +20,11 @@ export async function seed(
     )
     return loaded
   })
-  await db.query("vacuum analyze", [])
+  await db.longTransaction(async tx => {
+    // A vacuum runs only outside a transaction.
+    await tx.runScript("commit")
+    await tx.runScript("vacuum analyze")
+  })
   return count
 }
 
