@@ -1,4 +1,4 @@
-// Runs a program of the API from source. The embedded database's thread is always the built one.
+// Runs a program of the API from source. What it starts in turn (`*-main.ts`) must be built.
 import { buildServer } from "./lib/build-server.js"
 import { install } from "./lib/install.js"
 import { run } from "./lib/shell.js"

@@ -16,9 +16,11 @@ export function buildServer() {
       fs.readFileSync(path.join(ROOT, "package.json"), "utf8")
     )
     await build({
-      entryPoints: ["cli.ts", "db/embedded/thread-main.ts"].map(file =>
-        path.join(ROOT, "backend/api/src", file)
-      ),
+      entryPoints: [
+        "cli.ts",
+        "db/embedded/thread-main.ts",
+        "features/photos/shrink-main.ts",
+      ].map(file => path.join(ROOT, "backend/api/src", file)),
       entryNames: "[name]",
       outdir: output,
       absWorkingDir: ROOT,

@@ -9,8 +9,10 @@ import { describe, expect, onTestFinished, test } from "vitest"
 import { scratchFolder } from "../../test/scratch"
 import { readSettings } from "../env"
 import { createLogger } from "../logger"
+import { answerError } from "./answer-error"
 import { createRequestListener } from "./request-listener"
 import { withSecurityHeaders } from "./security-headers"
+import { receiveUpload } from "./upload"
 import { createWebApp } from "./web-app"
 
 /** Returns a way to send requests exactly as written. */
@@ -34,6 +36,9 @@ async function serve(listener) {
 }
 
 async function echo(request) {
+  if (request.method === "PUT") {
+    return receiveUpload(request, "member", ({ length }) => Response.json({ bytes: length })).catch(answerError)
+  }
   return Response.json({
     ip: request.headers.get("x-client-ip"),
     listedIp: Object.fromEntries(request.headers)["x-client-ip"],

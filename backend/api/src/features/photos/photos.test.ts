@@ -1,5 +1,7 @@
+import { once } from "node:events"
+import { request } from "node:http"
 import sharp from "sharp"
-import { expect, test } from "vitest"
+import { expect, onTestFinished, test } from "vitest"
 import { apiForFile } from "../../../test/api"
 import { addMember, addPair, requestTo } from "../../../test/people"
 import { blankPicture } from "../../../test/routes"
@@ -80,10 +82,45 @@ test.each([
     () => blankPicture(7072, 7072).jpeg({ optimiseCoding: false }).toBuffer(),
     "413 too_large photo",
   ],
+  [
+    "a picture that would be held whole in over 150 MB",
+    () => blankPicture(5100, 5100).jpeg({ progressive: true }).toBuffer(),
+    "413 too_large photo",
+  ],
 ])("%s is refused, and the old photo stays", async (_, upload, outcome) => {
   const member = await addMember(api)
   const { photo_url } = await member.put("/me/photo", await small())
   expect(await member.outcome("PUT", "/me/photo", await upload())).toBe(outcome)
   expect((await member.get("/me")).photo_url).toBe(photo_url)
   expect(await api.as().outcome("GET", photo_url)).toBe("200")
+})
+
+/** An upload of undeclared length that never ends. */
+function stallUpload(token, bytes = 1000) {
+  const upload = request(`${api.url}/me/photo`, {
+    method: "PUT",
+    headers: { authorization: `Bearer ${token}` },
+  })
+  upload.on("error", () => {}).write(Buffer.alloc(bytes))
+  onTestFinished(() => upload.destroy())
+  return upload
+}
+
+test("an upload is refused before its end without a session, or past the limit", async () => {
+  const { token } = await addMember(api)
+  const [stranger] = await once(stallUpload("invented"), "response")
+  const [endless] = await once(stallUpload(token, 10 * MB + 1), "response")
+  expect([stranger.statusCode, endless.statusCode]).toEqual([401, 413])
+})
+
+test("one member's stalled uploads hold up nobody else, nor them once dropped", async () => {
+  const { receiver: slow, helper } = await addPair(api)
+  const stalled = Array.from({ length: 10 }, () => stallUpload(slow.token))
+  await slow.get("/me")
+
+  expect(await helper.outcome("PUT", "/me/photo", await padded(10 * MB))).toBe(
+    "200"
+  )
+  for (const upload of stalled) upload.destroy()
+  expect(await slow.outcome("PUT", "/me/photo", await small())).toBe("200")
 })

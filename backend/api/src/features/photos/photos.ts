@@ -3,14 +3,12 @@ import { cte, select, update, withCtes } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { excluded } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
-import { ApiError, found } from "../../http/api-error"
+import { found } from "../../http/api-error"
 import { newToken } from "../../tokens"
 import { isAccount } from "../users/lookup"
 import { users } from "../users/tables"
+import { shrink } from "./shrink"
 import { photos } from "./tables"
-
-const MAX_PIXELS = 50_000_000
-const SIDE = 256
 
 const upsertPhoto = prepare((p: { id: string; key: string; image: Buffer }) => {
   const owner = cte("owner").as(
@@ -53,7 +51,7 @@ const selectPhoto = prepare((p: { key: string }) =>
 export async function savePhoto(
   db: Connection,
   id: string,
-  upload: ArrayBuffer
+  upload: Buffer
 ): Promise<void> {
   await upsertPhoto(db, { id, key: newToken(), image: await shrink(upload) })
 }
@@ -74,46 +72,4 @@ export async function servePhoto(
       "cache-control": "private, max-age=31536000, immutable",
     },
   })
-}
-
-/** A small upright JPEG. Re-encoding drops the metadata, the place it was taken included. */
-async function shrink(upload: ArrayBuffer): Promise<Buffer> {
-  // Loaded on first use: most processes never see an upload.
-  const { default: sharp } = await import("sharp")
-  sharp.cache(false)
-  // Other formats, SVG above all, never reach a decoder.
-  sharp.block({ operation: ["VipsForeignLoad"] })
-  sharp.unblock({
-    operation: [
-      "VipsForeignLoadJpegBuffer",
-      "VipsForeignLoadPngBuffer",
-      "VipsForeignLoadWebpBuffer",
-    ],
-  })
-
-  try {
-    // Some Samsung cameras write a header that draws a harmless warning.
-    const picture = sharp(upload, { limitInputPixels: false, failOn: "error" })
-    const { width, height } = await picture.metadata()
-    if (width * height > MAX_PIXELS) {
-      throw new ApiError(
-        "too_large",
-        "Choose a photo of at most 50 megapixels.",
-        { field: "photo" }
-      )
-    }
-    return await picture
-      .rotate()
-      .resize(SIDE, SIDE)
-      .flatten({ background: "white" })
-      .jpeg()
-      .toBuffer()
-  } catch (error) {
-    if (error instanceof ApiError) throw error
-    throw new ApiError(
-      "invalid",
-      "That file is not a picture we can read. Choose a JPEG, PNG or WebP.",
-      { field: "photo" }
-    )
-  }
 }

@@ -1,5 +1,6 @@
 import { PHOTO_ROUTES } from "@skilled-people/shared"
 import type { Router } from "../../http/router"
+import { receiveUpload } from "../../http/upload"
 import { readMe } from "../account/account"
 import { removePhoto, savePhoto, servePhoto } from "./photos"
 
@@ -7,7 +8,9 @@ export const photoRouter: Router<typeof PHOTO_ROUTES> = {
   tag: "Members",
   handlers: {
     "PUT /me/photo": async ({ db }, { viewer, request }) => {
-      await savePhoto(db, viewer.id, await request.arrayBuffer())
+      await receiveUpload(request, viewer.id, upload =>
+        savePhoto(db, viewer.id, upload)
+      )
       return readMe(db, viewer.id)
     },
     "DELETE /me/photo": async ({ db }, { viewer }) => {
