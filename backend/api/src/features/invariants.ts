@@ -16,7 +16,8 @@ const INVARIANTS = {
 export async function findBrokenInvariants(db: Connection): Promise<string[]> {
   const broken: string[] = []
   for (const [invariant, exceptions] of Object.entries(INVARIANTS)) {
-    const rows = await prepare(() => exceptions.limit(1))(db, {})
+    // No limit: it would have the planner bet on an early find, and as a rule there is none.
+    const rows = await prepare(() => exceptions)(db, {})
     if (rows.length > 0) broken.push(invariant)
   }
   return broken

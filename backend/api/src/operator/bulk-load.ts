@@ -28,6 +28,8 @@ export async function bulkLoad(
     await insertBatch(tx, batch)
     count += batch.rows.length
   }
+  // Without statistics, the checks below would be planned as if for empty tables.
+  await tx.runScript(`analyze ${namesOf(tables)}`)
   await resumeRules()
 
   // The invariants speak of the newest schema, and a backup's may be older.
@@ -38,7 +40,6 @@ export async function bulkLoad(
       `Nothing was loaded, because it would not be true that ${broken.join(", or that ")}.`
     )
   }
-  await tx.runScript(`analyze ${namesOf(tables)}`)
   return count
 }
 
