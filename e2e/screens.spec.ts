@@ -68,6 +68,7 @@ test("axe finds nothing on any screen, in either theme", async ({
   await test.step("before signing in", async () => {
     const ruth = await newPhone()
     await visit(ruth, "SignInLink", "sign-in?token=x", "Continue")
+    await visit(ruth, "Unsubscribe", "unsubscribe?token=x", "Stop this mail")
     await visit(ruth, "ForgotPassword", "forgot-password", "New password")
     await visit(ruth, "SignIn", "", "Create an account")
     await ruth.tap("Create an account")

@@ -4,6 +4,7 @@ import { once } from "node:events"
 import { mkdtempSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { outboxOf } from "../backend/api/test/mailbox"
 import { SERVER_BUNDLE } from "../scripts/lib/build-server.js"
 
 /** The real, built server on an empty folder of its own. */
@@ -28,6 +29,7 @@ export async function startServer() {
     url: await printed(/http:\/\/localhost:\d+/),
     mailedLink: screen =>
       printed(new RegExp(`http\\S+/${screen}\\?token=\\S+`)),
+    mail: outboxOf(join(cwd, ".data")),
     sql: script =>
       execFileSync(SERVER_BUNDLE, ["sql", script], {
         ...options,

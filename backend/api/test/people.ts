@@ -164,3 +164,11 @@ export async function countsOf(member) {
 export async function badgeOf(member) {
   return (await member.get("/me")).badge
 }
+
+/** Moves every limit on, as if this long had passed. */
+export function letLimitsAge(api, minutes) {
+  return api.sql(
+    "update limit_uses set expires_at = expires_at - make_interval(mins => $1)",
+    minutes
+  )
+}

@@ -1,4 +1,5 @@
 import sharp from "sharp"
+import { unsubscribeTokenOf } from "../src/features/notifications/unsubscribe"
 import { askForLink, PASSWORD, signInByMail } from "./accounts"
 import { times } from "./answers"
 import { tokenIn } from "./mailbox"
@@ -156,6 +157,12 @@ export const ROUTES = {
       await helper.post("/me/addresses", { email })
       return { body: { token: tokenIn(await api.mail.next(email)) } }
     },
+  ],
+  "POST /app/unsubscribe": [
+    ANYONE,
+    async ({ api }) => ({
+      query: { token: await unsubscribeTokenOf(api.db, uniqueAddress()) },
+    }),
   ],
   "POST /devices": [
     MEMBERS,

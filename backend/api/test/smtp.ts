@@ -8,21 +8,43 @@ import { createMailbox } from "./mailbox"
 export const MAIL_FROM = "meetings@people.example"
 export const PUBLIC_URL = "https://people.example"
 
-/** A mail server on loopback. Each mail also carries its `envelope` recipients. */
-export async function startSmtp() {
+export function refusal(responseCode, text) {
+  return Object.assign(new Error(text), { responseCode })
+}
+
+/**
+ * A mail server on loopback. Each mail also carries its `envelope` recipients and the
+ * client's `greeting`. `afterData` may hold back the last answer, or give an error for it.
+ */
+export async function startSmtp(options = {}) {
   const mails = []
-  const smtp = { down: false, refusals: new Map() }
+  const smtp = {
+    down: false,
+    refusals: new Map(),
+    tries: [],
+    connections: 0,
+    afterData: undefined,
+  }
   const server = new SMTPServer({
     disabledCommands: ["STARTTLS", "AUTH"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo: ({ address }, _, answer) => answer(smtp.refusals.get(address)),
+    onRcptTo({ address }, _, answer) {
+      smtp.tries.push(address)
+      // For a connection that was open when the server went down.
+      answer(smtp.down ? refusal(421, "Closing") : smtp.refusals.get(address))
+    },
     async onData(stream, session, answer) {
       const envelope = session.envelope.rcptTo.map(to => to.address)
-      mails.push(Object.assign(await simpleParser(stream), { envelope }))
-      answer()
+      const greeting = session.hostNameAppearsAs
+      mails.push(
+        Object.assign(await simpleParser(stream), { envelope, greeting })
+      )
+      answer(await smtp.afterData?.(envelope[0]))
     },
+    ...options,
   })
+  server.server.on("connection", () => smtp.connections++)
   // Down, it keeps its port, which another test could otherwise take.
   server.server.on("connection", socket => smtp.down && socket.destroy())
   server.on("error", () => {})

@@ -74,8 +74,11 @@ export const instantField = z.iso.datetime({
   error: "Give a date and time with its offset, like 2027-03-16T09:00:00Z.",
 })
 
+const NOT_OUR_LINK = "That is not a link from this app."
+
 export const tokenField = z
   .string("Paste the link from your mail.")
   .trim()
   .min(1, "Paste the link from your mail.")
-  .max(512, "That is not a link from this app.")
+  .max(512, NOT_OUR_LINK)
+  .refine(token => !UNSTORABLE.test(token), NOT_OUR_LINK)

@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { lineField } from "./fields"
+import { lineField, tokenField } from "./fields"
 import { emptySchema, type Routes } from "./route"
 
 export const deviceSchema = z.object({
@@ -31,6 +31,14 @@ export const NOTIFICATION_ROUTES = {
   "POST /devices": {
     summary: "Register this device's push token",
     body: deviceSchema,
+    response: emptySchema,
+  },
+  // A mail client posts a form to the address that a browser opens as a screen (RFC 8058).
+  "POST /app/unsubscribe": {
+    summary: "Stop optional mail to the reader of this token",
+    public: true,
+    query: z.object({ token: tokenField }),
+    ignoresBody: true,
     response: emptySchema,
   },
 } satisfies Routes

@@ -13,6 +13,8 @@ export type Route = {
   body?: z.ZodType
   /** The body is a file's bytes. */
   upload?: true
+  /** Takes a body of any kind, and reads none. */
+  ignoresBody?: true
   /** Left out where the answer is a file. */
   response?: z.ZodType
 }

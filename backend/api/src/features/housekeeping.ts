@@ -2,7 +2,7 @@ import { type Job, repeat } from "../repeat"
 import type { Services } from "../services"
 import { sweepLinks } from "./auth/links"
 import { sweepSessions } from "./auth/sessions"
-import { sweepCounters } from "./limits/attempts"
+import { sweepLimitUses } from "./limits/attempts"
 
 const EVERY_MS = 10 * 60 * 1000
 
@@ -11,7 +11,7 @@ export function startHousekeeping({ db, logger }: Services): Job {
     EVERY_MS,
     () =>
       Promise.all(
-        [sweepSessions, sweepLinks, sweepCounters].map(sweep => sweep(db, {}))
+        [sweepSessions, sweepLinks, sweepLimitUses].map(sweep => sweep(db, {}))
       ),
     err => logger.warn({ err }, "housekeeping failed")
   )

@@ -11,6 +11,7 @@ import { MEETING_REFUSALS } from "./meetings/refusals"
 import { introRouter, meetingRouter } from "./meetings/routes"
 import { NOTE_REFUSALS } from "./notes/refusals"
 import { noteRouter } from "./notes/routes"
+import { NOTIFICATION_REFUSALS } from "./notifications/refusals"
 import { notificationRouter } from "./notifications/routes"
 import { photoRouter } from "./photos/routes"
 import { profileRouter } from "./profiles/routes"
@@ -47,6 +48,7 @@ export const REFUSALS: Refusals = {
   ...GROUP_REFUSALS,
   ...MEETING_REFUSALS,
   ...NOTE_REFUSALS,
+  ...NOTIFICATION_REFUSALS,
   ...QUERY_REFUSALS,
   ...REQUEST_REFUSALS,
   ...USER_REFUSALS,

@@ -65,6 +65,7 @@ export function mountRouters(
         summary,
         public: isPublic,
         upload,
+        ignoresBody,
         ...schemas
       }: Route = ROUTES[name as RouteName]
       const [method = "", path = ""] = name.split(" ")
@@ -100,9 +101,10 @@ export function mountRouters(
             {
               ...schemas,
               // "json" is never reached, but names the media type in the OpenAPI document.
-              parse: upload
-                ? "none"
-                : [({ request }) => readJson(request), "json"],
+              parse:
+                upload || ignoresBody
+                  ? "none"
+                  : [({ request }) => readJson(request), "json"],
               detail: {
                 tags: [tag],
                 security: isPublic ? undefined : [{ bearer: [] }],

@@ -21,7 +21,7 @@ export function createRequestListener(
     try {
       if (path === "/" || path === "/app") {
         response.writeHead(302, { location: WEB_APP_PATH }).end()
-      } else if (path.startsWith(WEB_APP_PATH)) {
+      } else if (path.startsWith(WEB_APP_PATH) && request.method !== "POST") {
         serveWebApp(request, response)
       } else if (path.startsWith("/")) {
         stampClientIp(request, settings.trustProxy)

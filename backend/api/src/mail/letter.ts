@@ -13,7 +13,7 @@ export type Letter = {
   /** `path` is under the web app. */
   link?: { label: string; path: string }
   calendar?: { method: "REQUEST" | "CANCEL"; content: string }
-  /** Sent to a member who can turn such mail off. */
+  /** Its reader can turn such mail off. */
   optional?: boolean
 }
 

@@ -24,16 +24,20 @@ test("the operator's recipes do what the page says, as printed", async () => {
           select users.id, groups.id from users, groups
           where email like 'ben@%' and groups.name = 'Harbor Labs' returning 1`)
 
+  const codes = []
+  async function expectNewCode(output) {
+    const { invite_code } = await northfield()
+    expect(invite_code).toMatch(/^[0-9A-F-]{13}$/)
+    expect(output).toContain(invite_code)
+    expect(page + codes).not.toContain(invite_code)
+    codes.push(invite_code)
+  }
+
   const checks = {
-    "Create a group": async () =>
-      expect(await northfield()).toMatchObject({ invite_code: "OWL-8K2P" }),
+    "Create a group": expectNewCode,
     "Change its join rule": async () =>
       expect(await northfield()).toMatchObject({ email_domain: null }),
-    "Rotate its code": async output => {
-      const { invite_code } = await northfield()
-      expect(invite_code).toMatch(/^[0-9A-F-]{13}$/)
-      expect(output).toContain(invite_code)
-    },
+    "Rotate its code": expectNewCode,
     "Remove a member from a group": () =>
       expect(joinBen()).rejects.toThrow("removed"),
     "Readmit a member": async () => expect(await joinBen()).toHaveLength(1),

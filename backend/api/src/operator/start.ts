@@ -4,7 +4,7 @@ import { createLogger } from "../logger"
 import { serveTasks } from "./socket"
 import { serveUntilSignal } from "./serve"
 
-const FIRST_GROUP = `insert into groups (name, kind, email_domain, invite_code) values ('Harbor Labs', 'company', 'harbor.example', 'TIDE-7Q4M')`
+const FIRST_GROUP = `insert into groups (name, kind, email_domain, invite_code) values ('Harbor Labs', 'company', 'harbor.example', new_invite_code()) returning invite_code`
 
 /** `sqlCommand` is how this operator reaches the console. */
 export async function start(
@@ -20,7 +20,7 @@ export async function start(
       !settings.smtpUrl &&
         "No SMTP_URL is set, so the link in each mail is printed here.",
       groups.length === 0 &&
-        `There is no group yet. Create one, with a code of your own:\n\n  ${sqlCommand} "${FIRST_GROUP}"\n`,
+        `There is no group yet. Create one, with your own name and domain:\n\n  ${sqlCommand} "${FIRST_GROUP}"\n`,
     ].filter(Boolean)
 
     await serveUntilSignal(

@@ -10,6 +10,7 @@ import {
   openDatabase,
   openMemoryDatabase,
 } from "../../src/db/open"
+import { migrate } from "../../src/db/migrate"
 import { readCatalog } from "../catalog"
 import { readPoints } from "../sample-data"
 import { scratchDatabase, scratchFolder, scratchLocation } from "../scratch"
@@ -62,4 +63,37 @@ describe.each(releases)("the data of release %s", release => {
     expect(await db.query(journal, [])).toEqual(await fresh.query(journal, []))
     await expectSampleToLiveOn(db)
   })
+})
+
+test("limits, and addresses in punycode, hold across the upgrade that moves them", async () => {
+  const db = await connectDatabase(await scratchLocation())
+  onTestFinished(db.close)
+  await db.longTransaction(async tx => {
+    await migrate(tx, 14)
+    await tx.runScript(`
+      insert into groups (name, kind, email_domain) values ('Books', 'company', 'xn--bcher-kva.example');
+      insert into users (email, name) values ('ute@xn--bcher-kva.example', 'Ute');
+      insert into notes (sender_id, invitee_email, text) select id, 'ruth@xn--bcher-kva.example', 'Thanks' from users;
+      insert into rate_counters values (hash_text('ute'), 'link_mails', '', array[now(), now()])`)
+    await migrate(tx)
+  })
+
+  expect(
+    await db.query(
+      `select clean_address('ute@bücher.example') as account, domain_admits(groups.id, users.id) as admitted,
+         (select rule from past_note_limit(users.id, null, 'ruth@bücher.example')),
+         limit_wait('link_mails', '{ute}', array[''], 2) > 3000 as is_limited,
+         (select email from invitations) as invited
+       from users, groups`,
+      []
+    )
+  ).toEqual([
+    {
+      account: "ute@xn--bcher-kva.example",
+      admitted: true,
+      rule: "one_past_note_a_month",
+      is_limited: true,
+      invited: "ruth@bücher.example",
+    },
+  ])
 })

@@ -36,6 +36,7 @@ import { SignInScreen } from "@/screens/SignInScreen"
 import { SignUpScreen } from "@/screens/SignUpScreen"
 import { ThankContactScreen } from "@/screens/ThankContactScreen"
 import { ThankMemberScreen } from "@/screens/ThankMemberScreen"
+import { UnsubscribeScreen } from "@/screens/UnsubscribeScreen"
 import { UserScreen } from "@/screens/UserScreen"
 
 export type AuthStage = "signedOut" | "setup" | "member"
@@ -133,6 +134,7 @@ export const STACK_SCREENS = {
     path: "settings/password",
     stage: "member",
   },
+  Unsubscribe: { component: UnsubscribeScreen, path: "unsubscribe", stage: "any" },
   CheckMail: { component: CheckMailScreen, path: "check-mail", stage: "any" },
   SignInLink: { component: SignInLinkScreen, path: "sign-in", stage: "any" },
   ConfirmLink: { component: ConfirmLinkScreen, path: "confirm", stage: "any" },

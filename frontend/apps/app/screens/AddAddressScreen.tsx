@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { addressInputSchema } from "@skilled-people/shared"
+import { toASCII } from "punycode"
 import type { ReactElement } from "react"
 import { AppText } from "@/components/base/AppText"
 import { FormScreen } from "@/components/form/FormScreen"
@@ -18,7 +19,7 @@ export function AddAddressScreen({
   const hint = domain && t("address.onDomain", { domain })
   const form = useSchemaForm({
     schema: addressInputSchema.refine(
-      ({ email }) => !domain || email.endsWith(`@${domain}`),
+      ({ email }) => !domain || toASCII(email).endsWith(`@${toASCII(domain)}`),
       { path: ["email"], error: hint }
     ),
     defaults: { email: "" },

@@ -13,6 +13,7 @@ import {
   countsOf,
   doneMeeting,
   introOf,
+  letLimitsAge,
   NOTE,
   noteFor,
   pastNoteTo,
@@ -24,6 +25,7 @@ import {
 import { readEverything } from "../../../test/sample-data"
 import { blankPicture } from "../../../test/routes"
 import { hashText } from "../../tokens"
+import { sweepLimitUses } from "../limits/attempts"
 import { findBrokenInvariants } from "../invariants"
 
 const api = apiForFile()
@@ -76,21 +78,18 @@ test("afterwards the whole database holds neither their addresses nor their prof
     .call("POST", "/auth/login", { email: further, password: "a guess" })
   await leaver.delete("/me")
 
-  const traces = new RegExp(
-    [
-      "zebedee",
-      "Antarctica",
-      "argon2",
-      photo_url.split("/").at(-1),
-      ...[email, further, leaver.id].map(hashText),
-    ].join("|"),
-    "i"
-  )
-  const tables = Object.entries(await readEverything(api.db))
-  expect(
-    tables.flatMap(([table, rows]) =>
-      rows.filter(row => traces.test(row)).map(row => `${table} ${row}`)
+  async function rowsWith(...traces) {
+    const anyTrace = new RegExp(traces.join("|"), "i")
+    return Object.entries(await readEverything(api.db)).flatMap(([table, rows]) =>
+      rows.filter(row => anyTrace.test(row)).map(row => `${table} ${row}`)
     )
+  }
+  expect(await rowsWith("zebedee", "Antarctica", "argon2", photo_url.split("/").at(-1))).toEqual([])
+  // Limits keep hashes, until they expire.
+  await letLimitsAge(api, 30 * 24 * 60)
+  await sweepLimitUses(api.db, {})
+  expect(
+    await rowsWith(...[email, further, leaver.id].map(hashText))
   ).toEqual([])
   expect(
     tables

@@ -36,7 +36,7 @@ begin
   delete from offers where user_id = member;
   delete from point_events where user_id = member;
   delete from links where email = any (emails) or user_id = member;
-  delete from rate_counters where subject in (select hash_text(key) from unnest(emails || member::text) key);
+  delete from unsubscribe_tokens where user_id = member;
   delete from sessions where user_id = member;
   delete from device_tokens where user_id = member;
   delete from photos where user_id = member;

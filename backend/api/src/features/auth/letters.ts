@@ -1,11 +1,11 @@
-import { eq } from "drizzle-orm"
+import { and, eq } from "drizzle-orm"
 import { select } from "../../db/builder"
 import { prepare } from "../../db/prepare"
 import type { Letter, Occasion } from "../../mail/letter"
 import type { Services } from "../../services"
 import { ownerOf } from "../users/lookup"
 import { users } from "../users/tables"
-import { mintLinkToken } from "./links"
+import { IS_AWAITED, mintLinkToken } from "./links"
 import { links } from "./tables"
 
 // `account` is the sign-in address of the account that holds this one.
@@ -13,7 +13,7 @@ const selectFacts = prepare((p: { id: string }) =>
   select({ purpose: links.purpose, email: links.email, account: users.email })
     .from(links)
     .leftJoin(users, eq(users.id, ownerOf(links.email)))
-    .where(eq(links.id, p.id))
+    .where(and(eq(links.id, p.id), IS_AWAITED))
 )
 
 const IGNORE = "If you did not ask for this, ignore this mail. Nothing changes."

@@ -1,9 +1,10 @@
 import type { Limit } from "../limits/attempts"
 
+// Room for an office of 2,000 to sign up, confirm and sign in, with a slip or two each.
 export const AUTH_CALLS: Limit = {
   scope: "auth_calls",
   minutes: 10,
-  fromAll: 600,
+  fromAll: 12_000,
   reason: "Too many sign-in attempts from your network.",
 }
 
@@ -22,4 +23,11 @@ export const LINK_MAILS: Limit = {
   fromOneIp: 5,
   fromAll: 20,
   reason: "We have sent several mails to this address.",
+}
+
+export const NEW_ACCOUNTS: Limit = {
+  scope: "new_accounts",
+  minutes: 30 * 24 * 60,
+  fromAll: 5,
+  reason: "This mailbox has made five accounts in 30 days.",
 }

@@ -5,10 +5,10 @@ import type { Connection } from "../../db/database"
 import { prepare } from "../../db/prepare"
 import { found } from "../../http/api-error"
 import type { Services } from "../../services"
-import { forgetAttempts, limitGuesses } from "../limits/attempts"
-import { ownerOf } from "../users/lookup"
+import { countAttempt, forgetAttempts, limitGuesses } from "../limits/attempts"
+import { ownerOf, resolveAddress } from "../users/lookup"
 import { users } from "../users/tables"
-import { WRONG_PASSWORDS } from "./limits"
+import { NEW_ACCOUNTS, WRONG_PASSWORDS } from "./limits"
 import { badLink, findLink, spendLink } from "./links"
 import { passwordMatches, wrongPassword } from "./passwords"
 import { openSession } from "./sessions"
@@ -102,5 +102,9 @@ async function accountFor(tx: Connection, email: string): Promise<string> {
   const [owner] = await selectOwner(tx, { email })
   // A further address of an account does not sign in.
   if (owner && owner.email !== email) throw badLink()
-  return (owner ?? found(await insertUser(tx, { email }), "account")).id
+  if (owner) return owner.id
+
+  const { mailbox } = await resolveAddress(tx, email)
+  await countAttempt(tx, NEW_ACCOUNTS, { subject: mailbox })
+  return found(await insertUser(tx, { email }), "account").id
 }

@@ -15,7 +15,9 @@ import { prepare } from "../../db/prepare"
 import { ApiError } from "../../http/api-error"
 import { hashText, newToken } from "../../tokens"
 import { countAttempt } from "../limits/attempts"
+import { resolveAddress } from "../users/lookup"
 import { LINK_MAILS } from "./limits"
+import { hasToken, tokensSoFar } from "./mailed-tokens"
 import { links } from "./tables"
 
 type Link = typeof links.$inferSelect
@@ -24,9 +26,14 @@ type NewLink = Pick<
   "purpose" | "email" | "user_id" | "password_hash"
 >
 
-function expiry(purpose: SQLWrapper): SQL {
-  return sql`now() + case ${purpose} when 'sign_in' then interval '10 minutes' else interval '24 hours' end`
+function lifetime(purpose: SQLWrapper): SQL {
+  return sql`case ${purpose} when 'sign_in' then interval '10 minutes' else interval '24 hours' end`
 }
+
+/** Past this, whoever asked for the link has stopped waiting for its mail. */
+export const IS_AWAITED = sql`${links.created_at} + ${lifetime(links.purpose)} > now()`
+
+const TOKENS = { newest: links.token_hash, earlier: links.earlier_tokens }
 
 const insertLink = prepare(
   ({ purpose, email, user_id, password_hash }: NewLink) =>
@@ -35,31 +42,32 @@ const insertLink = prepare(
       email,
       user_id,
       password_hash,
-      expires_at: expiry(sql`${purpose}::link_purpose`),
+      expires_at: sql`now() + ${lifetime(sql`${purpose}::link_purpose`)}`,
     })
 )
 
 const setToken = prepare((p: { id: string; hash: string }) =>
   update(links)
-    .set({ token_hash: p.hash, expires_at: expiry(links.purpose) })
+    .set({
+      token_hash: p.hash,
+      earlier_tokens: tokensSoFar(TOKENS),
+      expires_at: sql`now() + ${lifetime(links.purpose)}`,
+    })
     .where(eq(links.id, p.id))
 )
 
 const selectLink = prepare((p: { hash: string }) =>
   select(getTableColumns(links))
     .from(links)
-    .where(and(eq(links.token_hash, p.hash), gt(links.expires_at, NOW)))
+    .where(and(hasToken(TOKENS, p.hash), gt(links.expires_at, NOW)))
 )
 
 const deleteLink = prepare((p: { id: string }) =>
   deleteFrom(links).where(eq(links.id, p.id)).returning({ id: links.id })
 )
 
-// An expired link waits a day, in case its mail is still queued behind a dead server.
 export const sweepLinks = prepare(() =>
-  deleteFrom(links).where(
-    lt(links.expires_at, sql`now() - interval '24 hours'`)
-  )
+  deleteFrom(links).where(lt(links.expires_at, NOW))
 )
 
 export function badLink(): ApiError {
@@ -72,8 +80,9 @@ export async function mailLink(
   ip: string,
   link: NewLink
 ): Promise<void> {
-  await countAttempt(db, LINK_MAILS, { subject: link.email, ip })
-  await insertLink(db, link)
+  const { email, mailbox } = await resolveAddress(db, link.email)
+  await countAttempt(db, LINK_MAILS, { subject: mailbox, ip })
+  await insertLink(db, { ...link, email })
 }
 
 /** Called as the mail leaves, so the link's life starts then. */

@@ -6,7 +6,7 @@ import { NOW } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
 import { ApiError } from "../../http/api-error"
 import { limitGuesses } from "../limits/attempts"
-import { signsInWith } from "../users/lookup"
+import { resolveAddress, signsInWith } from "../users/lookup"
 import { users } from "../users/tables"
 import { WRONG_PASSWORDS } from "./limits"
 import { passwordMatches, wrongPassword } from "./passwords"
@@ -46,8 +46,9 @@ const holdPassword = prepare((p: { id: string }) =>
 export async function signInWithPassword(
   db: Database,
   ip: string,
-  { email, password }: Credentials
+  { email: typed, password }: Credentials
 ): Promise<Session> {
+  const { email } = await resolveAddress(db, typed)
   const [account] = await selectAccount(db, { email })
   let confirmed = false
 

@@ -31,8 +31,12 @@ export const links = pgTable(
     user_id: uuid().references(() => users.id),
     password_hash: text(),
     token_hash: text().unique(),
+    earlier_tokens: text().array().notNull().default([]),
     created_at: instant().notNull().defaultNow(),
     expires_at: instant().notNull(),
   },
-  table => [index("links_by_email").on(table.email, table.created_at)]
+  table => [
+    index("links_by_email").on(table.email, table.created_at),
+    index("links_by_earlier_token").using("gin", table.earlier_tokens),
+  ]
 )

@@ -10,6 +10,10 @@ end $$;
 create trigger clean_join_rules before insert or update of name, email_domain, invite_code on groups
 for each row execute function clean_join_rules();
 
+-- The first 48 bits of a UUID are all random.
+create function new_invite_code() returns text language sql
+return upper(left(gen_random_uuid()::text, 13));
+
 -- Anything but a bare domain would match no address, and nobody would be told.
 create function require_one_domain() returns trigger language plpgsql as $$
 begin
@@ -33,7 +37,7 @@ end $$;
 create function domain_admits(into_group uuid, member uuid) returns boolean language plpgsql stable as $$
 begin
   return exists (
-    select from groups join addresses mine on split_part(mine.email, '@', 2) = email_domain
+    select from groups join addresses mine on split_part(mailbox_of(mine.email), '@', 2) = email_domain
     where groups.id = into_group and mine.user_id = member and not exists (
       select from addresses theirs join memberships using (user_id)
       where mailbox_of(theirs.email) = mailbox_of(mine.email) and user_id <> member and group_id = into_group));

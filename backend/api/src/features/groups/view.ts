@@ -19,7 +19,9 @@ import { groupIdsOf } from "./lookup"
 import { groups, removedAddresses } from "./tables"
 
 function ownDomains(viewerId: Id): Rows<{ domain: string }> {
-  return select({ domain: sql<string>`split_part(${addresses.email}, '@', 2)` })
+  return select({
+    domain: sql<string>`split_part(mailbox_of(${addresses.email}), '@', 2)`,
+  })
     .from(addresses)
     .where(eq(addresses.user_id, viewerId))
 }

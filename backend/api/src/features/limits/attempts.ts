@@ -1,98 +1,67 @@
-import { and, eq, sql, type SQL } from "drizzle-orm"
-import { deleteFrom, insertInto, select, update } from "../../db/builder"
+import { and, desc, eq, lt, sql, type SQL } from "drizzle-orm"
+import { deleteFrom, select } from "../../db/builder"
 import type { Connection } from "../../db/database"
+import { NOW } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
 import { rateLimited } from "../../http/api-error"
-import { hashText } from "../../tokens"
-import { rateCounters } from "./tables"
+import { limitUses } from "./tables"
 
 /** Who or what is being tried, and from which IP address. */
 type Attempt = { subject: string; ip?: string }
 
 export type Limit = {
-  /** Stored with each counter. */
+  /** Stored with each use. */
   scope: string
-  /** At most an hour, after which counters are swept. */
   minutes: number
   fromOneIp?: number
   fromAll: number
   reason: string
 }
 
-type Counter = {
-  scope: string
-  subject: string
-  source: string
-  max: number
-  minutes: number
-}
+type Counted = { scope: string; subject: string }
+type Counter = Counted & { source: string; max: number; minutes: number }
 
-const { hits } = rateCounters
-
-function isCounter({ subject, scope, source }: Counter): SQL | undefined {
+function isUseBy({ scope, subject }: Counted): SQL | undefined {
   return and(
-    eq(rateCounters.subject, subject),
-    eq(rateCounters.scope, scope),
-    eq(rateCounters.source, source)
+    eq(limitUses.subject, sql`hash_text(${subject})`),
+    eq(limitUses.scope, scope)
   )
 }
 
-const addHit = prepare(({ subject, scope, source, max, minutes }: Counter) => {
-  const recent = sql`array(
-    select hit from unnest(${hits}) hit where hit > now() - make_interval(mins => ${minutes}))`
-  return insertInto(rateCounters)
-    .values({ subject, scope, source, hits: sql`array[now()]` })
-    .onConflictDoUpdate({
-      target: [rateCounters.subject, rateCounters.scope, rateCounters.source],
-      set: { hits: sql`${recent} || now()` },
-      setWhere: sql`cardinality(${recent}) < ${max}`,
-    })
-    .returning({ scope: rateCounters.scope })
+const tryUse = prepare(({ scope, subject, source, max, minutes }: Counter) =>
+  select({ wait: sql<number | null>`seconds` }).from(
+    sql`try_limit(${scope}, ${subject}, ${source}, ${max}, make_interval(mins => ${minutes})) seconds`
+  )
+)
+
+// Uses have no key: one is as good as another.
+const takeBackUse = prepare((p: Counter) => {
+  const latest = select({ row: sql`ctid` })
+    .from(limitUses)
+    .where(and(isUseBy(p), eq(limitUses.source, sql`hash_text(${p.source})`)))
+    .orderBy(desc(limitUses.expires_at))
+    .limit(1)
+    .for("update", { skipLocked: true })
+  return deleteFrom(limitUses).where(eq(sql`ctid`, latest))
 })
 
-const selectWait = prepare((p: Counter) =>
-  select({
-    seconds: sql<
-      number | null
-    >`ceil(extract(epoch from ${hits}[1] + make_interval(mins => ${p.minutes}) - now()))::integer`,
-  })
-    .from(rateCounters)
-    .where(isCounter(p))
+const deleteUses = prepare((p: Counted) =>
+  deleteFrom(limitUses).where(isUseBy(p))
 )
 
-const removeHit = prepare((p: Counter) =>
-  update(rateCounters)
-    .set({ hits: sql`${hits}[:cardinality(${hits}) - 1]` })
-    .where(isCounter(p))
-)
-
-const deleteCounters = prepare((p: { scope: string; subject: string }) =>
-  deleteFrom(rateCounters).where(
-    and(eq(rateCounters.subject, p.subject), eq(rateCounters.scope, p.scope))
-  )
-)
-
-export const sweepCounters = prepare(() =>
-  deleteFrom(rateCounters).where(sql`now() - interval '1 hour' > all (${hits})`)
+export const sweepLimitUses = prepare(() =>
+  deleteFrom(limitUses).where(lt(limitUses.expires_at, NOW))
 )
 
 function countersFor(
   { scope, minutes, fromOneIp, fromAll }: Limit,
   { subject, ip }: Attempt
 ): Counter[] {
-  const all = {
-    scope,
-    minutes,
-    subject: hashText(subject),
-    source: "",
-    max: fromAll,
-  }
-  return fromOneIp
-    ? [{ ...all, source: hashText(ip ?? ""), max: fromOneIp }, all]
-    : [all]
+  const all = { scope, minutes, subject, source: "", max: fromAll }
+  return fromOneIp && ip ? [{ ...all, source: ip, max: fromOneIp }, all] : [all]
 }
 
-/** Counts an attempt, or refuses it. The counters are rows, so all processes share them. */
+/** Counts an attempt, or refuses it. Uses are rows, so all processes share them. */
 export async function countAttempt(
   db: Connection,
   limit: Limit,
@@ -100,11 +69,10 @@ export async function countAttempt(
 ): Promise<void> {
   const counters = countersFor(limit, attempt)
   for (const [index, counter] of counters.entries()) {
-    const [allowed] = await addHit(db, counter)
-    if (allowed) continue
-    for (const passed of counters.slice(0, index)) await removeHit(db, passed)
-    const [wait] = await selectWait(db, counter)
-    throw rateLimited(limit.reason, Math.max(wait?.seconds ?? 1, 1))
+    const [use] = await tryUse(db, counter)
+    if (!use?.wait) continue
+    for (const passed of counters.slice(0, index)) await takeBackUse(db, passed)
+    throw rateLimited(limit.reason, use.wait)
   }
 }
 
@@ -114,7 +82,7 @@ export async function forgetAttempts(
   { scope }: Limit,
   subject: string
 ): Promise<void> {
-  await deleteCounters(db, { scope, subject: hashText(subject) })
+  await deleteUses(db, { scope, subject })
 }
 
 /** Only wrong guesses count. Counting first keeps parallel guesses within the limit. */
@@ -128,7 +96,7 @@ export async function limitGuesses(
   const right = await guess()
   if (right) {
     for (const counter of countersFor(limit, attempt))
-      await removeHit(db, counter)
+      await takeBackUse(db, counter)
   }
   return right
 }

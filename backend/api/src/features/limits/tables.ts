@@ -1,14 +1,24 @@
-import { pgTable, primaryKey, text } from "drizzle-orm/pg-core"
+import { index, pgTable, text } from "drizzle-orm/pg-core"
 import { instant } from "../../db/columns"
 
-/** Recent attempts. `subject` and `source` are hashes of who was tried and from where. */
-export const rateCounters = pgTable(
-  "rate_counters",
+/**
+ * One use of the limit `scope`, which counts until it expires, whatever is deleted meanwhile.
+ * `subject` is the hash of whom it counts for, and `source` that of an IP address or other party.
+ */
+export const limitUses = pgTable(
+  "limit_uses",
   {
     subject: text().notNull(),
     scope: text().notNull(),
     source: text().notNull(),
-    hits: instant().array().notNull(),
+    expires_at: instant().notNull(),
   },
-  table => [primaryKey({ columns: [table.subject, table.scope, table.source] })]
+  table => [
+    index("limit_uses_by_subject").on(
+      table.subject,
+      table.scope,
+      table.source,
+      table.expires_at
+    ),
+  ]
 )

@@ -15,7 +15,7 @@ type Wording = {
   label: string
   calendar?: "REQUEST" | "CANCEL"
 }
-type Compose = (meeting: MeetingFacts, other: string) => Wording | undefined
+type Compose = (meeting: MeetingFacts, other: string) => Wording
 
 const MODES = { online: "Online", phone: "By phone", in_person: "In person" }
 
@@ -86,16 +86,13 @@ const WORDING = {
     label: "Open the conversation",
     calendar: "CANCEL",
   }),
-  reminder: (meeting, other) =>
-    meeting.note_id || meeting.status === "cancelled"
-      ? undefined
-      : {
-          subject: `Say thanks to ${other}`,
-          paragraphs: [
-            `Did you meet ${other}? A few words of thanks for the time mean a lot. ${other} earns ${POINTS.received} points, and you earn ${POINTS.sent}.`,
-          ],
-          label: "Send a thank-you note",
-        },
+  reminder: (_, other) => ({
+    subject: `Say thanks to ${other}`,
+    paragraphs: [
+      `Did you meet ${other}? A few words of thanks for the time mean a lot. ${other} earns ${POINTS.received} points, and you earn ${POINTS.sent}.`,
+    ],
+    label: "Send a thank-you note",
+  }),
 } satisfies Record<string, Compose>
 
 export async function writeMeetingLetter(
@@ -108,14 +105,13 @@ export async function writeMeetingLetter(
     id: mail.cause,
     userId: mail.user_id,
   })
-  const compose: Compose = WORDING[kind]
-  const wording = meeting && compose(meeting, displayName(meeting.other_name))
-  if (!wording) return undefined
-  // A retried entry could arrive after its withdrawal, and stay in the calendar.
-  if (wording.calendar === "REQUEST" && meeting.status === "cancelled")
-    return undefined
+  if (!meeting || !isStillTrue(kind, meeting)) return undefined
 
-  const { subject, paragraphs, label, calendar } = wording
+  const compose: Compose = WORDING[kind]
+  const { subject, paragraphs, label, calendar } = compose(
+    meeting,
+    displayName(meeting.other_name)
+  )
   return {
     to: meeting.email,
     subject,
@@ -125,6 +121,29 @@ export async function writeMeetingLetter(
       calendar &&
       calendarEntry(settings, meeting, calendar, mail.calendar_sequence),
     optional: true,
+  }
+}
+
+/** A mail may leave long after its cause, when a mail server comes back. */
+function isStillTrue(
+  kind: keyof typeof WORDING,
+  { status, proposed_times, scheduled_at, note_id }: MeetingFacts
+): boolean {
+  const isAhead = (time: Date | null): boolean => Number(time) > Date.now()
+  switch (kind) {
+    case "request":
+    case "new_times":
+      return status === "requested" && proposed_times.some(isAhead)
+    case "intro":
+      return status === "requested"
+    case "accepted":
+    case "moved":
+      return status === "accepted" && isAhead(scheduled_at)
+    case "reminder":
+      return status !== "cancelled" && !note_id
+    case "declined":
+    case "cancelled":
+      return true
   }
 }
 

@@ -5,8 +5,10 @@ import { subjectsTo, tokenIn } from "../../../test/mailbox"
 import {
   addAddress,
   addMember,
+  addPair,
   aliasOf,
   countsOf,
+  letLimitsAge,
   pastNoteTo,
   pointsOf,
   uniqueAddress,
@@ -105,8 +107,8 @@ test("a self-thank is refused again at the claim", async () => {
   expect(await pointsOf(sender)).toEqual([2])
 })
 
-test("to a member's sign-in address it earns 10 at once, and drops the tags they lack", async () => {
-  const [sender, member] = await atOnce(2, () => addMember(api))
+test("to a connection's sign-in address it earns 10 at once, and drops the tags they lack", async () => {
+  const { receiver: sender, helper: member } = await addPair(api)
   expect(
     await sender.post(
       "/notes",
@@ -178,6 +180,7 @@ describe("one note to a person in 30 days", () => {
       "update notes set created_at = now() - interval '721 hours' where id = $1",
       note.id
     )
+    await letLimitsAge(api, 721 * 60)
     const later = await sender.post("/notes", pastNoteTo(email))
     const member = await addMember(api, { email })
     expect([await claim(member, later), await claim(member, note)]).toEqual([

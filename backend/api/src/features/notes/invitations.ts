@@ -1,5 +1,5 @@
 import type { Claim, Note, Page, PageParams } from "@skilled-people/shared"
-import { and, eq, isNull, ne, sql } from "drizzle-orm"
+import { and, eq, isNull, sql } from "drizzle-orm"
 import { select, update } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { isAnyOf } from "../../db/expressions"
@@ -7,6 +7,7 @@ import { prepare } from "../../db/prepare"
 import { ApiError, found } from "../../http/api-error"
 import { mapPage, newestFirst, readPage } from "../../http/paging"
 import { hashText, newToken } from "../../tokens"
+import { hasToken, tokensSoFar } from "../auth/mailed-tokens"
 import { lockedUserId } from "../users/lookup"
 import { addresses } from "../users/tables"
 import { invitations, notes } from "./tables"
@@ -14,8 +15,7 @@ import { findNote, selectNotes, toNote } from "./view"
 
 const selectWaiting = selectNotes(({ viewerId }) =>
   and(
-    ne(notes.sender_id, viewerId),
-    sql`not repeats_thanks(${notes}, ${viewerId})`,
+    sql`may_claim(${notes}, ${viewerId})`,
     isAnyOf(
       notes.id,
       select({ note_id: invitations.note_id })
@@ -28,15 +28,20 @@ const selectWaiting = selectNotes(({ viewerId }) =>
   )
 )
 
+const TOKENS = {
+  newest: invitations.token,
+  earlier: invitations.earlier_tokens,
+}
+
 const selectByToken = prepare((p: { hash: string }) =>
   select({ note_id: invitations.note_id })
     .from(invitations)
-    .where(eq(invitations.token, p.hash))
+    .where(hasToken(TOKENS, p.hash))
 )
 
 const setToken = prepare((p: { noteId: string; hash: string }) =>
   update(invitations)
-    .set({ token: p.hash })
+    .set({ token: p.hash, earlier_tokens: tokensSoFar(TOKENS) })
     .where(eq(invitations.note_id, p.noteId))
 )
 

@@ -1,5 +1,5 @@
 import { POINTS } from "@skilled-people/shared"
-import { and, eq, isNotNull, or, sql } from "drizzle-orm"
+import { and, eq, exists, isNotNull, or, sql } from "drizzle-orm"
 import { alias } from "drizzle-orm/pg-core"
 import { select } from "../../db/builder"
 import { prepare } from "../../db/prepare"
@@ -10,6 +10,7 @@ import {
   quote,
 } from "../../mail/letter"
 import type { Services } from "../../services"
+import { groupIdsOf } from "../groups/lookup"
 import { ownerOf } from "../users/lookup"
 import { users } from "../users/tables"
 import { mintInvitationToken } from "./invitations"
@@ -24,7 +25,7 @@ const selectFacts = prepare((p: { id: string }) =>
     email: sql<string>`coalesce(${notes.invitee_email}, ${users.email})`,
     sender_name: sender.name,
     text: notes.text,
-    reader_id: users.id,
+    isFromGroup: sql<boolean>`${exists(groupIdsOf(notes.sender_id))}`,
   })
     .from(notes)
     .innerJoin(sender, eq(sender.id, notes.sender_id))
@@ -39,10 +40,7 @@ const selectFacts = prepare((p: { id: string }) =>
       and(
         eq(notes.id, p.id),
         sql`${users.email_notifications} is not false`,
-        or(
-          isNotNull(notes.receiver_id),
-          sql`not repeats_thanks(${notes}, ${users.id})`
-        )
+        or(isNotNull(notes.receiver_id), sql`may_claim(${notes}, ${users.id})`)
       )
     )
 )
@@ -57,23 +55,22 @@ export async function writeNoteLetter(
 
   const name = displayName(note.sender_name)
   const opening = [`${name} wrote you a thank-you note:`, quote(note.text)]
-  const letter = {
-    to: note.email,
-    subject: `${name} thanked you`,
-    optional: note.reader_id !== null,
-  }
+  const letter = { to: note.email, optional: true }
 
   if (kind === "note") {
     return {
       ...letter,
+      subject: `${name} thanked you`,
       paragraphs: [...opening, `It earned you ${POINTS.received} points.`],
       link: { label: "See your notes", path: "notes" },
     }
   }
   return {
     ...letter,
+    subject: "Someone thanked you on Skilled People",
     paragraphs: [
-      ...opening,
+      // Anyone can sign up, so only a group's member may put words into a stranger's inbox.
+      ...(note.isFromGroup ? opening : ["Someone wrote you a thank-you note."]),
       `On Skilled People, people of one company or school help each other for free. Claim the note with this address to put it on your profile, with ${POINTS.received} points.`,
     ],
     link: {

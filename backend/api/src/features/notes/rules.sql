@@ -1,23 +1,35 @@
--- The limit that stops a past-meeting or contact note for longest, if one does. Without the
--- member's sign-in address, it tells the sender only what their own notes do.
-create function past_note_limit(sender uuid, member uuid, address text, sign_in_address text default null)
+-- The limit that stops a past-meeting or contact note for longest, if one does. Notes to a
+-- member and notes to an address count apart, or a refusal would show whose address it is.
+create function past_note_limit(sender uuid, member uuid, address text)
 returns table (rule text, retry_after integer) language plpgsql stable as $$
+declare
+  mine text[] := mailboxes_of(sender);
 begin
   return query
-  select name, ceil(extract(epoch from ends_at - now()))::integer
-  from (values
-    ('one_past_note_a_month', (
-      select max(created_at) + interval '720 hours' from notes
-      where sender_id = sender and self_reported and created_at > now() - interval '720 hours'
-        and (receiver_id = member
-          or mailbox_of(invitee_email) = mailbox_of(clean_address(address))
-          or invitee_email = sign_in_address))),
-    ('five_past_notes_a_day', (
-      select created_at + interval '24 hours' from notes
-      where sender_id = sender and self_reported and created_at > now() - interval '24 hours'
-      order by created_at desc offset 4 limit 1))) limits (name, ends_at)
-  where ends_at is not null
-  order by ends_at desc limit 1;
+  select name, wait from (values
+    ('one_past_note_a_month', limit_wait('thanked_member', mine, mailboxes_of(member), 1)),
+    ('one_past_note_a_month', limit_wait('thanked_address', mine, array[mailbox_of(clean_address(address))], 1)),
+    ('five_past_notes_a_day', limit_wait('past_notes', mine, array[''], 5))) limits (name, wait)
+  where wait is not null
+  order by wait desc limit 1;
+end $$;
+
+create function count_past_note(note notes) returns void language plpgsql as $$
+declare
+  mine text[] := mailboxes_of(note.sender_id);
+  theirs text[] := mailboxes_of(note.receiver_id);
+  invited text[] := array_remove(array[mailbox_of(note.invitee_email)], null);
+begin
+  if mine && (theirs || invited) then
+    perform refuse('no_self_thank', 'nobody thanks themselves');
+  end if;
+  perform lock_limit('past_notes', mine);
+  perform refuse(rule, 'over the limit: ' || rule, retry_after)
+  from past_note_limit(note.sender_id, note.receiver_id, note.invitee_email);
+
+  perform use_limit('past_notes', mine, array[''], note.created_at + interval '24 hours');
+  perform use_limit('thanked_member', mine, theirs, note.created_at + interval '720 hours');
+  perform use_limit('thanked_address', mine, invited, note.created_at + interval '720 hours');
 end $$;
 
 create function check_new_note() returns trigger language plpgsql as $$
@@ -31,10 +43,6 @@ begin
       perform refuse('note_needs_meeting', 'a note to a member needs a meeting');
     end if;
     perform lock_members(new.sender_id);
-    if exists (
-      select from addresses where user_id = new.sender_id and mailbox_of(email) = mailbox_of(new.invitee_email)) then
-      perform refuse('no_self_thank', 'nobody thanks themselves');
-    end if;
   else
     select * into meeting from meetings where id = new.meeting_id;
     if not found then
@@ -52,9 +60,7 @@ begin
 
   new.self_reported := new.meeting_id is null or meeting.source = 'past';
   if new.self_reported and meeting.note_id is null then
-    perform refuse(rule, 'over the limit: ' || rule, retry_after)
-    from past_note_limit(new.sender_id, new.receiver_id, new.invitee_email,
-      (select email from users where id = new.receiver_id));
+    perform count_past_note(new);
   end if;
   return new;
 end $$;
@@ -66,7 +72,10 @@ create function deliver_note() returns trigger language plpgsql as $$
 begin
   if new.receiver_id is null then
     insert into invitations (note_id, email) values (new.id, new.invitee_email);
-    insert into mail_queue (kind, note_id) values ('invitation', new.id);
+    -- Further notes wait unannounced.
+    if try_limit('invitations', mailbox_of(new.invitee_email), '', 3, '720 hours') is null then
+      insert into mail_queue (kind, note_id) values ('invitation', new.id);
+    end if;
   else
     update meetings set note_id = new.id, helper_unread = true where id = new.meeting_id;
     delete from mail_queue where meeting_id = new.meeting_id and kind = 'reminder';
@@ -102,21 +111,35 @@ end $$;
 create trigger check_note_change before update of sender_id, receiver_id, meeting_id on notes
 for each row execute function check_note_change();
 
--- Whether the member holds another such note from this sender, written within 30 days of it.
+-- Whether the member had another such note from this sender, written within 30 days of it.
+-- The limit's uses expire, and a note can wait for longer, so the notes are asked too.
 create function repeats_thanks(note notes, member uuid) returns boolean language sql stable
 return exists (
   select from notes held
   where held.sender_id = note.sender_id and held.receiver_id = member and held.self_reported and held.id <> note.id
     and held.created_at > note.created_at - interval '720 hours'
-    and held.created_at < note.created_at + interval '720 hours');
+    and held.created_at < note.created_at + interval '720 hours'
+) or (now() + make_interval(secs => limit_wait('thanked_member', mailboxes_of(note.sender_id), mailboxes_of(member), 1))
+  < note.created_at + interval '1440 hours') is true;
+
+create function may_claim(note notes, member uuid) returns boolean language sql stable
+return not (mailboxes_of(note.sender_id) && mailboxes_of(member) or repeats_thanks(note, member));
 
 -- Refusing the note as it is sent would tell its sender whose address that is.
 create function check_repeated_claim() returns trigger language plpgsql as $$
 begin
   perform from users where id = new.receiver_id and deleted_at is null;
-  if found and repeats_thanks(new, new.receiver_id) then
+  if not found then
+    return new;
+  end if;
+  if mailboxes_of(new.sender_id) && mailboxes_of(new.receiver_id) then
+    perform refuse('no_self_thank', 'nobody thanks themselves');
+  end if;
+  if repeats_thanks(new, new.receiver_id) then
     perform refuse('one_claim_a_month', 'this member holds a note that the sender wrote within 30 days of this one');
   end if;
+  perform use_limit('thanked_member', mailboxes_of(new.sender_id), mailboxes_of(new.receiver_id),
+    new.created_at + interval '720 hours');
   return new;
 end $$;
 

@@ -75,7 +75,8 @@ const insertPastMeetingNote = prepare((p: NewNote) => {
   )
 })
 
-const selectMemberByAddress = prepare((p: { email: string }) =>
+// Only a connection, so that no answer tells a stranger whose address it is.
+const selectConnection = prepare((p: { email: string; senderId: string }) =>
   select({
     id: users.id,
     skills: arrayOf(
@@ -85,7 +86,13 @@ const selectMemberByAddress = prepare((p: { email: string }) =>
     ),
   })
     .from(users)
-    .where(and(signsInWith(p.email), HAS_PROFILE))
+    .where(
+      and(
+        signsInWith(p.email),
+        HAS_PROFILE,
+        sql`are_connected(${p.senderId}, ${users.id})`
+      )
+    )
 )
 
 export async function findOwnNote(
@@ -121,7 +128,8 @@ async function storeNote(db: Connection, note: NewNote): Promise<unknown> {
   if (!note.invitee_email)
     return insertPastMeetingNote(db, { ...note, invitee_name: undefined })
 
-  const [member] = await selectMemberByAddress(db, {
+  const [member] = await selectConnection(db, {
+    senderId: note.senderId,
     email: note.invitee_email,
   })
   if (!member) return insertNote(db, note)

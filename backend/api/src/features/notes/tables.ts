@@ -69,7 +69,11 @@ export const invitations = pgTable(
     email: text().notNull(),
     /** The hash of the mailed token; null until the mail leaves. */
     token: text().unique(),
+    earlier_tokens: text().array().notNull().default([]),
     claimed_by: uuid().references(() => users.id),
   },
-  table => [index("invitations_by_email").on(table.email)]
+  table => [
+    index("invitations_by_email").on(table.email),
+    index("invitations_by_earlier_token").using("gin", table.earlier_tokens),
+  ]
 )

@@ -1,10 +1,15 @@
 import { NOTIFICATION_ROUTES } from "@skilled-people/shared"
 import type { Router } from "../../http/router"
 import { registerDevice } from "./devices"
+import { unsubscribe } from "./unsubscribe"
 
 export const notificationRouter: Router<typeof NOTIFICATION_ROUTES> = {
   tag: "Members",
   handlers: {
+    "POST /app/unsubscribe": async ({ db }, { query }) => {
+      await unsubscribe(db, query)
+      return {}
+    },
     "POST /devices": async ({ db }, { viewer, body }) => {
       await registerDevice(db, { ...body, sessionId: viewer.sessionId })
       return {}

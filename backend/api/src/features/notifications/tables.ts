@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm"
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -42,6 +43,8 @@ export const mailQueue = pgTable(
     offer_id: uuid().references(() => offers.id, { onDelete: "cascade" }),
     calendar_sequence: integer().notNull().default(0),
     attempts: integer().notNull().default(0),
+    /** How many of the attempts got a permanent refusal. */
+    refusals: integer().notNull().default(0),
     send_after: instant().notNull().defaultNow(),
   },
   table => [
@@ -52,6 +55,17 @@ export const mailQueue = pgTable(
       .where(sql`link_id is not null`),
   ]
 )
+
+/** In clear, since every mail repeats it. All that it can do is turn mail off. */
+export const unsubscribeTokens = pgTable("unsubscribe_tokens", {
+  token: text().primaryKey(),
+  user_id: uuid()
+    .unique()
+    .references(() => users.id),
+  /** For a reader without an account. */
+  mailbox_hash: text().unique(),
+  refuses_invitations: boolean().notNull().default(false),
+})
 
 export const deviceTokens = pgTable(
   "device_tokens",

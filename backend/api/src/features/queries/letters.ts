@@ -20,7 +20,13 @@ const selectFacts = prepare((p: { id: string }) =>
     .innerJoin(queries, eq(queries.id, offers.query_id))
     .innerJoin(helper, eq(helper.id, offers.user_id))
     .innerJoin(users, eq(users.id, queries.author_id))
-    .where(and(eq(offers.id, p.id), users.email_notifications))
+    .where(
+      and(
+        eq(offers.id, p.id),
+        eq(queries.status, "open"),
+        users.email_notifications
+      )
+    )
 )
 
 export async function writeOfferLetter(

@@ -1,6 +1,9 @@
 import { and, eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm"
 import { select } from "../../db/builder"
+import type { Connection } from "../../db/database"
 import { type Id, scalar } from "../../db/expressions"
+import { prepare } from "../../db/prepare"
+import { found } from "../../http/api-error"
 import { addresses, users } from "./tables"
 
 export const HAS_PROFILE = sql<boolean>`${users.name} <> ''`
@@ -32,4 +35,19 @@ export function lockedUserId(id: string): SQL<string | null> {
       .where(eq(users.id, id))
       .for("no key update")
   )
+}
+
+const selectAddress = prepare((p: { typed: string }) =>
+  select({
+    email: sql<string>`cleaned`,
+    mailbox: sql<string>`mailbox_of(cleaned)`,
+  }).from(sql`clean_address(${p.typed}) cleaned`)
+)
+
+/** An address as the database spells it, and the mailbox that limits count it under. */
+export async function resolveAddress(
+  db: Connection,
+  typed: string
+): Promise<{ email: string; mailbox: string }> {
+  return found(await selectAddress(db, { typed }), "address")
 }

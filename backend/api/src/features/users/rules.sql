@@ -25,8 +25,23 @@ begin
   end if;
 end $$;
 
-create function clean_address(address text) returns text language sql immutable strict
-return lower(btrim(replace(normalize(address, nfkc), '。', '.')));
+-- A domain is spelt in Unicode, unless an account already holds the address in punycode.
+create function clean_address(address text) returns text language plpgsql stable strict as $$
+begin
+  address := lower(btrim(replace(normalize(address, nfkc), '。', '.')));
+  if address !~ 'xn--|[^[:ascii:]]' then
+    return address;
+  end if;
+  return coalesce((
+    select email from addresses
+    where mailbox_of(email) = mailbox_of(address) and unicode_domain(email) = unicode_domain(address)
+    order by email <> address limit 1), unicode_domain(address));
+end $$;
+
+create function mailboxes_of(member uuid) returns text[] language plpgsql stable as $$
+begin
+  return array(select distinct mailbox_of(email) from addresses where user_id = member);
+end $$;
 
 create function clean_sign_in_address() returns trigger language plpgsql as $$
 begin

@@ -51,6 +51,7 @@ export const STALE_AFTER: Record<WriteRoute | EventKind, ReadRoute[]> = {
   "DELETE /me": [],
 
   "POST /devices": [],
+  "POST /app/unsubscribe": ["GET /me"],
   "PATCH /me": ["GET /me"],
   "POST /me/addresses": [],
   "POST /me/addresses/confirm": ["GET /me", "GET /groups", "GET /invitations"],
