@@ -56,8 +56,8 @@ export function connectPostgres(url: string): Driver {
 }
 
 function optionsFor(url: URL): postgres.Options<typeof TYPES> {
-  const { PGSSLMODE, PGSSL } = process.env
-  const isTlsChosen = /[?&]ssl/.test(url.search) || PGSSLMODE || PGSSL
+  const isTlsChosen =
+    /[?&]ssl/.test(url.search) || process.env.PGSSLMODE || process.env.PGSSL
   return {
     types: TYPES,
     ssl: isTlsChosen || isLoopback(url) ? undefined : "prefer",

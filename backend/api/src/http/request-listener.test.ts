@@ -37,7 +37,9 @@ async function serve(listener) {
 
 async function echo(request) {
   if (request.method === "PUT") {
-    return receiveUpload(request, "member", ({ length }) => Response.json({ bytes: length })).catch(answerError)
+    return receiveUpload(request, "member", ({ length }) =>
+      Response.json({ bytes: length })
+    ).catch(answerError)
   }
   return Response.json({
     ip: request.headers.get("x-client-ip"),

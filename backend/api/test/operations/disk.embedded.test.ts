@@ -13,12 +13,13 @@ test("each commit is synced to disk before it is confirmed", async () => {
     expect.unreachable
   )
   onTestFinished(() => db.close())
+  await db.exec("create table marks (n int)")
   const fsync = vi.spyOn(fs, "fsyncSync")
   onTestFinished(() => fsync.mockRestore())
 
   for (let commit = 0; commit < 20; commit++) {
     fsync.mockClear()
-    await db.query("insert into groups (name, kind) values ('A', 'school')", [])
+    await db.query("insert into marks values ($1)", [commit])
     expect(fsync).toHaveBeenCalled()
   }
 })

@@ -134,7 +134,11 @@ export const STACK_SCREENS = {
     path: "settings/password",
     stage: "member",
   },
-  Unsubscribe: { component: UnsubscribeScreen, path: "unsubscribe", stage: "any" },
+  Unsubscribe: {
+    component: UnsubscribeScreen,
+    path: "unsubscribe",
+    stage: "any",
+  },
   CheckMail: { component: CheckMailScreen, path: "check-mail", stage: "any" },
   SignInLink: { component: SignInLinkScreen, path: "sign-in", stage: "any" },
   ConfirmLink: { component: ConfirmLinkScreen, path: "confirm", stage: "any" },

@@ -13,22 +13,35 @@ import { t } from "@/lib/i18n"
 type Params = { token?: string } | undefined
 
 /** Mail scanners open links, so nothing changes until the button is pressed. */
-export function UnsubscribeScreen({ route }: StaticScreenProps<Params>): ReactElement {
+export function UnsubscribeScreen({
+  route,
+}: StaticScreenProps<Params>): ReactElement {
   const token = route.params?.token ?? ""
   const [isDone, setDone] = useState(false)
-  const { run, busy, error } = useWrite(() => call("POST /app/unsubscribe", { query: { token } }), {
-    onDone: () => setDone(true),
-  })
+  const { run, busy, error } = useWrite(
+    () => call("POST /app/unsubscribe", { query: { token } }),
+    {
+      onDone: () => setDone(true),
+    }
+  )
 
   return (
     <Screen title={t("unsubscribe.title")}>
       <KeyboardScroll>
         <View className="gap-4 p-4">
-          <AppText aria-live="polite">{t(isDone ? "unsubscribe.done" : "unsubscribe.ask")}</AppText>
+          <AppText aria-live="polite">
+            {t(isDone ? "unsubscribe.done" : "unsubscribe.ask")}
+          </AppText>
           <AppText tone="quiet-ink">{t("unsubscribe.hint")}</AppText>
           <ErrorMessage message={error?.message} />
           {!isDone && (
-            <Button writes variant="filled" label={t("unsubscribe.confirm")} busy={busy} onPress={() => run()} />
+            <Button
+              writes
+              variant="filled"
+              label={t("unsubscribe.confirm")}
+              busy={busy}
+              onPress={() => run()}
+            />
           )}
         </View>
       </KeyboardScroll>

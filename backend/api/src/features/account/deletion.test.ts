@@ -80,17 +80,25 @@ test("afterwards the whole database holds neither their addresses nor their prof
 
   async function rowsWith(...traces) {
     const anyTrace = new RegExp(traces.join("|"), "i")
-    return Object.entries(await readEverything(api.db)).flatMap(([table, rows]) =>
-      rows.filter(row => anyTrace.test(row)).map(row => `${table} ${row}`)
+    return Object.entries(await readEverything(api.db)).flatMap(
+      ([table, rows]) =>
+        rows.filter(row => anyTrace.test(row)).map(row => `${table} ${row}`)
     )
   }
-  expect(await rowsWith("zebedee", "Antarctica", "argon2", photo_url.split("/").at(-1))).toEqual([])
+  expect(
+    await rowsWith(
+      "zebedee",
+      "Antarctica",
+      "argon2",
+      photo_url.split("/").at(-1)
+    )
+  ).toEqual([])
   // Limits keep hashes, until they expire.
   await letLimitsAge(api, 30 * 24 * 60)
   await sweepLimitUses(api.db, {})
-  expect(
-    await rowsWith(...[email, further, leaver.id].map(hashText))
-  ).toEqual([])
+  expect(await rowsWith(...[email, further, leaver.id].map(hashText))).toEqual(
+    []
+  )
   expect(
     tables
       .filter(([, rows]) => rows.join().includes(leaver.id))

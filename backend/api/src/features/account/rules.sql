@@ -37,6 +37,8 @@ begin
   delete from point_events where user_id = member;
   delete from links where email = any (emails) or user_id = member;
   delete from unsubscribe_tokens where user_id = member;
+  delete from unsubscribe_tokens
+  where mailbox_hash in (select hash_text(unnest(mailboxes_of(member)))) and not refuses_invitations;
   delete from sessions where user_id = member;
   delete from device_tokens where user_id = member;
   delete from photos where user_id = member;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { describe, expect, test } from "vitest"
 import { askForLink, PASSWORD } from "../../../test/accounts"
-import { atOnce } from "../../../test/answers"
+import { atOnce, times } from "../../../test/answers"
 import { linkIn, mailSettled, subjectsTo, tokenIn } from "../../../test/mailbox"
 import {
   acceptedMeeting,
