@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { addressInputSchema } from "@skilled-people/shared"
-import { toASCII } from "punycode/"
+import { toASCII } from "punycode.js"
 import type { ReactElement } from "react"
 import { AppText } from "@/components/base/AppText"
 import { FormScreen } from "@/components/form/FormScreen"

@@ -100,7 +100,7 @@ test("afterwards the whole database holds neither their addresses nor their prof
     []
   )
   expect(
-    tables
+    Object.entries(await readEverything(api.db))
       .filter(([, rows]) => rows.join().includes(leaver.id))
       .map(([table]) => table)
       .sort()
