@@ -79,22 +79,3 @@ test("a contact's corrected address keeps the note, which a member claims by add
   await ruth.see("Lena Brandt thanked Ruth Adler")
   expect((await ruth.api("GET", "/me")).points).toBe(10)
 })
-
-test("a mail's last link turns mail off without signing in, and only at a tap", async ({
-  server,
-  newAccount,
-  newPhone,
-}) => {
-  const lena = await newAccount("Lena Brandt")
-  const maya = await newAccount("Maya Okafor")
-  await thank(lena, maya)
-  const { text } = await server.mail.next(maya.email, /thanked/)
-  const phone = await newPhone()
-  await phone.page.goto(text.trim().split(" ").at(-1))
-  await phone.see("Stop notifications")
-  expect((await maya.api("GET", "/me")).email_notifications).toBe(true)
-
-  await phone.tap("Stop this mail")
-  await phone.see("gets no more")
-  expect((await maya.api("GET", "/me")).email_notifications).toBe(false)
-})

@@ -18,4 +18,9 @@ const projects = ["ios", "android"].map(platform => ({
   },
 }))
 
-module.exports = { projects, testTimeout: 120_000, maxWorkers: 2 }
+module.exports = {
+  projects,
+  globalSetup: "./test/buildServer.js",
+  testTimeout: 120_000,
+  maxWorkers: 2,
+}
