@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test"
-import { requestTo, test } from "./people"
+import { requestTo, test, thank } from "./people"
 
 /** Stands between a phone and its thread's socket. Events and requests still pass. */
 async function threadLineOf({ page }) {
@@ -242,6 +242,25 @@ test("an alert names an introduction and a former member, and covers neither the
 
   await daniel.api("DELETE", "/me")
   await expect(shown(/^Your meeting with a former member/)).toBeVisible()
+})
+
+test("an alert leaves New messages in view", async ({
+  server,
+  pair: { lena, maya, requested },
+}) => {
+  const meeting = await requested()
+  writeLines(server, meeting, lena, 1, 20)
+  await maya.open(`meetings/${meeting.id}`)
+  await badgeOf(maya).toBe(0)
+  await maya.text("line 8.").scrollIntoViewIfNeeded()
+  writeLines(server, meeting, lena, 21)
+  const button = await maya.control("New messages").boundingBox()
+  await thank(lena, maya)
+  const toast = await maya.page
+    .getByRole("main")
+    .getByText("thanked you")
+    .boundingBox()
+  expect(toast.y + toast.height).toBeLessThan(button.y)
 })
 
 test("a cancelled meeting suggests a new request only where one is possible", async ({

@@ -7,11 +7,14 @@ import { LoadingState } from "@/components/states/LoadingState"
 import { useAfterPaint } from "@/components/states/useAfterPaint"
 import { useList } from "@/lib/cache/read"
 import { historyOptions } from "@/lib/chat/history"
+import { useToastClearance } from "@/lib/feedback/useToastClearance"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/users/me"
 import { MessageBubble } from "./MessageBubble"
 import { ThreadScroll } from "./ThreadScroll"
 import { NEWEST_IN_VIEW, type ThreadScrollHandle } from "./threadScrollProps"
+
+const NEW_MESSAGES_HEIGHT = 52
 
 type MessageListProps = {
   threadId: string
@@ -35,6 +38,8 @@ export function MessageList({
   const newest = items?.[0]?.seq ?? 0
   const unseen = items?.filter(({ seq }) => seq > (seen ?? newest)) ?? []
   const hasJustWritten = unseen.some(({ sender_id }) => sender_id === me.id)
+  const hasNewBelow = !atNewest && unseen.length > 0 && !hasJustWritten
+  useToastClearance(hasNewBelow ? NEW_MESSAGES_HEIGHT : 0)
 
   useEffect(() => {
     if (isShown && atNewest) onSeen(newest)
@@ -78,7 +83,7 @@ export function MessageList({
           setAtNewest(Math.abs(contentOffset.y) <= NEWEST_IN_VIEW)
         }
       />
-      {!atNewest && unseen.length > 0 && !hasJustWritten && (
+      {hasNewBelow && (
         <Button
           icon={ChevronDownIcon}
           label={t("chat.newMessages")}

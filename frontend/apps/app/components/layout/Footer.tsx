@@ -1,25 +1,11 @@
-import { useIsFocused } from "@react-navigation/native"
-import { useSetAtom } from "jotai"
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from "react"
+import { useState, type PropsWithChildren, type ReactElement } from "react"
 import { View } from "react-native"
-import { footerHeightAtom } from "@/lib/feedback/toast"
+import { useToastClearance } from "@/lib/feedback/useToastClearance"
 
 /** The controls at the foot of a screen. Toasts stay clear of it. */
 export function Footer({ children }: PropsWithChildren): ReactElement {
-  const inView = useIsFocused()
   const [height, setHeight] = useState(0)
-  const reserve = useSetAtom(footerHeightAtom)
-
-  useEffect(() => {
-    if (!inView) return
-    reserve(height)
-    return () => reserve(0)
-  }, [inView, height, reserve])
+  useToastClearance(height)
 
   return (
     <View

@@ -4,8 +4,8 @@ import { store } from "@/lib/store"
 
 export const toastAtom = atom<{ text: string } | null>(null)
 
-/** The height of the focused screen's footer, which a toast floats above. */
-export const footerHeightAtom = atom(0)
+/** The height of the controls that a toast floats above. */
+export const toastClearanceAtom = atom(0)
 
 export function showToast(text: string): void {
   store.set(toastAtom, { text })
