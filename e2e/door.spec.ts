@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test"
 import { randomUUID } from "node:crypto"
 import { test } from "./people"
-import { networkOf } from "./phone"
+import { loseAnswer, networkOf } from "./phone"
 
 const NEW_PASSWORD = "another made-up password"
 
@@ -100,6 +100,47 @@ test("Forgot password with a further address promises no link, and points to the
   await laptop.see("use the address that you signed up with.")
 })
 
+test("a new password outlasts lost answers and an edit, and so do the drafts", async ({
+  server,
+  newMember,
+  newPhone,
+}) => {
+  async function askTwice(phone, password) {
+    await phone.type("New password", "a first thought")
+    const reconnect = await loseAnswer(phone, "/signup", () =>
+      phone.tap("Send the link")
+    )
+    await server.mailedLink("confirm")
+    await phone.type("New password", password)
+    await reconnect()
+    await phone.tap("Send the link")
+    await phone.type("Link from the mail", await server.mailedLink("confirm"))
+    await phone.tap("Open link")
+  }
+
+  const lena = await newMember("Lena Brandt")
+  await lena.tap("New query")
+  await lena.type("Title", "A half-written thought")
+  await (await networkOf(lena)).dropSockets()
+  await lena.open("settings/password")
+  await askTwice(lena, NEW_PASSWORD)
+  const reconnect = await loseAnswer(lena, "/verify", () =>
+    lena.tap("Continue")
+  )
+  await reconnect()
+  await lena.see("Your new password is set.")
+  await lena.tap("New query")
+  await expect(lena.field("Title")).toHaveValue("A half-written thought")
+
+  const laptop = await newPhone()
+  const credentials = { email: lena.email, password: "a third password" }
+  await laptop.open(`forgot-password?email=${lena.email}`)
+  await askTwice(laptop, credentials.password)
+  await laptop.tap("Continue")
+  await lena.see("You were signed out")
+  await lena.api("POST", "/auth/login", credentials)
+})
+
 test("a sign-out made offline ends the session once the network is back, even after a restart", async ({
   server,
   request,
@@ -134,7 +175,12 @@ test("a group says what really keeps a member out, and takes an address only on 
   server.sql(
     `select remove_member(id, '${lena.email}') from groups where email_domain = '${domain}'`
   )
+  // The other tests' groups fill the first page.
+  server.sql(
+    `update groups set name = 'Quay Works' where email_domain = '${domain}'`
+  )
   await lena.open("groups")
+  await lena.type("Find a group", "Quay")
   await lena.see("The operator removed you")
   await expect(lena.text(`Needs an address on ${domain}`)).toHaveCount(0)
 
@@ -149,4 +195,18 @@ test("a group says what really keeps a member out, and takes an address only on 
   await amir.tap("Send the link")
   await amir.see(`We sent a mail to amir@${domain}.`)
   await server.mailedLink("address")
+})
+
+test("an international domain takes an address in either spelling", async ({
+  server,
+  newMember,
+}) => {
+  const ute = await newMember("Ute Falk")
+  for (const domain of ["bücher.example", "xn--bcher-kva.example"]) {
+    await ute.open("groups/add-address?domain=bücher.example")
+    await ute.type("E-mail address", `ute@${domain}`)
+    await ute.tap("Send the link")
+    await ute.see("We sent a mail to ute@")
+    await server.mailedLink("address")
+  }
 })

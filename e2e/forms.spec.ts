@@ -35,6 +35,39 @@ test("an untouched place keeps the other person's link, which does not outlive i
   await lena.see("Maya will be told.")
 })
 
+test("a link typed before the other person changed the mode replaces it only when asked", async ({
+  pair: { lena, maya, requested },
+}) => {
+  const path = `/meetings/${(await requested()).id}`
+  const inPerson = { mode: "in_person", place_or_link: "Room 4" }
+  async function saveStale(link) {
+    await maya.api("PATCH", path, {
+      mode: "online",
+      place_or_link: "a.example",
+    })
+    await lena.open(`${path.slice(1)}/place`)
+    await expect(lena.field("Link")).toHaveValue("a.example")
+    await lena.type("Link", link)
+    await maya.api("PATCH", path, inPerson)
+    await lena.tap("Save")
+  }
+
+  await saveStale("")
+  await expect(lena.control("Save")).toHaveCount(0)
+  expect(await maya.api("GET", path)).toMatchObject(inPerson)
+
+  await saveStale(LINK)
+  await lena.see(/It is now.*In person.*Room 4/)
+  await lena.tap("Keep editing")
+  await lena.see("Your changes have not been saved.")
+  expect(await maya.api("GET", path)).toMatchObject(inPerson)
+  await lena.tap("Save")
+  await lena.tap("Change it back")
+  await expect
+    .poll(() => maya.api("GET", path))
+    .toMatchObject({ mode: "online", place_or_link: LINK })
+})
+
 test("a form that opens from an old copy takes the newer one", async ({
   pair: { lena, maya, requested },
 }) => {

@@ -35,6 +35,38 @@ test("a profile leads to the meeting that waits for thanks, which is paid once",
   expect(items).toMatchObject([{ id, actions: [] }])
 })
 
+test("a note begun for a past meeting moves to the one that waits, and its sender is not alerted", async ({
+  pair: { lena, maya, justHeld },
+}) => {
+  const id = await justHeld()
+  await maya.api("POST", `/meetings/${id}/done`, {})
+  await lena.open(`users/${maya.id}/thank`)
+  await lena.type("Your note", NOTE)
+  await lena.tap("Thank for this meeting")
+  await expect(lena.text("When you met")).toHaveCount(0)
+  await lena.tap("Send thank-you note")
+  await lena.tap("Done")
+  await expect(lena.control("Feed", "tab")).toBeVisible()
+  await lena.see(NOTE)
+  // Counted once, since waiting would outlast a toast.
+  expect(await lena.text("thanked you").count()).toBe(0)
+  expect(await lena.stored()).not.toContain("/drafts/")
+  const { items } = await lena.api("GET", "/meetings?box=outgoing")
+  expect(items).toMatchObject([{ id, actions: [] }])
+})
+
+test("a contact who turns out to be a colleague is endorsed only for their own skills, and the sender is told", async ({
+  pair: { lena, maya },
+}) => {
+  await lena.open(
+    `notes/contact/write?invitee_name=Maya&invitee_email=${maya.email}`
+  )
+  await lena.type("Your note", NOTE)
+  await lena.type("Endorse skills (optional)", "Knots, Hiring")
+  await lena.tap("Send thank-you note")
+  await lena.see(/not endorsed: knots$/)
+})
+
 test("the limits show before a note is written, and My notes says where one went", async ({
   server,
   pair: { lena, maya },

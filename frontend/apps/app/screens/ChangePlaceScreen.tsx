@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native"
-import type { Meeting, MeetingChange } from "@skilled-people/shared"
+import type { Meeting } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { FormScreen } from "@/components/form/FormScreen"
 import { ModeField } from "@/components/meetings/ModeField"
@@ -7,7 +7,8 @@ import { PlaceField } from "@/components/meetings/PlaceField"
 import { DetailLoader } from "@/components/states/DetailLoader"
 import { pickFields } from "@/lib/forms/compare"
 import { t } from "@/lib/i18n"
-import { placeFormSchema, withPlaceAndMode } from "@/lib/meetings/forms"
+import type { MeetingEdit } from "@/lib/meetings/edit"
+import { placeFormSchema } from "@/lib/meetings/forms"
 import { useMeeting } from "@/lib/meetings/query"
 import { useChangeForm } from "@/lib/meetings/useChangeForm"
 
@@ -22,14 +23,15 @@ function PlaceForm({ meeting }: PlaceFormProps): ReactElement {
       mode: meeting.mode,
       place_or_link: meeting.place_or_link ?? "",
     },
-    toChange({ changes, values, earlier }): MeetingChange {
+    toChange({ changes, values, earlier }): MeetingEdit {
       // A field that only a change of mode emptied was not touched.
       const hadPlace = [values, ...earlier].some(
         ({ mode, place_or_link }) => mode === values.mode && place_or_link
       )
-      return hadPlace
-        ? withPlaceAndMode(changes, values)
-        : pickFields(changes, ["mode"])
+      return {
+        changes: hadPlace ? changes : pickFields(changes, ["mode"]),
+        shown: values,
+      }
     },
   })
   return (

@@ -28,7 +28,7 @@ function TimesForm({ meeting, now }: TimesFormProps): ReactElement {
       proposed_times:
         ahead.length > 0 ? ahead : [suggestTime([], meeting.other_time_zone)],
     },
-    toChange: ({ values }) => values,
+    toChange: ({ values }) => ({ changes: values, shown: meeting }),
   })
   const times = useWatch({ control: form.control, name: "proposed_times" })
   return (

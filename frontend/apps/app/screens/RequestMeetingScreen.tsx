@@ -23,8 +23,8 @@ import { addToMessageDraft } from "@/lib/chat/useMessageDraft"
 import { showToast } from "@/lib/feedback/toast"
 import { useCreateForm } from "@/lib/forms/useCreateForm"
 import { t } from "@/lib/i18n"
-import { changeMeeting } from "@/lib/meetings/api"
-import { requestFormSchema, withPlaceAndMode } from "@/lib/meetings/forms"
+import { saveMeeting } from "@/lib/meetings/edit"
+import { requestFormSchema } from "@/lib/meetings/forms"
 import { useCacheMeeting } from "@/lib/meetings/query"
 import { suggestTime } from "@/lib/time/suggest"
 import { shortName } from "@/lib/users/names"
@@ -74,7 +74,7 @@ function RequestForm({
       { message, ...changes },
       values
     ): Promise<MeetingDetail> {
-      const meeting = await changeMeeting(id, withPlaceAndMode(changes, values))
+      const meeting = await saveMeeting(id, { changes, shown: values })
       if (message) {
         addToMessageDraft(meeting.thread_id, message)
         showToast(t("request.messageWaits"))

@@ -79,7 +79,16 @@ export function NoteComposer({
   })
   const { control } = form
 
-  if (sent) return <NoteSent note={sent} name={name} onClose={onClose} />
+  if (sent) {
+    return (
+      <NoteSent
+        note={sent}
+        name={name}
+        typedSkills={skills ? [] : (form.fields.getValues("skills") ?? [])}
+        onClose={onClose}
+      />
+    )
+  }
 
   return (
     <FormScreen

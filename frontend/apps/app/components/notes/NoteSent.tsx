@@ -11,10 +11,22 @@ import { t } from "@/lib/i18n"
 import { playSuccessHaptic } from "@/lib/notes/celebrate"
 import { announce } from "@/lib/platform/announce"
 
-type NoteSentProps = { note: Note; name: string; onClose(): void }
+type NoteSentProps = {
+  note: Note
+  name: string
+  /** Typed for a contact, who may turn out to be a member without them. */
+  typedSkills: string[]
+  onClose(): void
+}
 
-export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
+export function NoteSent({
+  note,
+  name,
+  typedSkills,
+  onClose,
+}: NoteSentProps): ReactElement {
   const waits = note.receiver.kind === "invited"
+  const dropped = typedSkills.filter(tag => !note.skills.includes(tag))
   const headline = t("sent.headline", { name })
 
   useEffect(() => {
@@ -40,6 +52,11 @@ export function NoteSent({ note, name, onClose }: NoteSentProps): ReactElement {
             ? t("sent.invited", { name, count: POINTS.received })
             : t("sent.shown")}
         </AppText>
+        {!waits && dropped.length > 0 && (
+          <AppText className="text-center">
+            {t("sent.notEndorsed", { name, skills: dropped.join(", ") })}
+          </AppText>
+        )}
         <TagList
           surface="thanks"
           tags={[

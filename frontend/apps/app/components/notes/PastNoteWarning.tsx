@@ -15,7 +15,13 @@ export function PastNoteWarning({
     invitee_email,
   })
   if (waiting_meeting && receiver_id) {
-    return <WaitingMeeting meeting={waiting_meeting} helperId={receiver_id} />
+    return (
+      <WaitingMeeting
+        inComposer
+        meeting={waiting_meeting}
+        helperId={receiver_id}
+      />
+    )
   }
   return refusal && <Notice title={t("notes.limited")} body={refusal.message} />
 }

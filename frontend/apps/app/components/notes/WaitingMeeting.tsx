@@ -1,39 +1,52 @@
-import { useNavigation } from "@react-navigation/native"
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type NavigationAction,
+} from "@react-navigation/native"
 import type { NoteCheck } from "@skilled-people/shared"
 import type { ReactElement } from "react"
 import { Button } from "@/components/base/Button"
 import { Notice } from "@/components/base/Notice"
 import { t } from "@/lib/i18n"
+import { noteDraftKey } from "@/lib/notes/query"
+import { moveDraft } from "@/lib/session/drafts"
 import { formatMoment } from "@/lib/time/format"
 
 type WaitingMeetingProps = {
   meeting: NonNullable<NoteCheck["waiting_meeting"]>
   helperId: string
+  /** The past meeting's composer gives way, and hands on what was written. */
+  inComposer?: boolean
 }
 
 /** Leads to a meeting's own note, so that it is not thanked for a second time as a past one. */
 export function WaitingMeeting({
   meeting: { id, scheduled_at, done },
   helperId,
+  inComposer,
 }: WaitingMeetingProps): ReactElement {
   const navigation = useNavigation()
+
+  function open(): void {
+    if (inComposer) moveDraft(noteDraftKey(helperId), noteDraftKey(id))
+    const go: (screen: string, params: object) => NavigationAction = inComposer
+      ? StackActions.replace
+      : CommonActions.navigate
+    navigation.dispatch(
+      done
+        ? go("ThankMember", { userId: helperId, meetingId: id })
+        : go("Meeting", { id })
+    )
+  }
+
   return (
     <Notice
       thanks
       title={t("notes.meetingWaits")}
       body={scheduled_at ? formatMoment(scheduled_at) : undefined}
     >
-      <Button
-        label={t("notes.thankForMeeting")}
-        onPress={() =>
-          done
-            ? navigation.navigate("ThankMember", {
-                userId: helperId,
-                meetingId: id,
-              })
-            : navigation.navigate("Meeting", { id })
-        }
-      />
+      <Button label={t("notes.thankForMeeting")} onPress={open} />
     </Notice>
   )
 }

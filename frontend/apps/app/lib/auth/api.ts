@@ -8,12 +8,17 @@ import type {
 import { useQuery } from "@tanstack/react-query"
 import { use } from "react"
 import { call } from "@/lib/api/client"
+import { isUnanswered } from "@/lib/api/errors"
 import { detailOptions } from "@/lib/cache/options"
 import { isConfirmed } from "@/lib/feedback/confirm"
 import { showToast } from "@/lib/feedback/toast"
 import { t } from "@/lib/i18n"
 import { hasDrafts } from "@/lib/session/drafts"
-import { leaveSession, startSession } from "@/lib/session/lifecycle"
+import {
+  leaveSession,
+  onceSessionEnds,
+  startSession,
+} from "@/lib/session/lifecycle"
 import { awaitedMailAtom, type MailRequest } from "@/lib/session/state"
 import { store } from "@/lib/store"
 import { MeContext } from "@/lib/users/me"
@@ -36,6 +41,27 @@ function agreesToSwitch(from: string, to: string): Promise<boolean> {
   })
 }
 
+function renewSession(grant: Promise<Session>): Promise<void> {
+  return startSession(grant.then(session => ({ ...session, sameMember: true })))
+}
+
+/** A new password ends this session too, and the next one may be lost with the answer. */
+async function setOwnPassword(
+  grant: Promise<Session>,
+  body: Credentials
+): Promise<void> {
+  const tell = (): void => showToast(t("link.passwordSet"))
+  const watched = grant.catch((error: unknown) => {
+    if (isUnanswered(error)) {
+      onceSessionEnds(() =>
+        renewSession(call("POST /auth/login", { body })).then(tell)
+      )
+    }
+    throw error
+  })
+  await renewSession(watched).then(tell)
+}
+
 /** A link may be opened while someone is signed in: theirs, to change a password, or another account's. */
 export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
   const navigation = useNavigation()
@@ -49,12 +75,14 @@ export function useSignInByLink(): (link: VerifyLinkInput) => Promise<void> {
     const { email } = await call("POST /auth/magic/inspect", {
       body: { token: link.token },
     })
-    const sameMember = email === member.email
-    if (!sameMember && !(await agreesToSwitch(member.email, email))) {
-      return navigation.goBack()
+    if (email !== member.email) {
+      const agreed = await agreesToSwitch(member.email, email)
+      return agreed ? startSession(spend()) : navigation.goBack()
     }
-    await startSession(spend().then(session => ({ ...session, sameMember })))
-    if (sameMember && link.password) showToast(t("link.passwordSet"))
+    const { password } = link
+    return password
+      ? setOwnPassword(spend(), { email, password })
+      : renewSession(spend())
   }
 }
 

@@ -1,4 +1,4 @@
-import type { MeetingChange, MeetingDetail } from "@skilled-people/shared"
+import type { MeetingDetail } from "@skilled-people/shared"
 import { call } from "@/lib/api/client"
 
 export type ActionRequest =
@@ -10,25 +10,6 @@ export const STATUS_AFTER = {
   cancel: "cancelled",
   done: "done",
 } as const
-
-/** A new mode that comes with no place clears the old mode's. */
-export async function changeMeeting(
-  id: string,
-  change: MeetingChange
-): Promise<MeetingDetail> {
-  const params = { id }
-  const read = (): Promise<MeetingDetail> =>
-    call("GET /meetings/:id", { params })
-  if (Object.keys(change).length === 0) return read()
-
-  // The other person may have chosen this mode already, and given it a place.
-  const clearsPlace =
-    change.mode !== undefined &&
-    change.place_or_link === undefined &&
-    change.mode !== (await read()).mode
-  const body = clearsPlace ? { ...change, place_or_link: null } : change
-  return call("PATCH /meetings/:id", { params, body })
-}
 
 export function sendMeetingAction(
   id: string,

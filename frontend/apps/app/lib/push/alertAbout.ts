@@ -20,6 +20,8 @@ export async function alertAbout(
   // Both people get each event; it is news only to the one who did not cause it.
   const meeting = await call("GET /meetings/:id", { params: { id } })
   if (!meeting.unread) return
+  // A note can be sent without opening the meeting, which leaves older news unread.
+  if (event.kind === "note" && meeting.helper.id !== viewerId) return
   const name = nameInSentence(otherPerson(meeting, viewerId))
   // An introduction reaches its two people as a request that neither made.
   const isIntro = event.kind === "request" && meeting.source === "intro"

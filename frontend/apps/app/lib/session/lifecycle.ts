@@ -26,11 +26,14 @@ async function readSavedSession(): Promise<SavedSession | null> {
   }
 }
 
+let signInAgain: (() => Promise<void>) | undefined
+
 function enter(
   session: SavedSession | null,
   fromLaunch: boolean,
   ending?: Ending
 ): void {
+  signInAgain = undefined
   store.set(awaitedMailAtom, null)
   store.set(toastAtom, null)
   store.set(signInStateAtom, { session, fromLaunch, ending })
@@ -102,6 +105,11 @@ export async function leaveSession(
   await ownChange
 }
 
+/** Should the server end this session, `signIn` is tried once before the device is wiped. */
+export function onceSessionEnds(signIn: () => Promise<void>): void {
+  signInAgain = signIn
+}
+
 /**
  * For a session that the server says is over.
  * `lapsed` means that it had ended earlier, unknown to this device.
@@ -109,5 +117,10 @@ export async function leaveSession(
 export async function endSession(token: string, lapsed = false): Promise<void> {
   // When this device is the cause, the news can outrun the answer to its call.
   await Promise.allSettled([ownChange])
+  if (currentSession()?.token !== token) return
+
+  const signingIn = signInAgain?.()
+  signInAgain = undefined
+  await Promise.allSettled([signingIn, ownChange])
   await dropSession(token, "elsewhere", lapsed)
 }
