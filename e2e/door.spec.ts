@@ -175,12 +175,11 @@ test("a group says what really keeps a member out, and takes an address only on 
   server.sql(
     `select remove_member(id, '${lena.email}') from groups where email_domain = '${domain}'`
   )
-  // The other tests' groups fill the first page.
+  // Sorts before the other tests' groups, which would fill the first page.
   server.sql(
-    `update groups set name = 'Quay Works' where email_domain = '${domain}'`
+    `update groups set name = 'Beacon Works' where email_domain = '${domain}'`
   )
   await lena.open("groups")
-  await lena.type("Find a group", "Quay")
   await lena.see("The operator removed you")
   await expect(lena.text(`Needs an address on ${domain}`)).toHaveCount(0)
 
