@@ -21,9 +21,12 @@ test("a device with no known zone shows and takes times in the account's, or in 
   await lena.see(`${proposed_times[0].slice(11, 16)} (UTC)`)
   expect(await zoneOf(lena)).toBeNull()
 
+  // The next start then draws from the cache, which has no zone.
+  await lena.saved(proposed_times[0])
   await lena.api("PATCH", "/me", { time_zone: "Asia/Tokyo" })
   const day = proposed_times[1].slice(0, 10)
   await lena.open(`meetings/${id}/times`)
+  await lena.see("Tokyo time")
   await lena.type("Time 1", `${day}T18:00`)
   await lena.tap("Send new times")
   await expect

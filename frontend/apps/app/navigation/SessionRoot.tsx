@@ -15,7 +15,7 @@ import { createQueryClient } from "@/lib/cache/queryClient"
 import { feedOptions } from "@/lib/feed/query"
 import { t } from "@/lib/i18n"
 import type { SavedSession } from "@/lib/session/state"
-import { setAccountZone } from "@/lib/time/zone"
+import { deviceZone, setAccountZone } from "@/lib/time/zone"
 import { MeContext, meOptions, settingUpAtom } from "@/lib/users/me"
 import { Navigation } from "./Navigation"
 
@@ -49,6 +49,8 @@ function MemberGate({ fromLaunch }: MemberGateProps): ReactElement | null {
   return (
     <MeContext value={me}>
       <Navigation
+        // Drawn times are memoised, and would stay in the account's old zone.
+        key={deviceZone() ? undefined : me.time_zone}
         stage={me.profile_complete && !settingUp ? "member" : "setup"}
         fromLaunch={fromLaunch}
       />
