@@ -88,3 +88,17 @@ test("with no room for the next WAL file writes get 503, and work once there is"
     stdout: expect.stringMatching(/could not create file .+xlogtemp/),
   })
 })
+
+test("a script that overflows the stack fails, is undone, and signs nobody out", async () => {
+  const { installation, server, ana } = await startWithMeeting()
+  const script = `
+    update users set name = 'Renamed';
+    create function endless() returns integer language plpgsql as $$ begin return endless(); end $$;
+    select endless()`
+
+  expect(await installation.run(["sql", script])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining("stack"),
+  })
+  expect((await server.as(ana.token).get("/me")).name).toMatch(/^Member/)
+})
