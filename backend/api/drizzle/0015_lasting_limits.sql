@@ -69,6 +69,9 @@ create function unicode_domain(address text) returns text language sql immutable
 return coalesce(substring(address from '^.*@'), '') || array_to_string(array(
   select case
     when decoded ~ '[^[:ascii:]]' and decoded !~ '[\u0080-\u00a0\u3002]' and decoded is nfkc normalized
+      -- Marks that mail drops from a domain.
+      and decoded !~ '[\u00ad\u034f\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b\u2060-\u206f\ufe00-\ufe0f\ufeff]'
+      and decoded !~ '[\U0001bca0-\U0001bca3\U0001d173-\U0001d17a\U000e0100-\U000e01ef]'
     then decoded else label end
   from string_to_table(substring(address from '[^@]*$'), '.') with ordinality labels (label, n),
     decode_punycode(substring(label from '^xn--([a-z0-9-]+)$')) decoded

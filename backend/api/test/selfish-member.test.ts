@@ -82,6 +82,16 @@ test("sign-in mails count by mailbox", async () => {
   expect(tally(outcomes)).toEqual({ 200: 5, [LIMITED]: 3 })
 })
 
+test.each(["\ufe0f", "\u034f", "\u180b", "\u{e0100}"])(
+  "a mark that mail drops from a domain makes no second mailbox (%#)",
+  async mark => {
+    const email = `victim@har${mark}bor.example`
+    expect(await api.as().outcome("POST", "/auth/magic-link", { email })).toBe(
+      "422 invalid email"
+    )
+  }
+)
+
 test("an invitation quotes only a group's member, and never in its subject", async () => {
   const stranger = await addMember(api, { name: "Visit prize.example" })
   const { receiver: colleague } = await addPair(api)

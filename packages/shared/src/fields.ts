@@ -53,6 +53,9 @@ const ADDRESS_HINT = "Enter one e-mail address, like name@example.org."
 // Any script is welcome; only what would split or quote an address in a header is not.
 const ADDRESS =
   /^[^\s@<>()[\]\\,;:".]+(?:\.[^\s@<>()[\]\\,;:".]+)*@(?:[a-z0-9\u00a1-\uffff-]+\.)+[a-z0-9\u00a1-\uffff-]{2,}$/
+// Mail drops these from a domain, so one mailbox would have endless names. Joiners stay.
+const INVISIBLE_IN_DOMAIN =
+  /@.*(?![\u200c\u200d])\p{Default_Ignorable_Code_Point}/u
 
 export const addressField = z
   .string(ADDRESS_HINT)
@@ -61,6 +64,7 @@ export const addressField = z
     address =>
       address.length <= 254 &&
       ADDRESS.test(address) &&
+      !INVISIBLE_IN_DOMAIN.test(address) &&
       !/\s/.test(address) &&
       !UNSTORABLE.test(address),
     ADDRESS_HINT

@@ -60,6 +60,8 @@ test("punycode is read as Node reads it", async () => {
 test.each([
   ["plain letters", "xn--harbor-.example"],
   ["a full-width letter", "xn--arbor-jq33a.example"],
+  ["a soft hyphen", "xn--harbor-dja.example"],
+  ["a variation selector", "xn--harbor-k648a.example"],
   ["an overflow", "xn--99999999999999a.example"],
   ["half a number", "xn--bcher-kv.example"],
 ])("punycode for %s is left as it is", async (_, domain) => {
