@@ -5,6 +5,7 @@ import { mailSettled, subjectsTo, tokenIn } from "../../../test/mailbox"
 import {
   addMember,
   addPair,
+  aliasOf,
   pastNoteTo,
   QUERY,
   requestTo,
@@ -116,6 +117,11 @@ describe("a mail server", () => {
     [550, "No such user here", 1],
     [553, "5.1.8 Sender address rejected", 4],
     [554, "5.7.1 Relay access denied", 4],
+    [550, "relay not permitted", 4],
+    [550, "SMTP AUTH is required for message submission", 4],
+    [550, "5.1.0 <meetings@people.example>: Sender address rejected", 4],
+    [550, "<sender@relay.example>: User unknown", 1],
+    [550, "5.1.1 User unknown in relay recipient table", 1],
   ])("that answers %i %s is tried %i times", async (code, text, tries) => {
     const email = uniqueAddress()
     api.smtp.refusals.set(email, refusal(code, text))
@@ -148,6 +154,18 @@ describe("a mail server", () => {
     stall(members)
     await Promise.all(members.map(thank))
     expect(await askForLink(api, uniqueAddress())).toBeTruthy()
+  })
+
+  test("that stalls on one mailbox's aliases still passes another's sign-in link", async () => {
+    const slow = uniqueAddress()
+    const aliases = times(4, n => ({ email: aliasOf(slow, n) }))
+    stall(aliases)
+    for (const alias of aliases) await api.as().post("/auth/magic-link", alias)
+
+    await askForLink(api, uniqueAddress())
+    expect(aliases.slice(1).map(({ email }) => triesTo(email))).toEqual([
+      0, 0, 0,
+    ])
   })
 
   test("that delivers a mail twice leaves both links working", async () => {

@@ -22,8 +22,8 @@ export type Claim = Prepared<{ busy: string[] }, QueuedMail[]>
 
 const READER = sql<string>`coalesce(
   ${mailQueue.user_id}::text,
-  ${select({ email: links.email }).from(links).where(eq(links.id, mailQueue.link_id))},
-  ${select({ email: invitations.email }).from(invitations).where(eq(invitations.note_id, mailQueue.note_id))},
+  mailbox_of(${select({ email: links.email }).from(links).where(eq(links.id, mailQueue.link_id))}),
+  mailbox_of(${select({ email: invitations.email }).from(invitations).where(eq(invitations.note_id, mailQueue.note_id))}),
   '')`
 
 // A lease, not a held lock: no transaction waits on a mail server, and a crash only delays.
