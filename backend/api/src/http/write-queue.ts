@@ -11,13 +11,20 @@ const LONGEST_WAIT_MS = 4000
 export function createWriteQueue(): TakeTurn {
   const takeOwnTurn = createTurns(FOR_ONE_MEMBER)
   const connections = new Semaphore(FOR_ALL_WRITES)
+  return withDeadline((memberId, write) =>
+    takeOwnTurn(memberId, () => connections.runExclusive(write))
+  )
+}
+
+/** By address or token. A whole office signs in at once, so there is no cap for all. */
+export const queueSignedOutWrite = withDeadline(createTurns(FOR_ONE_MEMBER))
+
+function withDeadline(takeTurn: TakeTurn): TakeTurn {
   return (memberId, write) => {
     const deadline = performance.now() + LONGEST_WAIT_MS
-    return takeOwnTurn(memberId, () =>
-      connections.runExclusive(() => {
-        if (performance.now() < deadline) return write()
-        throw new UnavailableError("A write waited too long behind others.")
-      })
-    )
+    return takeTurn(memberId, () => {
+      if (performance.now() < deadline) return write()
+      throw new UnavailableError("A write waited too long behind others.")
+    })
   }
 }

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from "vitest"
 import { atOnce, tally } from "../answers"
 import { startRelay } from "../relay"
 import { createInstallation, PATIENCE } from "./installation"
-import { addMembers } from "./members"
+import { addMembers, signUp } from "./members"
 
 const save = (server, { token }) =>
   server
@@ -48,6 +48,40 @@ test.each([
     expect(await save(server, locked[0])).toBe("200")
   }
 )
+
+test("a locked member's sign-ins and unsubscribes leave connections for others", async () => {
+  const installation = await createInstallation()
+  const server = await installation.start()
+  const { id, email, password } = await signUp(
+    server,
+    "ana@harbor.example",
+    "tide pool lantern"
+  )
+  const sql = postgres(installation.databaseUrl)
+  onTestFinished(() => sql.end())
+  await sql`insert into unsubscribe_tokens (token, user_id) values ('mailed', ${id})`
+
+  await sql.begin(async holder => {
+    await holder`select from users for update`
+    let outcomes
+    let mostWaiting = 0
+    void atOnce(16, n =>
+      n % 2
+        ? server.as().outcome("POST", "/auth/login", { email, password })
+        : server.as().outcome("POST", "/app/unsubscribe?token=mailed")
+    ).then(all => (outcomes = tally(all)))
+
+    await expect
+      .poll(async () => {
+        const waiting =
+          await sql`select from pg_stat_activity where usename = user and wait_event in ('tuple', 'transactionid')`
+        mostWaiting = Math.max(mostWaiting, waiting.length)
+        return outcomes
+      }, PATIENCE)
+      .toEqual({ "503 unavailable": 16 })
+    expect(mostWaiting).toBeLessThanOrEqual(6)
+  })
+})
 
 test("a frozen database gives 503, and all works once it thaws", async () => {
   const installation = await createInstallation()

@@ -4,6 +4,7 @@ import { deleteFrom, insertInto, select, update } from "../../db/builder"
 import type { Connection } from "../../db/database"
 import { prepare } from "../../db/prepare"
 import { found } from "../../http/api-error"
+import { queueSignedOutWrite } from "../../http/write-queue"
 import type { Services } from "../../services"
 import { countAttempt, forgetAttempts, limitGuesses } from "../limits/attempts"
 import { ownerOf, resolveAddress } from "../users/lookup"
@@ -84,17 +85,19 @@ export async function signInWithLink(
       )
   }
 
-  return db.transaction(async tx => {
-    const id = await accountFor(tx, email)
-    await spendLink(tx, link)
-    if (hash) {
-      await setPassword(tx, { id, hash })
-      await deleteSessions(tx, { id })
-      await deleteSignInLinks(tx, { email })
-      await forgetAttempts(tx, WRONG_PASSWORDS, email)
-    }
-    return openSession(tx, id)
-  })
+  return queueSignedOutWrite(email, () =>
+    db.transaction(async tx => {
+      const id = await accountFor(tx, email)
+      await spendLink(tx, link)
+      if (hash) {
+        await setPassword(tx, { id, hash })
+        await deleteSessions(tx, { id })
+        await deleteSignInLinks(tx, { email })
+        await forgetAttempts(tx, WRONG_PASSWORDS, email)
+      }
+      return openSession(tx, id)
+    })
+  )
 }
 
 async function accountFor(tx: Connection, email: string): Promise<string> {

@@ -5,6 +5,7 @@ import type { Database } from "../../db/database"
 import { NOW } from "../../db/expressions"
 import { prepare } from "../../db/prepare"
 import { ApiError } from "../../http/api-error"
+import { queueSignedOutWrite } from "../../http/write-queue"
 import { limitGuesses } from "../limits/attempts"
 import { resolveAddress, signsInWith } from "../users/lookup"
 import { users } from "../users/tables"
@@ -70,13 +71,15 @@ export async function signInWithPassword(
     )
   }
 
-  return db.transaction(async tx => {
-    // A new password set meanwhile has ended the other sessions; this one must not slip in.
-    const [current] = await holdPassword(tx, account)
-    if (current?.password_hash !== account.password_hash)
-      throw wrongPassword(WRONG)
-    return openSession(tx, account.id)
-  })
+  return queueSignedOutWrite(email, () =>
+    db.transaction(async tx => {
+      // A new password set meanwhile has ended the other sessions; this one must not slip in.
+      const [current] = await holdPassword(tx, account)
+      if (current?.password_hash !== account.password_hash)
+        throw wrongPassword(WRONG)
+      return openSession(tx, account.id)
+    })
+  )
 }
 
 async function isPending(

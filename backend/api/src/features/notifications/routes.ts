@@ -1,5 +1,6 @@
 import { NOTIFICATION_ROUTES } from "@skilled-people/shared"
 import type { Router } from "../../http/router"
+import { queueSignedOutWrite } from "../../http/write-queue"
 import { registerDevice } from "./devices"
 import { unsubscribe } from "./unsubscribe"
 
@@ -7,7 +8,7 @@ export const notificationRouter: Router<typeof NOTIFICATION_ROUTES> = {
   tag: "Members",
   handlers: {
     "POST /app/unsubscribe": async ({ db }, { query }) => {
-      await unsubscribe(db, query)
+      await queueSignedOutWrite(query.token, () => unsubscribe(db, query))
       return {}
     },
     "POST /devices": async ({ db }, { viewer, body }) => {
