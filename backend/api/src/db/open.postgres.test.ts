@@ -19,6 +19,15 @@ test("a database that is not in UTF8 is refused, untouched", async () => {
   await db.close()
 })
 
+test("no plan is compiled, from the first start on", async () => {
+  const { url, drop } = await createEmptyDatabase(process.env.TEST_DATABASE_URL)
+  onTestFinished(drop)
+  const db = await openDatabase({ databaseUrl: url })
+  onTestFinished(db.close)
+
+  expect(await db.query("show jit", [])).toEqual([{ jit: "off" }])
+})
+
 test.each(["during", "between"])(
   "a transaction that loses its connection %s statements writes nothing",
   async moment => {

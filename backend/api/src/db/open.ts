@@ -44,7 +44,8 @@ async function reachPostgres(url: string): Promise<Driver> {
   let db
   try {
     db = connectPostgres(url)
-    await db.query("select", [])
+    // Not through the pool: a connection made before `TURN_OFF_JIT` would keep it on.
+    await db.longTransaction(tx => tx.query("select", []))
     return db
   } catch (error) {
     await db?.close()
