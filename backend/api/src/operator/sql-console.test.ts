@@ -87,3 +87,15 @@ test("the console sets up a new database, and never upgrades one", async () => {
   onTestFinished(empty.close)
   expect(await runSql(empty, ADD_GROUP)).toBe("INSERT 1")
 })
+
+test("a script of many notes does not hold a lock for each, which would fill the lock table", async () => {
+  const output = await runSql(
+    await scratchDatabase(),
+    `insert into users (email, name) select n || '@harbor.example', 'Sam' from generate_series(1, 600) n;
+     insert into notes (sender_id, invitee_email, invitee_name, text, met_on)
+     select id, 'friend' || email, 'Ruth', 'Thank you for taking the time.', '2024-03-01' from users;
+     select count(*) < 600 as few from pg_locks
+     where locktype = 'advisory' and database = (select oid from pg_database where datname = current_database())`
+  )
+  expect(output).toContain("few\n---\nt")
+})

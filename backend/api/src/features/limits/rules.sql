@@ -1,8 +1,10 @@
 -- Limits that must outlive what they count. The others count a feature's own rows.
 
+-- Subjects share 256 locks, or an operator's bulk insert would fill PostgreSQL's lock table.
 create function lock_limit(rule text, subjects text[]) returns void language plpgsql as $$
 begin
-  perform pg_advisory_xact_lock(hashtext(rule), hashtext(who)) from unnest(subjects) who order by who;
+  perform pg_advisory_xact_lock(hashtext(rule), slot)
+  from (select hashtext(who) & 255 as slot from unnest(subjects) who) slots order by slot;
 end $$;
 
 -- Seconds until every subject has fewer than `most` uses with every source; null if that is now.
