@@ -99,3 +99,10 @@ test("a script of many notes does not hold a lock for each, which would fill the
   )
   expect(output).toContain("few\n---\nt")
 })
+
+test("a script's change of user ends with it", async () => {
+  const db = await scratchDatabase()
+  // Only the embedded database's superuser may do this at all.
+  await Promise.allSettled([runSql(db, "set session authorization pg_monitor")])
+  expect(await db.query("select from groups", [])).toEqual([])
+})

@@ -19,13 +19,16 @@ export async function runSql(
   }
   await db.longTransaction(setUpIfNew)
   const results = await db.longTransaction(async tx => {
+    const [before] = await tx.runScript("select quote_ident(session_user)")
     try {
       const results = await tx.runScript(script)
       await tx.runScript("commit")
       return results
     } finally {
       // The embedded database's one connection goes back to the server.
-      await tx.runScript("rollback; reset role; reset all")
+      await tx.runScript(
+        `rollback; set session authorization ${before?.rows[0]?.[0]}; reset role; reset all`
+      )
     }
   }, interrupt)
   return results.map(describeResult).join("\n\n")
