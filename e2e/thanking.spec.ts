@@ -35,25 +35,35 @@ test("a profile leads to the meeting that waits for thanks, which is paid once",
   expect(items).toMatchObject([{ id, actions: [] }])
 })
 
-test("a note begun for a past meeting moves to the one that waits, and its sender is not alerted", async ({
-  pair: { lena, maya, justHeld },
-}) => {
-  const id = await justHeld()
-  await maya.api("POST", `/meetings/${id}/done`, {})
-  await lena.open(`users/${maya.id}/thank`)
-  await lena.type("Your note", NOTE)
-  await lena.tap("Thank for this meeting")
-  await expect(lena.text("When you met")).toHaveCount(0)
-  await lena.tap("Send thank-you note")
-  await lena.tap("Done")
-  await expect(lena.control("Feed", "tab")).toBeVisible()
-  await lena.see(NOTE)
-  // Counted once, since waiting would outlast a toast.
-  expect(await lena.text("thanked you").count()).toBe(0)
-  expect(await lena.stored()).not.toContain("/drafts/")
-  const { items } = await lena.api("GET", "/meetings?box=outgoing")
-  expect(items).toMatchObject([{ id, actions: [] }])
-})
+for (const [kind, pathTo] of Object.entries({
+  "past meeting": ({ id }) => `users/${id}/thank`,
+  contact: ({ email }) =>
+    `notes/contact/write?invitee_name=Maya&invitee_email=${email}`,
+})) {
+  test(`a note begun for a ${kind} moves to the meeting that waits, and its sender is not alerted`, async ({
+    pair: { lena, maya, justHeld },
+  }) => {
+    const id = await justHeld()
+    await maya.api("POST", `/meetings/${id}/done`, {})
+    await lena.open(pathTo(maya))
+    await lena.type("Your note", NOTE)
+    if (kind === "contact")
+      await lena.type("Endorse skills (optional)", "Knots,")
+    await lena.tap("Thank for this meeting")
+    await expect(lena.text("When you met")).toHaveCount(0)
+    // A skill that she lacks comes along, and can be taken off.
+    if (kind === "contact") await lena.tap("knots", "checkbox")
+    await lena.tap("Send thank-you note")
+    await lena.tap("Done")
+    await expect(lena.control("Feed", "tab")).toBeVisible()
+    await lena.see(NOTE)
+    // Counted once, since waiting would outlast a toast.
+    expect(await lena.text("thanked you").count()).toBe(0)
+    expect(await lena.stored()).not.toContain("/drafts/")
+    const { items } = await lena.api("GET", "/meetings?box=outgoing")
+    expect(items).toMatchObject([{ id, actions: [] }])
+  })
+}
 
 test("a contact who turns out to be a colleague is endorsed only for their own skills, and the sender is told", async ({
   pair: { lena, maya },

@@ -93,6 +93,7 @@ const noteCheckSchema = z.object({
   waiting_meeting: z
     .object({
       id: z.string(),
+      helper_id: z.string(),
       scheduled_at: z.string().nullable(),
       done: z.boolean(),
     })

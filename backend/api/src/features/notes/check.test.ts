@@ -67,12 +67,18 @@ test("it gives the refusal that sending would, and the longer wait of two", asyn
   expect(await sender.get("/notes/check")).toEqual(await check(sender, other))
 })
 
-test("it never shows whose an address is", async () => {
+test("it shows whose an address is only where it signs in a helper who awaits thanks", async () => {
   const { receiver: sender, helper } = await addPair(api)
-  await doneMeeting(api, sender, helper)
+  const further = await addAddress(api, helper)
   await sender.post("/notes", pastNoteTo(helper))
-  for (const address of [helper.email, await addAddress(api, helper)])
+  for (const address of [helper.email, further])
     expect(await check(sender, address)).toEqual(CLEAR)
+
+  const { id } = await doneMeeting(api, sender, helper)
+  expect(await check(sender, further)).toEqual(CLEAR)
+  expect(await check(sender, helper.email)).toMatchObject({
+    waiting_meeting: { id, helper_id: helper.id },
+  })
 
   const email = uniqueAddress()
   await sender.post("/notes", pastNoteTo(email))

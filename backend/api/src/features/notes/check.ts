@@ -7,6 +7,8 @@ import { prepare } from "../../db/prepare"
 import { rateLimited } from "../../http/api-error"
 import { meetings, OPEN_FOR_RECEIVER } from "../meetings/tables"
 import { turnOf } from "../meetings/turn"
+import { signsInWith } from "../users/lookup"
+import { users } from "../users/tables"
 import { NOTE_REFUSALS } from "./refusals"
 
 type PlannedNote = NoteCheckParams & { senderId: string }
@@ -14,6 +16,7 @@ type PlannedNote = NoteCheckParams & { senderId: string }
 const selectWaitingMeeting = prepare((p: PlannedNote) =>
   select({
     id: meetings.id,
+    helper_id: meetings.helper_id,
     scheduled_at: iso(meetings.scheduled_at),
     done: sql<boolean>`${eq(meetings.status, "done")}`,
   })
@@ -21,7 +24,12 @@ const selectWaitingMeeting = prepare((p: PlannedNote) =>
     .where(
       and(
         eq(meetings.receiver_id, p.senderId),
-        eq(meetings.helper_id, sql`${p.receiver_id}`),
+        eq(
+          meetings.helper_id,
+          sql`coalesce(${p.receiver_id}, ${select({ id: users.id })
+            .from(users)
+            .where(signsInWith(sql`${p.invitee_email}`))})`
+        ),
         OPEN_FOR_RECEIVER,
         ne(meetings.status, "requested"),
         eq(turnOf(false), "you")
@@ -40,7 +48,7 @@ const selectLimit = prepare((p: PlannedNote) =>
   )
 )
 
-/** Asking is free, so this never links an address to a member, as sending does. */
+/** Asking is free, so the only address that this links to a member is that of a helper who awaits thanks. */
 export async function checkNote(
   db: Connection,
   senderId: string,

@@ -23,7 +23,7 @@ export function ownerOf(email: string | SQLWrapper): SQL<string | null> {
 }
 
 /** A condition on `users`. Only `addresses` is indexed, and it holds further addresses too. */
-export function signsInWith(email: string): SQL | undefined {
+export function signsInWith(email: string | SQLWrapper): SQL | undefined {
   return and(eq(users.id, ownerOf(email)), eq(users.email, email))
 }
 

@@ -55,11 +55,12 @@ export function NoteComposer({
   const needsDate = !("meeting_id" in target)
   const [whom = ""] =
     "invitee_email" in target ? [target.invitee_email] : Object.values(target)
+  const draft = noteDraftKey(whom)
 
   const form = useCreateForm({
     schema: noteContentSchema.extend({ met_on: pastDateField(today) }),
     defaults: { text: "", skills: [], met_on: today },
-    draft: noteDraftKey(whom),
+    draft,
     target,
     send: ({ met_on, ...content }, id) =>
       call("POST /notes", {
@@ -101,7 +102,9 @@ export function NoteComposer({
         ...POINTS,
       })}
     >
-      {needsDate && !form.arrived && <PastNoteWarning target={target} />}
+      {needsDate && !form.arrived && (
+        <PastNoteWarning target={target} draft={draft} />
+      )}
       <Notice
         thanks
         title={t("composer.notReview")}

@@ -5,23 +5,18 @@ import { t } from "@/lib/i18n"
 import { useNoteCheck } from "@/lib/notes/query"
 import { WaitingMeeting } from "./WaitingMeeting"
 
-type PastNoteWarningProps = { target: NoteCheckParams }
+type PastNoteWarningProps = { target: NoteCheckParams; draft: string }
 
 export function PastNoteWarning({
   target: { receiver_id, invitee_email },
+  draft,
 }: PastNoteWarningProps): ReactElement | null {
   const { waiting_meeting, refusal } = useNoteCheck({
     receiver_id,
     invitee_email,
   })
-  if (waiting_meeting && receiver_id) {
-    return (
-      <WaitingMeeting
-        inComposer
-        meeting={waiting_meeting}
-        helperId={receiver_id}
-      />
-    )
+  if (waiting_meeting) {
+    return <WaitingMeeting meeting={waiting_meeting} draft={draft} />
   }
   return refusal && <Notice title={t("notes.limited")} body={refusal.message} />
 }

@@ -15,27 +15,25 @@ import { formatMoment } from "@/lib/time/format"
 
 type WaitingMeetingProps = {
   meeting: NonNullable<NoteCheck["waiting_meeting"]>
-  helperId: string
-  /** The past meeting's composer gives way, and hands on what was written. */
-  inComposer?: boolean
+  /** The draft of a past meeting's composer, which gives way and hands on what was written. */
+  draft?: string
 }
 
 /** Leads to a meeting's own note, so that it is not thanked for a second time as a past one. */
 export function WaitingMeeting({
-  meeting: { id, scheduled_at, done },
-  helperId,
-  inComposer,
+  meeting: { id, helper_id, scheduled_at, done },
+  draft,
 }: WaitingMeetingProps): ReactElement {
   const navigation = useNavigation()
 
   function open(): void {
-    if (inComposer) moveDraft(noteDraftKey(helperId), noteDraftKey(id))
-    const go: (screen: string, params: object) => NavigationAction = inComposer
+    if (draft) moveDraft(draft, noteDraftKey(id))
+    const go: (screen: string, params: object) => NavigationAction = draft
       ? StackActions.replace
       : CommonActions.navigate
     navigation.dispatch(
       done
-        ? go("ThankMember", { userId: helperId, meetingId: id })
+        ? go("ThankMember", { userId: helper_id, meetingId: id })
         : go("Meeting", { id })
     )
   }

@@ -53,7 +53,7 @@ export function ProfileActions({ profile }: ProfileActionsProps): ReactElement {
         )}
       </View>
       {meeting ? (
-        <WaitingMeeting meeting={meeting} helperId={userId} />
+        <WaitingMeeting meeting={meeting} />
       ) : (
         limit && <Caption>{limit.message}</Caption>
       )}
