@@ -20,7 +20,7 @@ insert into sessions (token_hash, user_id, last_used_at)
 values (hash_text('ana-session'), pg_temp.id_of('ana'), '2999-01-01');
 insert into device_tokens (token, user_id, platform) values ('device', pg_temp.id_of('ana'), 'ios');
 insert into links (purpose, email, expires_at) values ('sign_in', 'new@harbor.example', '2999-01-01');
-select unsubscribe_token('ana@harbor.example', 'ana-unsubscribes');
+select issue_unsubscribe_token('ana@harbor.example', 'ana-unsubscribes');
 
 insert into meetings (receiver_id, helper_id, proposed_times)
 select pg_temp.id_of('ana'), id, array[now() - interval '2 days', now() - interval '1 day']

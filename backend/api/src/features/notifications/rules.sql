@@ -1,5 +1,5 @@
 -- The token of this address's reader, which is `fresh` the first time. Null if they refuse invitations.
-create function unsubscribe_token(address text, fresh text) returns text language plpgsql as $$
+create function issue_unsubscribe_token(address text, fresh text) returns text language plpgsql as $$
 declare
   member uuid := (select user_id from addresses where email = address);
   mailbox text := case when member is null then hash_text(mailbox_of(address)) end;

@@ -6,7 +6,7 @@ import { newToken } from "../../tokens"
 
 const selectToken = prepare((p: { email: string; fresh: string }) =>
   select({ token: sql<string | null>`held` }).from(
-    sql`unsubscribe_token(${p.email}, ${p.fresh}) held`
+    sql`issue_unsubscribe_token(${p.email}, ${p.fresh}) held`
   )
 )
 
