@@ -19,7 +19,7 @@ const keys = Object.entries(en).flatMap(([area, texts]) =>
 )
 
 test("every key that the code names has a text", () => {
-  const named = [...source.matchAll(/"([a-zA-Z]+\.[\w-]+)"/g)].map(
+  const named = [...source.matchAll(/(?<!from )"([a-zA-Z]+\.[\w-]+)"/g)].map(
     ([, key]) => key
   )
   expect(named.length).toBeGreaterThan(100)
