@@ -21,10 +21,9 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
   return clock
 }
 
-/** How far the viewer's clock is ahead of UTC at that time, in milliseconds. */
-function offsetAt(time: number): number {
-  if (deviceZone()) return -new Date(time).getTimezoneOffset() * MINUTE
-  const reading = clockOf(viewerZone()).format(time)
+/** How far a zone's clock is ahead of UTC at that time, in milliseconds. */
+function offsetIn(timeZone: string, time: number): number {
+  const reading = clockOf(timeZone).format(time)
   const [month = 1, day, year = 0, hour, minute] = reading
     .split(/\D+/)
     .map(Number)
@@ -32,6 +31,17 @@ function offsetAt(time: number): number {
     Date.UTC(year, month - 1, day, hour, minute) -
     Math.floor(time / MINUTE) * MINUTE
   )
+}
+
+function offsetAt(time: number): number {
+  return deviceZone()
+    ? -new Date(time).getTimezoneOffset() * MINUTE
+    : offsetIn(viewerZone(), time)
+}
+
+export function hourIn(timeZone: string, date: Date): number {
+  const time = date.getTime()
+  return new Date(time + offsetIn(timeZone, time)).getUTCHours()
 }
 
 /** What the viewer's clock reads at an instant, as YYYY-MM-DDTHH:MM. */

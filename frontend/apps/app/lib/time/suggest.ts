@@ -2,6 +2,7 @@ import {
   DAY_MS,
   daysLater,
   fromWallClock,
+  hourIn,
   toCalendarDate,
   toWallClock,
 } from "./calendar"
@@ -28,14 +29,8 @@ function tomorrowAt(hour: number): Date {
 }
 
 function bestForBoth(timeZone: string): Date {
-  const theirClock = new Intl.DateTimeFormat("en", {
-    timeZone,
-    hour: "2-digit",
-    hourCycle: "h23",
-  })
   const strains = HOURS.map(
-    hour =>
-      strain(hour) + strain(parseInt(theirClock.format(tomorrowAt(hour)), 10))
+    hour => strain(hour) + strain(hourIn(timeZone, tomorrowAt(hour)))
   )
   return tomorrowAt(HOURS[strains.indexOf(Math.min(...strains))] ?? USUAL_HOUR)
 }
