@@ -6,6 +6,7 @@ import ical, {
 import addressparser from "nodemailer/lib/addressparser"
 import type { Settings } from "../../env"
 import { asSentence, displayName, type Letter } from "../../mail/letter"
+import { urlOf } from "../../mail/message"
 import { type MeetingFacts, placeOf } from "./letter-facts"
 
 const LENGTH_MS = 30 * 60 * 1000
@@ -15,7 +16,7 @@ const LENGTH_MS = 30 * 60 * 1000
  * The reader is the only attendee: the other person's address stays private.
  */
 export function calendarEntry(
-  { mailFrom, publicUrl }: Settings,
+  settings: Settings,
   meeting: MeetingFacts,
   method: "REQUEST" | "CANCEL",
   sequence: number
@@ -23,7 +24,7 @@ export function calendarEntry(
   const start = meeting.scheduled_at
   if (!start) return undefined
 
-  const [sender] = addressparser(mailFrom, { flatten: true })
+  const [sender] = addressparser(settings.mailFrom, { flatten: true })
   const place = placeOf(meeting)
   const calendar = ical({
     method: ICalCalendarMethod[method],
@@ -37,14 +38,14 @@ export function calendarEntry(
     summary: asSentence(`${displayName(meeting.other_name)} and you`),
     location: place.line,
     description: place.details,
-    url: `${publicUrl}/app/meetings/${meeting.id}`,
+    url: urlOf(settings, `meetings/${meeting.id}`),
     status:
       method === "CANCEL"
         ? ICalEventStatus.CANCELLED
         : ICalEventStatus.CONFIRMED,
     organizer: {
       name: sender?.name || "Skilled People",
-      email: sender?.address ?? mailFrom,
+      email: sender?.address ?? settings.mailFrom,
     },
     attendees: [
       {
