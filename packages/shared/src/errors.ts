@@ -36,3 +36,6 @@ export type ErrorBody = z.infer<typeof errorSchema>
 export const receivedErrorSchema = errorSchema.extend({
   code: openEnum(errorSchema.shape.code.options),
 })
+
+/** The error that a write would get, told before it is tried. */
+export const refusalSchema = receivedErrorSchema.omit({ field: true })

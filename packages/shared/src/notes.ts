@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { receivedErrorSchema } from "./errors"
+import { refusalSchema } from "./errors"
 import {
   addressField,
   idField,
@@ -99,7 +99,7 @@ const noteCheckSchema = z.object({
     })
     .nullable(),
   /** The error that a limit would give the note. */
-  refusal: receivedErrorSchema.omit({ field: true }).nullable(),
+  refusal: refusalSchema.nullable(),
 })
 export type NoteCheck = z.infer<typeof noteCheckSchema>
 

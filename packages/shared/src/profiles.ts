@@ -1,5 +1,5 @@
 import * as z from "zod"
-import { receivedErrorSchema } from "./errors"
+import { refusalSchema } from "./errors"
 import { idField, lineField, tagsField } from "./fields"
 import { GROUP_KINDS } from "./groups"
 import { LENGTHS, MAX_SKILLS } from "./limits"
@@ -25,7 +25,7 @@ export const profileSchema = z.object({
   ),
   can_request: z.boolean(),
   /** Why not: the error that a request would get. */
-  request_refusal: receivedErrorSchema.omit({ field: true }).nullable(),
+  request_refusal: refusalSchema.nullable(),
 })
 export type Profile = z.infer<typeof profileSchema>
 
