@@ -4,11 +4,11 @@ import { Alert } from "react-native"
 import { confirmationAtom } from "@/lib/feedback/confirm"
 
 export function ConfirmDialog(): null {
-  const [confirmation, setQuestion] = useAtom(confirmationAtom)
+  const [confirmation, setConfirmation] = useAtom(confirmationAtom)
 
   useEffect(() => {
     if (!confirmation) return
-    setQuestion(null)
+    setConfirmation(null)
     Alert.alert(
       confirmation.title,
       confirmation.body,
@@ -22,7 +22,7 @@ export function ConfirmDialog(): null {
       ],
       { cancelable: true, onDismiss: confirmation.onNo }
     )
-  }, [confirmation, setQuestion])
+  }, [confirmation, setConfirmation])
 
   return null
 }

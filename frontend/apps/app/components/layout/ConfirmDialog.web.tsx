@@ -7,11 +7,11 @@ import { confirmationAtom } from "@/lib/feedback/confirm"
 import { Sheet } from "./Sheet"
 
 export function ConfirmDialog(): ReactElement | null {
-  const [confirmation, setQuestion] = useAtom(confirmationAtom)
+  const [confirmation, setConfirmation] = useAtom(confirmationAtom)
   if (!confirmation) return null
 
   function decline(): void {
-    setQuestion(null)
+    setConfirmation(null)
     confirmation?.onNo?.()
   }
 
@@ -27,7 +27,7 @@ export function ConfirmDialog(): ReactElement | null {
             variant="danger"
             label={confirmation.yes}
             onPress={() => {
-              setQuestion(null)
+              setConfirmation(null)
               confirmation.onYes()
             }}
           />
